@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { daySchema, idSchema, type Id, type Instant } from "@/shared/primitives";
+import type { AuditEntry, BookRecord } from "@/shared/records";
+import type { Refusal } from "@/shared/rules/refusal";
+
+export const MAX_CHANGES_PER_PUSH = 500;
+export const MAX_PUSH_BYTES = 2_000_000;
+export const MAX_PULL_WAIT_SECONDS = 25;
+/** How long a device keeps its accepted changes, to send again if the server is restored from a backup. */
+export const RESEND_DAYS = 30;
+
+/** POST /sync/push. Each change is read apart, so that a malformed one holds up no other. */
+export const pushSchema = z.object({ changes: z.array(z.looseObject({ id: idSchema })).max(MAX_CHANGES_PER_PUSH) });
+
+export type PushResult =
+  | { id: Id; status: "accepted" }
+  /** Sending it again judges it afresh, unless the Owner has dismissed it. */
+  | { id: Id; status: "rejected"; reason: Refusal; held: boolean }
+  /** After a restore, what it depends on has not come back yet. It stays queued and holds up nothing. */
+  | { id: Id; status: "waiting" };
+
+interface ServerMark {
+  /** Changes when the database is restored from a backup. */
+  epoch: string;
+  /** The business's counter. A push's effects are on the device once a pull of the same epoch has reached its counter. */
+  counter: number;
+  serverTime: Instant;
+}
+
+export interface PushReply extends ServerMark {
+  results: PushResult[];
+}
+
+/** GET /sync/pull?since=&wait=. With `wait`, a pull with nothing new stays open for up to that many seconds. */
+export const pullQuerySchema = z.object({
+  since: z.string().max(500).optional(),
+  wait: z.coerce.number().int().min(0).max(MAX_PULL_WAIT_SECONDS).default(0),
+});
+
+export interface PullPage extends ServerMark {
+  records: BookRecord[];
+  /** Clients that left this member's scope: drop them with everything under them, before storing `records`. */
+  droppedClientIds: Id[];
+  cursor: string;
+  more: boolean;
+  /**
+   * Set on the pages of a full copy, which is sent when there is no cursor, or its scope or epoch is out of date. It
+   * brings settings and clients, then open loans, then the rest, each loan with all its entries in one page. Whatever
+   * the device held that the copy did not bring is dropped. `counter` is 0 until the last page.
+   */
+  copy?: { first: boolean; openLoansDone: boolean; last: boolean };
+}
+
+/** GET /audit → AuditPage, newest first. A collector must name a loan or a client in their areas. */
+export const auditQuerySchema = z
+  .object({
+    loanId: idSchema,
+    clientId: idSchema,
+    memberId: idSchema,
+    from: daySchema,
+    to: daySchema,
+    before: z.string().max(200),
+  })
+  .partial();
+export type AuditQuery = z.infer<typeof auditQuerySchema>;
+
+export interface AuditPage {
+  entries: AuditEntry[];
+  /** Pass it as `before` for the next page. */
+  next?: string;
+}
