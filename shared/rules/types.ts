@@ -56,13 +56,18 @@ export interface Refused {
 
 export type Outcome = Accepted | Refused;
 
-export interface RuleContext {
+/** Who is making a change to which book, and when it is being judged. */
+export interface Submission {
   book: BookReader;
-  business: Business;
   author: Member;
+  now: Instant;
+}
+
+export interface RuleContext extends Submission {
+  business: Business;
   /** Whose rights count: the author's, or those of the Owner who accepts a held change. */
   authority: Member;
-  now: Instant;
+  wasHeld: boolean;
   today: Day;
 }
 
