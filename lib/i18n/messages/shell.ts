@@ -1,0 +1,3 @@
+import type { Messages } from "@/lib/i18n/types";
+
+export const shell = {} satisfies Messages;
