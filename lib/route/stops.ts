@@ -1,0 +1,81 @@
+import type { Book } from "@/lib/store/types";
+import { standingOf } from "@/shared/digest";
+import type { LoanStanding, LoanSummary } from "@/shared/digest/types";
+import { isOnRouteOf } from "@/shared/permissions";
+import type { Day, Id } from "@/shared/primitives";
+import type { Client, Member } from "@/shared/records";
+import { byRouteOrder } from "./order";
+
+export type RouteBook = Pick<Book, "clients" | "loans" | "members">;
+
+/** One loan to call on. A client with two loans is two stops, so that paying either takes the same three taps. */
+export interface Stop {
+  /** The loan's. */
+  id: Id;
+  client: Client;
+  loan: LoanSummary;
+  standing: LoanStanding;
+  /** A payment of any size was taken on the day, or a visit was recorded. */
+  done: boolean;
+}
+
+// A summary keeps its identity until its loan changes, so after a payment only that loan is worked out again.
+const known = new WeakMap<LoanSummary, { day: Day; client: Client; stop: Stop | undefined }>();
+
+function stopFor(loan: LoanSummary, client: Client, day: Day): Stop | undefined {
+  const last = known.get(loan);
+  if (last?.day === day && last.client === client) return last.stop;
+
+  const standing = standingOf(loan, day);
+  const done = standing.collected > 0 || standing.visited !== undefined;
+  const awaited = !loan.closed && (standing.amountDue > 0 || standing.promise?.day === day);
+  const stop = done || awaited ? { id: loan.id, client, loan, standing, done } : undefined;
+  known.set(loan, { day, client, stop });
+  return stop;
+}
+
+function stopsWhere({ clients, loans }: RouteBook, day: Day, includes: (client: Client) => boolean): Stop[] {
+  const stops: Stop[] = [];
+  loans.forEach((loan) => {
+    if (loan.closed && loan.lastActiveOn < day) return;
+    const client = clients.get(loan.clientId);
+    const stop = client && includes(client) && stopFor(loan, client, day);
+    if (stop) stops.push(stop);
+  });
+  return stops.sort(
+    (one, other) =>
+      byRouteOrder(one.client, other.client) ||
+      (one.loan.createdAt + one.id < other.loan.createdAt + other.id ? -1 : 1),
+  );
+}
+
+/** Whose route a client is on depends only on their area and collector, and few such pairs exist. */
+function onRouteOfAny(collectors: readonly Member[], members: readonly Member[]): (client: Client) => boolean {
+  const answers = new Map<Id | undefined, Map<Id | undefined, boolean>>();
+  return (client) => {
+    let inArea = answers.get(client.areaId);
+    if (!inArea) answers.set(client.areaId, (inArea = new Map()));
+    let answer = inArea.get(client.collectorId);
+    if (answer === undefined) {
+      answer = collectors.some((collector) => isOnRouteOf(collector, client, members));
+      inArea.set(client.collectorId, answer);
+    }
+    return answer;
+  };
+}
+
+/**
+ * The loans that are due, overdue or promised on the day, and those already paid or visited on it, in route order.
+ * With no collector, everyone's.
+ */
+export function stopsOf(book: RouteBook, day: Day, collectorId?: Id): Stop[] {
+  if (collectorId === undefined) return stopsWhere(book, day, () => true);
+  const collectors = book.members.filter((member) => member.id === collectorId);
+  return stopsWhere(book, day, onRouteOfAny(collectors, book.members));
+}
+
+/** Stops still to visit that are on no member's route. */
+export function unroutedStops(book: RouteBook, day: Day): Stop[] {
+  const isRouted = onRouteOfAny(book.members, book.members);
+  return stopsWhere(book, day, (client) => !isRouted(client)).filter((stop) => !stop.done);
+}

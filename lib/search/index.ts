@@ -1,0 +1,3 @@
+export { clientMatcher, searchClients, sortedByName } from "./clients";
+export { findRepeats, type Repeats } from "./repeats";
+export { fold } from "./text";
