@@ -79,3 +79,10 @@ export function unroutedStops(book: RouteBook, day: Day): Stop[] {
   const isRouted = onRouteOfAny(book.members, book.members);
   return stopsWhere(book, day, (client) => !isRouted(client)).filter((stop) => !stop.done);
 }
+
+/** The number that each client bears on the list, the map and the printed sheet. Their loans share it. */
+export function stopNumbers(stops: readonly Stop[]): Map<Id, number> {
+  const numbers = new Map<Id, number>();
+  for (const { client } of stops) if (!numbers.has(client.id)) numbers.set(client.id, numbers.size + 1);
+  return numbers;
+}
