@@ -1,0 +1,29 @@
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import type { Picture } from "@/lib/store/types";
+
+/** At four bytes a pixel, a logo this size is within the server's limit even if it does not compress at all. */
+const LOGO_SIDE = 320;
+
+/** The image as a PNG whose longer side is at most `side` pixels. Drawing it anew also drops a photo's location. */
+export async function scaledPicture(uri: string, side: number): Promise<Picture> {
+  const editing = ImageManipulator.manipulate(uri);
+  const { width, height } = await editing.renderAsync();
+  const scale = side / Math.max(width, height);
+  const scaled = (length: number): number => Math.max(1, Math.round(length * scale));
+  if (scale < 1) editing.resize({ width: scaled(width), height: scaled(height) });
+  const image = await editing.renderAsync();
+  const { base64 = "" } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
+  return { type: "image/png", bytes: fromBase64(base64) };
+}
+
+/** Undefined when the user chooses nothing. Fails on a file that is not an image. */
+export async function pickLogo(): Promise<Picture | undefined> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
+  return assets?.[0] && scaledPicture(assets[0].uri, LOGO_SIDE);
+}
+
+export function pictureUri({ type, bytes }: Picture): string {
+  return `data:${type};base64,${toBase64(bytes)}`;
+}

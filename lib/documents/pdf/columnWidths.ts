@@ -1,0 +1,27 @@
+import type { ColumnLayout } from "@/lib/documents/report";
+
+/** Words are not squeezed into less than this many points: the whole table is set smaller instead. */
+const NARROWEST_WORDS = 72;
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+/**
+ * Shares `room` among columns whose longest cells need `needs`. Codes and figures get all that they need, at the
+ * returned scale of the type, and words wrap in what is left.
+ */
+export function fitColumns(
+  columns: ColumnLayout[],
+  needs: number[],
+  room: number,
+): { widths: number[]; scale: number } {
+  const wanted = needs.map((need, index) => Math.max(need, columns[index].minWidth ?? 0));
+  const least = wanted.map((width, index) =>
+    columns[index].holds === "words" ? Math.min(width, NARROWEST_WORDS) : width,
+  );
+
+  if (sum(wanted) <= room) return { scale: 1, widths: wanted.map((width) => (width * room) / sum(wanted)) };
+  if (sum(least) >= room)
+    return { scale: room / sum(least), widths: least.map((width) => (width * room) / sum(least)) };
+  const granted = (room - sum(least)) / (sum(wanted) - sum(least));
+  return { scale: 1, widths: least.map((width, index) => width + (wanted[index] - width) * granted) };
+}
