@@ -1,6 +1,7 @@
 import "./legacyEncodings";
 import * as fontkit from "@cantoo/fontkit";
 import { PDFDocument, type PDFImage } from "@cantoo/pdf-lib";
+import { colors, tones } from "@/constants/theme";
 import { safeFileName, type OutputFile } from "@/lib/documents/file";
 import type { PictureSource } from "@/lib/documents/slip";
 import type { Id } from "@/shared/primitives";
@@ -15,7 +16,13 @@ export interface PdfSupplies {
   picture: PictureSource;
 }
 
-export const INKS = { text: "#111111", quiet: "#55534E", warning: "#B3201C", rule: "#C8C6BE", tint: "#F5F4F0" };
+export const INKS = {
+  text: colors.ink,
+  quiet: colors.muted,
+  warning: tones.danger.color,
+  rule: colors.border,
+  tint: colors.card,
+};
 
 export interface Pdf {
   pen(weight: keyof FontFiles, size: number, colour?: string): Pen;
