@@ -1,5 +1,6 @@
 import type { BookStore, CashRecords } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
+import { addDays } from "@/shared/days";
 import type { Cents, Day, Id } from "@/shared/primitives";
 import type { CashClose, CashEntry } from "@/shared/records";
 import { effectOnBag, passesThroughBag, sumsOf, type CashSums } from "./sums";
@@ -94,6 +95,13 @@ export async function readCashOfDay(store: BookStore, day: Day): Promise<CashRec
   const range = { from: day, to: day };
   const [lines, records] = await Promise.all([store.cashLines(range), store.cashRecords(range)]);
   return { lines, ...records };
+}
+
+/** Recent closes that wait for the Owner, newest first. Older ones are in the cash book. */
+export async function readUnconfirmed(store: BookStore): Promise<CashClose[]> {
+  const today = store.today();
+  const { closes } = await store.cashRecords({ from: addDays(today, -60), to: today });
+  return closes.filter((close) => !close.confirmed).sort((a, b) => (a.id < b.id ? 1 : -1));
 }
 
 /** Freezes the lines that the count was checked against. */

@@ -1,0 +1,135 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  FilterBar,
+  List,
+  ListRow,
+  LoadingState,
+  PeriodFilter,
+  Row,
+  Screen,
+  Tabs,
+} from "@/components/ui";
+import { space } from "@/constants/theme";
+import { useBook } from "@/hooks/useBook";
+import { useBookQuery } from "@/hooks/useBookQuery";
+import { useFormat } from "@/hooks/useFormat";
+import { usePeriod } from "@/hooks/usePeriod";
+import { useToday } from "@/hooks/useToday";
+import { readCashBook, type CountedClose } from "@/lib/cash/cashBook";
+import { handedIn } from "@/lib/cash/cashDay";
+import { differenceRow, nameOf } from "@/lib/cash/statement";
+import { cashLineOf } from "@/shared/cashLines";
+import { can } from "@/shared/permissions";
+import type { CashEntry, CashEntryKind } from "@/shared/records";
+import { CashBookSummary } from "./CashBookSummary";
+import { CashEntrySheet } from "./CashEntrySheet";
+import { CashGate } from "./CashGate";
+import { CashLineRow } from "./CashLineRow";
+import { openCashDay } from "./dayLinks";
+import { VoidEntrySheet } from "./VoidEntrySheet";
+
+const TABS = ["entries", "closes"] as const;
+const OWNERS_ENTRIES = ["capitalIn", "capitalOut", "expense"] as const;
+
+export function CashBookScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CashGate title={t("cashBook.title")}>
+      <PeriodsCash />
+    </CashGate>
+  );
+}
+
+function PeriodsCash(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { me, members } = useBook((book) => ({ me: book.me, members: book.members }));
+  const { period, setPeriod, range } = usePeriod("thisMonth");
+  const { data, error, refetch } = useBookQuery(["cashBook", range], (store) => readCashBook(store, range), {
+    keepPrevious: true,
+  });
+  const [tab, setTab] = useState<(typeof TABS)[number]>("entries");
+  const [adding, setAdding] = useState<CashEntryKind>();
+  const [voiding, setVoiding] = useState<CashEntry>();
+  const isOwner = can(me, "manage");
+
+  function entryRow(entry: CashEntry): ReactElement | null {
+    const line = cashLineOf(entry);
+    const when = `${format.shortDay(entry.day)} · ${nameOf(members, entry.memberId)}`;
+    return line ? <CashLineRow line={{ ...line, entry }} when={when} onVoid={setVoiding} /> : null;
+  }
+
+  function closeRow({ close, difference }: CountedClose): ReactElement {
+    const { label, value, tone } = differenceRow(difference, { t, format });
+    const outcome = difference === 0 ? t("cash.close.exact") : `${label} ${value}`;
+    const state = close.confirmed ? t("cash.state.confirmed") : t("cash.state.closed");
+    return (
+      <ListRow
+        title={nameOf(members, close.memberId)}
+        subtitle={[format.shortDay(close.day), state, outcome].join(" · ")}
+        icon={difference === 0 ? "checkmark-circle" : "alert-circle"}
+        tone={tone}
+        value={format.money(handedIn(close))}
+        onPress={isOwner ? () => openCashDay(close) : undefined}
+      />
+    );
+  }
+
+  const header = (
+    <Column gap={space.lg}>
+      <FilterBar>
+        <PeriodFilter value={period} onChange={setPeriod} />
+      </FilterBar>
+      {isOwner && (
+        <Row wrap>
+          {OWNERS_ENTRIES.map((kind) => (
+            <Button
+              key={kind}
+              label={t(`cash.add.${kind}`)}
+              variant="secondary"
+              small
+              grow
+              onPress={() => setAdding(kind)}
+            />
+          ))}
+        </Row>
+      )}
+      {data && <CashBookSummary cashBook={data} />}
+      {data && (
+        <Tabs
+          options={TABS.map((value) => ({ value, label: t(`cashBook.${value}`), count: data[value].length }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
+    </Column>
+  );
+  const waiting = error ? <ErrorState onRetry={refetch} /> : <LoadingState />;
+
+  return (
+    <Screen title={t("cashBook.title")} subtitle={format.range(range)} scroll={false}>
+      <List<CashEntry | CountedClose>
+        data={data?.[tab] ?? []}
+        keyOf={(row) => ("close" in row ? row.close.id : row.id)}
+        header={header}
+        gap={0}
+        renderItem={(row) => ("close" in row ? closeRow(row) : entryRow(row))}
+        empty={
+          data ? (
+            <EmptyState icon="book-outline" title={t(`cashBook.none.${tab}`)} message={t(`cashBook.noneHint.${tab}`)} />
+          ) : (
+            waiting
+          )
+        }
+      />
+      {adding && <CashEntrySheet kind={adding} memberId={me.id} day={today} onClose={() => setAdding(undefined)} />}
+      {voiding && <VoidEntrySheet entry={voiding} onClose={() => setVoiding(undefined)} />}
+    </Screen>
+  );
+}
