@@ -10,6 +10,7 @@ export const colors = {
   outline: "#85837C",
   ink: "#111111",
   muted: "#55534E",
+  placeholder: "#6F6D67",
   onInk: "#FFFFFF",
   backdrop: "rgba(17, 17, 17, 0.55)",
 } as const;

@@ -26,7 +26,6 @@ export const filters = {
   period: { en: "Period", es: "Período", pt: "Período" },
   from: { en: "From", es: "Desde", pt: "De" },
   to: { en: "To", es: "Hasta", pt: "Até" },
-  custom: { en: "Other dates", es: "Otras fechas", pt: "Outras datas" },
   preset: {
     today: { en: "Today", es: "Hoy", pt: "Hoje" },
     yesterday: { en: "Yesterday", es: "Ayer", pt: "Ontem" },

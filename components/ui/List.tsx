@@ -1,0 +1,74 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { space, widths } from "@/constants/theme";
+import { useWide } from "@/hooks/useWide";
+import { usePullToRefresh } from "./usePullToRefresh";
+
+// A filtered or reordered list must stay where it is scrolled to, and not follow the row that was first.
+const KEEP_OFFSET = { disabled: true };
+
+interface ListProps<Item> {
+  data: readonly Item[];
+  keyOf: (item: Item, index: number) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Rows are recycled only among those of one kind. */
+  kindOf?: (item: Item) => string;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  /** As many columns as the window has room for. */
+  columns?: boolean;
+  gap?: number;
+  extraData?: unknown;
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+}
+
+export function List<Item>({
+  data,
+  keyOf,
+  renderItem,
+  kindOf,
+  header,
+  footer,
+  empty,
+  columns,
+  gap = 10,
+  extraData,
+  onRefresh,
+  onEndReached,
+}: ListProps<Item>): ReactElement {
+  const drawerWidth = useWide() ? widths.drawer : 0;
+  const room = Math.min(useWindowDimensions().width - drawerWidth, widths.page) - 2 * space.lg;
+  const numColumns = columns ? Math.max(1, Math.floor(room / widths.listColumn)) : 1;
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  return (
+    <FlashList
+      data={data}
+      extraData={extraData}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      numColumns={numColumns}
+      renderItem={({ item, index }) => (
+        <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={header ? <View style={[styles.cell, styles.block]}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={[styles.cell, styles.block]}>{footer}</View> : null}
+      ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      tabIndex={0}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg - 5, paddingTop: space.sm, paddingBottom: space.lg },
+  cell: { paddingHorizontal: 5 },
+  block: { gap: space.md, paddingBottom: space.md },
+});

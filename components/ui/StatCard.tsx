@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import type { Tone } from "@/constants/theme";
+import { useWide } from "@/hooks/useWide";
+import { Card } from "./Card";
+import { Icon, IconTile, type IconName } from "./Icon";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+import { textWidth } from "./textWidth";
+
+const FRAME_WIDTH = 34;
+
+export function StatGrid({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap align="stretch" gap={10}>
+      {children}
+    </Row>
+  );
+}
+
+interface StatCardProps {
+  label: string;
+  value: string;
+  icon: IconName;
+  tone?: Tone;
+  hint?: string;
+  onPress?: () => void;
+}
+
+/** The figure shrinks to fit half a phone's width. When that would be too small, the card widens instead. */
+export function StatCard({ label, value, icon, tone = "ink", hint, onPress }: StatCardProps): ReactElement {
+  const usualWidth = useWide() ? 220 : 156;
+  const widthPerPoint = textWidth(value, useWindowDimensions().fontScale);
+  const fontSize = Math.max(17, Math.min(30, Math.floor((usualWidth - FRAME_WIDTH) / widthPerPoint)));
+  const flexBasis = Math.max(usualWidth, fontSize * widthPerPoint + FRAME_WIDTH);
+
+  return (
+    <Card edge={tone} onPress={onPress} style={[styles.card, { flexBasis }]}>
+      <Row between>
+        <IconTile icon={icon} tone={tone} />
+        {onPress && <Icon name="chevron-forward" size={16} tone="muted" />}
+      </Row>
+      <Column gap={2}>
+        <Text variant="figure" style={[styles.value, { fontSize }]}>
+          {value}
+        </Text>
+        <Text variant="label">{label}</Text>
+        {hint ? <Text variant="small">{hint}</Text> : null}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1 },
+  value: { lineHeight: 34 },
+});

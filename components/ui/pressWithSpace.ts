@@ -1,0 +1,2 @@
+/** A phone's own keyboard navigation presses any control. */
+export const pressWithSpace = {};

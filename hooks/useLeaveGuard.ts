@@ -1,0 +1,32 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useCallback, useEffect, useRef } from "react";
+import { Platform } from "react-native";
+import { askToDiscard } from "@/lib/overlays";
+
+/** Asks before a screen with typed text is left. Call the result after saving, to leave with no question. */
+export function useLeaveGuard(dirty: boolean): () => void {
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+
+  usePreventRemove(dirty, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (allowed.current) leave();
+    else askToDiscard(leave);
+  });
+
+  useEffect(() => {
+    if (!dirty) return;
+    allowed.current = false;
+    if (Platform.OS !== "web") return;
+    const askBeforeClosingTab = (event: BeforeUnloadEvent): void => {
+      if (!allowed.current) event.preventDefault();
+    };
+    window.addEventListener("beforeunload", askBeforeClosingTab);
+    return () => window.removeEventListener("beforeunload", askBeforeClosingTab);
+  }, [dirty]);
+
+  return useCallback(() => {
+    allowed.current = true;
+  }, []);
+}
