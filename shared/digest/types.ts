@@ -1,8 +1,11 @@
+import type { Balances } from "@/shared/lending/balances";
+import type { LoanEvent } from "@/shared/lending/events";
+import type { PackedAccount } from "@/shared/lending/packed";
 import type { Frequency, Method } from "@/shared/lending/terms";
 import type { Cents, Day, Id, Instant } from "@/shared/primitives";
-import type { Payment, PaymentFlag, VisitOutcome } from "@/shared/records";
+import type { Payment, PaymentFlag, Tender, VisitOutcome } from "@/shared/records";
 
-export type LoanStatus = "active" | "overdue" | "paid" | "cancelled";
+export type { LoanStatus } from "@/shared/lending/balances";
 
 /** Something on a loan that waits for the Owner. */
 export type Concern =
@@ -27,31 +30,25 @@ export interface LoanSummary {
   /** The last day with an entry, or the start. */
   lastActiveOn: Day;
   concerns?: Concern[];
+  /** The kind of entry that closed it. */
+  closedBy?: LoanEvent["kind"];
+  count: number;
+  paidCount: number;
+  lastDueDate: Day;
+  credit?: Cents;
+  /** Absent once the loan is closed. */
+  account?: PackedAccount;
+  /** The last day with payments, their sum, and the part of it that paid what was due. */
+  lastPaid?: [day: Day, collected: Cents, toDue: Cents];
+  lastVisit?: { day: Day; outcome: VisitOutcome };
+  /** The latest promise, unless it was kept. */
+  promise?: { day: Day; amount: Cents };
 }
 
 /** Where a loan stands on a day. */
-export interface LoanStanding {
-  status: LoanStatus;
-  outstandingPrincipal: Cents;
-  accruedInterest: Cents;
-  /** Late charges still unpaid. They are part of `amountDue`, `payoff` and `balance`. */
-  charges: Cents;
-  amountDue: Cents;
-  /** The part of `amountDue` that fell due before the day. */
-  overdueAmount: Cents;
-  /** Since the oldest unpaid instalment fell due. */
-  daysLate: number;
-  payoff: Cents;
-  /** Everything still to pay by the schedule. */
-  balance: Cents;
-  credit: Cents;
+export interface LoanStanding extends Balances {
   count: number;
   paidCount: number;
-  dueCount: number;
-  /** The share of the total that is settled, from 0 to 1. */
-  progress: number;
-  /** The first unpaid instalment after the day. */
-  nextDue?: { seq: number; day: Day; amount: Cents };
   /** Payments taken on the day. */
   collected: Cents;
   /** What was due on the day before its payments. */
@@ -76,6 +73,11 @@ export interface LedgerLine {
   charges: Cents;
   credit: Cents;
   payment?: Payment;
+  /** Whose hands the money went through, and how. */
+  takenBy?: Id;
+  tender?: Tender;
+  /** For `lent`, the part of the principal that left those hands. */
+  handedOver?: Cents;
 }
 
 /** Sums that add up over days and loans. Principal outstanding = lent − principal − settledPrincipal − lostPrincipal. */
@@ -93,6 +95,8 @@ export interface Totals {
   charges: Cents;
   credit: Cents;
   refunded: Cents;
+  /** Cash collected, less cash handed over and refunded. Transfers are left out. */
+  netCash: Cents;
   /** Principal repaid with no cash collected: opening amounts and renewals. */
   settledPrincipal: Cents;
   /** Interest and late charges earned through renewals. */

@@ -1,0 +1,10 @@
+export { DIGEST_VERSION, digestLoan, type LoanDigest } from "./digest";
+export { dayOfEntry, isOpen, moneyEntriesOf, paymentsOf, presentDayOf, replayFile, replayToday } from "./file";
+export { payingHabit, type PayingHabit } from "./habit";
+export { ledgerOf } from "./ledger";
+export * from "./preview";
+export { promisesOf, type PromiseStatus, type PromiseToPay } from "./promises";
+export * from "./scope";
+export { comingInstalments, standingOf, summaryOf } from "./summary";
+export { addLine, addTotals, emptyTotals, isEmptyTotal, TOTAL_FIELDS } from "./totals";
+export * from "./types";

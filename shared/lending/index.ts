@@ -1,0 +1,15 @@
+export { unpaidOf } from "./account";
+export type { Balances, ComingInstalment, LoanStatus } from "./balances";
+export { dueDatesOf, NO_HOLIDAYS } from "./dueDates";
+export * from "./events";
+export { sumOf } from "./exact";
+export { datesOffHolidays, datesShiftedTo, type MovedDates } from "./movedDates";
+export type { Movement } from "./movement";
+export { amountForInstalments, mostThatCanBeTaken, openCount } from "./offers";
+export { quotedTerms, type Quote } from "./quotes";
+export { replayLoan, type Instalment, type InstalmentStatus, type LoanState } from "./replay";
+export { compareEvents } from "./run";
+export { buildSchedule, scheduleTotals, type ScheduledInstalment } from "./schedule";
+export * from "./terms";
+export { termsProblem, type TermsProblem } from "./termsProblem";
+export { trueYearlyRate } from "./yearlyRate";
