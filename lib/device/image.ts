@@ -1,4 +1,4 @@
-import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import type { Picture } from "@/lib/store/types";
@@ -22,8 +22,4 @@ export async function scaledPicture(uri: string, side: number): Promise<Picture>
 export async function pickLogo(): Promise<Picture | undefined> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
   return assets?.[0] && scaledPicture(assets[0].uri, LOGO_SIDE);
-}
-
-export function pictureUri({ type, bytes }: Picture): string {
-  return `data:${type};base64,${toBase64(bytes)}`;
 }

@@ -1,5 +1,4 @@
 import type { Id } from "@/shared/primitives";
-import type { Picture } from "@/lib/store/types";
 
 export interface Fact {
   label: string;
@@ -23,9 +22,6 @@ export interface Slip {
   /** Without its extension. */
   fileName: string;
 }
-
-/** Gives nothing for a picture that cannot be had now: a document never waits for one. */
-export type PictureSource = (key: Id) => Promise<Picture | undefined>;
 
 export function filledSections(slip: Slip): Fact[][] {
   return slip.sections.filter((facts) => facts.length > 0);

@@ -1,7 +1,8 @@
 import { decode, toRGBA8 } from "@cantoo/pdf-lib/upng";
 import ReceiptPrinterEncoder, { type ImageOptions } from "@point-of-sale/receipt-printer-encoder";
+import type { PictureSource } from "@/lib/documents/pictures";
 import { plainSpelling } from "@/lib/documents/plainSpelling";
-import { filledSections, type Fact, type PictureSource, type Slip } from "@/lib/documents/slip";
+import { filledSections, type Fact, type Slip } from "@/lib/documents/slip";
 import type { Picture } from "@/lib/store/types";
 import type { PrintOptions } from "./choice";
 

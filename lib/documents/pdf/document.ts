@@ -3,7 +3,7 @@ import * as fontkit from "@cantoo/fontkit";
 import { PDFDocument, type PDFImage } from "@cantoo/pdf-lib";
 import { colors, tones } from "@/constants/theme";
 import { safeFileName, type OutputFile } from "@/lib/documents/file";
-import type { PictureSource } from "@/lib/documents/slip";
+import type { PictureSource } from "@/lib/documents/pictures";
 import type { Id } from "@/shared/primitives";
 import { Page, type Pen } from "./page";
 import { Typeface } from "./typeface";

@@ -20,7 +20,7 @@ export async function slipPdf(slip: Slip, supplies: PdfSupplies): Promise<Output
   const centred = (text: string | undefined, pen: Pen): void => {
     if (text) y += page.paragraph(text, pen, { ...COLUMN, y }, "centre");
   };
-  const rule = (colour = INKS.rule, height = 0.5): void => {
+  const rule = (colour: string = INKS.rule, height = 0.5): void => {
     page.fill({ ...COLUMN, y: y + 6, height }, colour);
     y += 14;
   };

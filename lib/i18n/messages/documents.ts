@@ -85,16 +85,11 @@ export const documents = {
     handedOver: { en: "Handed to the client", es: "Entregado al cliente", pt: "Entregue ao cliente" },
   },
   screen: {
-    unsent: {
-      en: "Saved on this device. It is sent by itself when there is a signal.",
-      es: "Guardado en este dispositivo. Se enviará solo cuando haya señal.",
-      pt: "Salvo neste aparelho. Será enviado sozinho quando houver sinal.",
-    },
     synced: { en: "Backed up", es: "Con respaldo", pt: "Com backup" },
     voided: {
-      en: "This was voided and counts in no total.",
-      es: "Se anuló y no cuenta en ningún total.",
-      pt: "Foi estornado e não entra em nenhum total.",
+      en: "This was voided and counts in no total. Reason given: {{reason}}",
+      es: "Se anuló y no cuenta en ningún total. Motivo: {{reason}}",
+      pt: "Foi estornado e não entra em nenhum total. Motivo: {{reason}}",
     },
     awaitingOwner: { en: "Awaiting the Owner", es: "Esperando al Propietario", pt: "Aguardando o Proprietário" },
     stillCounts: {
@@ -142,9 +137,9 @@ export const documents = {
   logo: {
     label: { en: "Logo", es: "Logo", pt: "Logo" },
     hint: {
-      en: "Shown on receipts and reports.",
-      es: "Aparece en recibos e informes.",
-      pt: "Aparece em recibos e relatórios.",
+      en: "Your logo goes on receipts and reports.",
+      es: "Tu logo va en recibos e informes.",
+      pt: "Seu logo vai em recibos e relatórios.",
     },
     choose: { en: "Choose a logo", es: "Elegir un logo", pt: "Escolher um logo" },
     change: { en: "Change", es: "Cambiar", pt: "Trocar" },
@@ -195,5 +190,14 @@ export const documents = {
       pt: "O modelo próprio faz parte do Premium. Você pode testá-lo aqui; até lá, os recibos usam o padrão.",
     },
     seePremium: { en: "See Premium", es: "Ver Premium", pt: "Ver Premium" },
+  },
+  mistake: {
+    mark: { en: "Mark as a mistake", es: "Marcar como error", pt: "Marcar como engano" },
+    explanation: {
+      en: "The Owner decides whether to void this payment. You can enter the right one straight away.",
+      es: "El Propietario decide si anula este pago. Puedes registrar el correcto de inmediato.",
+      pt: "O Proprietário decide se estorna este pagamento. Você já pode registrar o correto.",
+    },
+    confirm: { en: "Ask the Owner to void it", es: "Pedir que se anule", pt: "Pedir o estorno" },
   },
 } satisfies Messages;

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+import { ErrorNotice, ListRow, Notice, type IconName } from "@/components/ui";
+import { colors } from "@/constants/theme";
+import { useBookStore } from "@/hooks/useBookStore";
+import { deliverFile } from "@/lib/device/files";
+import { printPdf } from "@/lib/device/print";
+import { openChat, shareText } from "@/lib/device/share";
+import { makePdf } from "@/lib/documents/makePdf";
+import type { Report } from "@/lib/documents/report";
+import type { Slip } from "@/lib/documents/slip";
+
+interface Props {
+  content: Slip | Report;
+  /** The same, as a message. */
+  text: string;
+  phone?: string;
+}
+
+interface Way {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  go(): Promise<unknown>;
+}
+
+/** Every way to hand a document over that needs no Bluetooth printer. */
+export function ShareWays({ content, text, phone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const store = useBookStore();
+  const [running, setRunning] = useState<string>();
+  const [outcome, setOutcome] = useState<unknown>();
+
+  const ways: Way[] = [
+    {
+      icon: "logo-whatsapp",
+      title: t("documents.ways.chat"),
+      subtitle: t("documents.ways.chatHint"),
+      go: () => openChat(phone, text),
+    },
+    {
+      icon: "chatbubble-outline",
+      title: t("documents.ways.text"),
+      subtitle: t("documents.ways.textHint"),
+      go: () => shareText(text),
+    },
+    {
+      icon: "document-text-outline",
+      title: t("documents.pdf"),
+      subtitle: t("documents.ways.pdfHint"),
+      go: () => makePdf(content, store).then(deliverFile),
+    },
+    {
+      icon: "wifi-outline",
+      title: t("documents.ways.wifi"),
+      subtitle: t("documents.ways.wifiHint"),
+      go: () => makePdf(content, store).then(printPdf),
+    },
+  ];
+
+  async function take({ title, go }: Way): Promise<void> {
+    if (running) return;
+    setRunning(title);
+    setOutcome(await go().catch(() => "failed"));
+    setRunning(undefined);
+  }
+
+  return (
+    <>
+      <View>
+        {ways.map((way) => (
+          <ListRow
+            key={way.icon}
+            icon={way.icon}
+            title={way.title}
+            subtitle={way.subtitle}
+            trailing={
+              running === way.title ? (
+                <ActivityIndicator color={colors.ink} aria-label={t("common.loading")} />
+              ) : undefined
+            }
+            onPress={() => void take(way)}
+          />
+        ))}
+      </View>
+      {outcome === "copied" && <Notice tone="success" message={t("documents.copied")} />}
+      <ErrorNotice message={outcome === "failed" ? t("documents.failed") : undefined} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { create } from "zustand";
+import { deliverFile } from "@/lib/device/files";
+import type { OutputFile } from "@/lib/documents/file";
+import type { Progress } from "@/lib/documents/progress";
+import type { BookStore } from "@/lib/store/types";
+import { useBookStore } from "./useBookStore";
+
+export type MakeFile = (store: BookStore, progress: Progress) => Promise<OutputFile>;
+
+export interface Export {
+  /** The share done, while it runs. */
+  progress: number | undefined;
+  /** Makes the file and hands it to the user. Rejects when that fails, but not when it is cancelled. */
+  run(make: MakeFile): Promise<void>;
+  cancel(): void;
+}
+
+interface Job {
+  percent: number;
+  stop: AbortController;
+}
+
+// Kept outside any screen: the user can go on working during a long export, and come back to its progress.
+const useJobs = create<Record<string, Job | undefined>>(() => ({}));
+
+export function useExport(name: string): Export {
+  const store = useBookStore();
+  const job = useJobs((jobs) => jobs[name]);
+
+  async function run(make: MakeFile): Promise<void> {
+    if (useJobs.getState()[name]) return;
+    const stop = new AbortController();
+    const report: Progress = (share) => {
+      if (stop.signal.aborted) throw new Error("The export was cancelled");
+      const percent = Math.floor(share * 100);
+      if (percent !== useJobs.getState()[name]?.percent) useJobs.setState({ [name]: { percent, stop } });
+    };
+    try {
+      report(0);
+      const file = await make(store, report);
+      report(1);
+      await deliverFile(file);
+    } catch (error) {
+      if (!stop.signal.aborted) throw error;
+    } finally {
+      useJobs.setState({ [name]: undefined });
+    }
+  }
+
+  return { progress: job && job.percent / 100, run, cancel: () => job?.stop.abort() };
+}
