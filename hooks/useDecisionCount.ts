@@ -1,0 +1,5 @@
+import { useDecisions } from "./useDecisions";
+
+export function useDecisionCount(): number {
+  return useDecisions().length;
+}

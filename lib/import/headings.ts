@@ -1,0 +1,71 @@
+import { wordsOf, type Cell } from "./cells";
+import { FIELDS, type Columns, type Field } from "./fields";
+import { HEADINGS, VAGUE_HEADINGS } from "./headingWords";
+import { CURRENCY_WORDS } from "./numbers";
+import { readRatePeriod } from "./words";
+
+const SMALL_WORDS = new Set([..."of the and de del la las el y do da dos das e r us".split(" "), ...CURRENCY_WORDS]);
+const SPELLINGS: [RegExp, string][] = [
+  [/^(#|n|no|nr|nro|num|numero|cant|cantidad|qtd|qtde|quantidade)$/, "number"],
+  [/^installment/, "instalment"],
+  [/^(vlr|vl|vr)$/, "valor"],
+];
+
+function headingWords(heading: string): string[] {
+  const spaced = heading
+    .replace(/([a-z])(?!App)([A-Z][a-z])/g, "$1 $2")
+    .replace(/\b([A-Za-z])\.(?=[A-Za-zº]\b|º)/g, "$1");
+  return wordsOf(spaced)
+    .filter((word) => !SMALL_WORDS.has(word))
+    .map((word) => SPELLINGS.reduce((spelt, [pattern, usual]) => spelt.replace(pattern, usual), word));
+}
+
+const unordered = (words: string[]): string => [...words].sort().join(" ");
+
+interface Match {
+  field: Field;
+  vague: boolean;
+}
+
+const KNOWN = new Map<string, Match>();
+for (const field of FIELDS) {
+  for (const [list, vague] of [
+    [VAGUE_HEADINGS[field], true],
+    [HEADINGS[field], false],
+  ] as const) {
+    for (const heading of list?.split(",") ?? []) KNOWN.set(unordered(headingWords(heading)), { field, vague });
+  }
+}
+
+function lookUp(heading: string): Match | undefined {
+  const words = headingWords(heading);
+  const whole = KNOWN.get(unordered(words));
+  if (whole) return whole;
+  // "Interés %", "Monthly rate" and "Cuota diaria" are known headings with their unit.
+  const bare = KNOWN.get(
+    unordered(words.filter((word) => !/^(%|per|por|al|ao|a)$/.test(word) && !readRatePeriod(word))),
+  );
+  if (bare?.field === "rate") return { field: "rate", vague: bare.vague && !words.includes("%") };
+  return bare?.field === "instalment" ? bare : undefined;
+}
+
+export function matchHeading(cell: Cell): Match | undefined {
+  const heading = String(cell);
+  if (heading.length > 100) return undefined;
+  const match = lookUp(heading) ?? lookUp(heading.replace(/[([].*?[)\]]/g, " "));
+  if (match) return match;
+  const [first, ...others] = heading.split("/").map(lookUp);
+  return others.every((other) => other?.field === first?.field) ? first : undefined;
+}
+
+/** Where two columns could be one field, the clearer heading wins, and then the first. */
+export function matchHeadings(headings: readonly Cell[]): Columns {
+  const matches = headings.map(matchHeading);
+  const columns: Columns = {};
+  for (const vague of [false, true]) {
+    matches.forEach((match, column) => {
+      if (match?.vague === vague) columns[match.field] ??= column;
+    });
+  }
+  return columns;
+}

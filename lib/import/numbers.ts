@@ -1,0 +1,59 @@
+import { MAX_CENTS, type Cents } from "@/shared/primitives";
+import { plain, type Cell } from "./cells";
+
+export const DECIMAL_MARKS = [",", "."] as const;
+export type DecimalMark = (typeof DECIMAL_MARKS)[number];
+
+export const CURRENCY_WORDS = (
+  "usd eur gbp cop mxn brl ars clp pen pyg uyu bob dop gtq hnl nio crc ves inr php ngn kes aoa mzn " +
+  "peso pesos real reais sol soles dollar dollars dolar dolares euro euros quetzales lempiras colones guaranies bolivianos"
+).split(" ");
+
+const SIGN = `[a-z]{0,3}\\p{Sc}|(?:${CURRENCY_WORDS.join("|")}|bs|gs|rs|kz|ksh|lps)(?![a-z])\\.?`;
+const SIGN_BEFORE = new RegExp(`^(?:(?:${SIGN}|(?:[sb]/|[ql])\\.?) ?){1,2}`, "u");
+const SIGN_AFTER = new RegExp(`(\\d) ?(?:${SIGN})$`, "u");
+
+/** Thousands come in threes, or the Indian way: 1,25,000. An apostrophe marks millions in Colombia: 1'250.000. */
+const SHAPES: Record<DecimalMark, RegExp> = {
+  ".": /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
+  ",": /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
+};
+const LONGEST_NUMBER = 60;
+
+/** The number times 10^places, rounded half up on its digits, since a float would round 1.005 down. */
+function scaled(text: string, mark: DecimalMark, places: number): number | undefined {
+  const [, figures, exponent = "0"] = /^(.*?)(?:e([+-]?\d{1,2}))?$/.exec(text) ?? [];
+  const parts = figures && text.length <= LONGEST_NUMBER && SHAPES[mark].exec(figures);
+  if (!parts || (figures !== text && /\D/.test(parts[1]))) return undefined;
+  const whole = parts[1].replace(/\D/g, "");
+  const kept = whole.length + Number(exponent) + places;
+  if (kept < 0) return 0;
+  const digits = (whole + (parts[2] ?? "")).padEnd(kept + 1, "0");
+  return Number(digits.slice(0, kept)) + (digits[kept] >= "5" ? 1 : 0);
+}
+
+/** Drops the noise that a formula leaves in a float, which can also make a balance of nothing slightly negative. */
+const written = (number: number): string => String(Number(number.toFixed(6)));
+
+export function readAmount(cell: Cell, mark: DecimalMark): Cents | undefined {
+  const cents =
+    typeof cell === "number"
+      ? scaled(written(cell), ".", 2)
+      : scaled(plain(cell).replace(SIGN_BEFORE, "").replace(SIGN_AFTER, "$1"), mark, 2);
+  return cents !== undefined && cents <= MAX_CENTS ? cents : undefined;
+}
+
+export function readCount(cell: Cell): number | undefined {
+  const count = /^(\d{1,9})(?:[.,]0{1,2})? ?(?:x|cuotas?|parcelas?|install?ments?|pagos?|payments?|vezes)?$/.exec(
+    plain(cell),
+  );
+  return count ? Number(count[1]) : undefined;
+}
+
+/** A percentage and whatever follows it, such as "monthly". No rate has thousands, so either mark is the decimal one. */
+export function readPercent(cell: Cell): { pct: string; rest: string } | undefined {
+  const text = typeof cell === "number" ? written(cell) : plain(cell);
+  const parts = /^(\d{1,9}(?:[.,]\d+)?|[.,]\d+) ?%? ?([a-z/][a-z. ]*)?$/.exec(text);
+  const units = parts ? scaled(parts[1].replace(",", "."), ".", 4) : undefined;
+  return parts && units !== undefined ? { pct: String(units / 10_000), rest: parts[2] ?? "" } : undefined;
+}

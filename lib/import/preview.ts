@@ -1,0 +1,159 @@
+import { mapInTurns, type Progress } from "@/lib/documents/progress";
+import type { LoanSummary } from "@/shared/digest/types";
+import { replayLoan, type Calendar, type LoanEvent } from "@/shared/lending";
+import { FREE_CLIENT_LIMIT, FREE_LOAN_LIMIT } from "@/shared/plan";
+import type { Cents, Day, Id } from "@/shared/primitives";
+import { clientDetailsSchema, type Client } from "@/shared/records";
+import { derivedId } from "@/shared/rules/derivedId";
+import { loanOf, type ImportedLoan } from "./loanOf";
+import { People } from "./people";
+import type { RowProblem } from "./problems";
+import type { BookRow, Reading } from "./readBook";
+import type { ClientRow } from "./readClient";
+
+/** The book that a file is brought into. */
+export interface Destination {
+  businessId: Id;
+  today: Day;
+  calendar: Calendar;
+  clients: ReadonlyMap<Id, Client>;
+  /** Closed ones too. */
+  loans: readonly Pick<LoanSummary, "id" | "clientId" | "principal" | "startDate" | "frequency" | "closed">[];
+}
+
+export interface PreviewRow {
+  number: number;
+  /** Shared by all the rows of one person, with the details of them all. */
+  client: ClientRow & { id: Id; isNew: boolean };
+  loan?: ImportedLoan & { id: Id; overdue: Cents; daysLate: number };
+  /** False when the book already has what the row holds. */
+  isNew: boolean;
+}
+
+export interface Preview {
+  rows: PreviewRow[];
+  problems: RowProblem[];
+}
+
+const likenessOf = (clientId: Id, loan: Pick<LoanSummary, "principal" | "startDate" | "frequency">): string =>
+  [clientId, loan.principal, loan.startDate, loan.frequency].join(" ");
+
+function countUp(counts: Map<string, number>, key: string, step = 1): number {
+  const count = (counts.get(key) ?? 0) + step;
+  counts.set(key, count);
+  return count;
+}
+
+/** A loan is already there if it has the row's id, or was typed in by hand with the same client, amount and start. */
+function markKnownLoans(rows: PreviewRow[], { loans }: Destination): void {
+  const inFile = new Set(rows.map((row) => row.loan?.id));
+  const inBook = new Set(loans.map((loan) => loan.id));
+  const unclaimed = new Map<string, number>();
+  for (const loan of loans) if (!inFile.has(loan.id)) countUp(unclaimed, likenessOf(loan.clientId, loan));
+  for (const row of rows) {
+    if (row.loan)
+      row.isNew = !inBook.has(row.loan.id) && countUp(unclaimed, likenessOf(row.client.id, row.loan.terms), -1) < 0;
+  }
+}
+
+/** Works out each row's client and loan, and saves nothing. Ids come from the content, so a row is added only once. */
+export async function previewOf(
+  reading: Reading,
+  destination: Destination,
+  progress: Progress = () => {},
+): Promise<Preview> {
+  const { businessId, today, calendar, clients } = destination;
+  const people = new People(businessId, clients.values());
+  const clientsOfFile = new Map<Id, PreviewRow["client"]>();
+  const repeats = new Map<string, number>();
+
+  function previewRow({ number, client: details, loan: loanRow }: BookRow): PreviewRow | RowProblem {
+    const loan = loanRow && loanOf(loanRow, calendar);
+    if (loan && "cause" in loan) return { row: number, ...loan };
+    if (loan && loan.paid > 0 && loan.terms.startDate > today)
+      return { row: number, field: "startDate", cause: "paidBeforeStart" };
+    const person = people.identify(details);
+    if ("doubt" in person)
+      return { row: number, field: person.doubt === "idOfAnother" ? "idNumber" : "name", cause: person.doubt };
+
+    const client = clientsOfFile.get(person.id) ?? { ...details, id: person.id, isNew: !clients.has(person.id) };
+    clientsOfFile.set(client.id, client);
+    for (const field of ["idNumber", "phone", "addressText", "area", "collector"] as const)
+      client[field] ??= details[field];
+    if (details.notes && !client.notes?.includes(details.notes)) {
+      const notes = [client.notes, details.notes].filter(Boolean).join("\n");
+      if (!clientDetailsSchema.shape.notes.safeParse(notes).success)
+        return { row: number, field: "notes", cause: "tooLong" };
+      client.notes = notes;
+    }
+    if (!loan) return { number, client, isNew: client.isNew };
+
+    // What is paid is no part of the id, so the same book saved a week later adds nothing either.
+    const likeness = `${likenessOf(client.id, loan.terms)} ${loan.terms.count}`;
+    const id = derivedId("loan", likeness, String(countUp(repeats, likeness)));
+    const opening: LoanEvent[] =
+      loan.paid > 0 ? [{ id, kind: "opening", amount: loan.paid, paidOn: today, paidAt: "" }] : [];
+    const { overdueAmount: overdue, daysLate } = replayLoan({ ...loan.terms, dueDates: loan.dueDates }, opening, today);
+    return { number, client, loan: { ...loan, id, overdue, daysLate }, isNew: true };
+  }
+
+  const results = await mapInTurns(reading.rows, previewRow, progress);
+  const rows = results.filter((result) => "client" in result);
+  markKnownLoans(rows, destination);
+  const problems = [...reading.problems, ...results.filter((result) => "cause" in result)];
+  return { rows, problems: problems.sort((one, other) => one.row - other.row) };
+}
+
+export interface PreviewTotals {
+  clients: number;
+  loans: number;
+  principal: Cents;
+  total: Cents;
+  paid: Cents;
+  overdue: Cents;
+  overdueLoans: number;
+  newClients: number;
+  newLoans: number;
+}
+
+export function totalsOf(rows: readonly PreviewRow[]): PreviewTotals {
+  const clients = [...new Set(rows.map((row) => row.client))];
+  const loans = rows.flatMap((row) => row.loan ?? []);
+  const sum = (amountOf: (loan: (typeof loans)[number]) => number): number =>
+    loans.reduce((total, loan) => total + amountOf(loan), 0);
+  return {
+    clients: clients.length,
+    loans: loans.length,
+    principal: sum((loan) => loan.terms.principal),
+    total: sum((loan) => loan.total),
+    paid: sum((loan) => loan.paid),
+    overdue: sum((loan) => loan.overdue),
+    overdueLoans: sum((loan) => Math.sign(loan.overdue)),
+    newClients: clients.filter((client) => client.isNew).length,
+    newLoans: rows.filter((row) => row.loan && row.isNew).length,
+  };
+}
+
+export interface Room {
+  clients: number;
+  loans: number;
+}
+
+export function roomInFreePlan(clientCount: number, loans: Iterable<Pick<LoanSummary, "closed">>): Room {
+  return {
+    clients: Math.max(0, FREE_CLIENT_LIMIT - clientCount),
+    loans: Math.max(0, FREE_LOAN_LIMIT - [...loans].filter((loan) => !loan.closed).length),
+  };
+}
+
+/** The rows from the top that there is room for. A loan that is already repaid takes none. */
+export function rowsThatFit(rows: readonly PreviewRow[], room: Room): readonly PreviewRow[] {
+  const clients = new Set<Id>();
+  let loans = 0;
+  const overflow = rows.findIndex(({ client, loan, isNew }) => {
+    if (client.isNew) clients.add(client.id);
+    if (isNew && loan && loan.paid < loan.total) loans++;
+    return clients.size > room.clients || loans > room.loans;
+  });
+  return overflow < 0 ? rows : rows.slice(0, overflow);
+}

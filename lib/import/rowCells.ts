@@ -1,0 +1,56 @@
+import type { Cents, Day } from "@/shared/primitives";
+import { isBlank, type Cell } from "./cells";
+import type { AMOUNT_FIELDS, Columns, DATE_FIELDS, Field } from "./fields";
+import type { ColumnReader } from "./notation";
+import type { Cause, RowProblem } from "./problems";
+import type { TableRow } from "./table";
+
+type AmountField = (typeof AMOUNT_FIELDS)[number];
+type DateField = (typeof DATE_FIELDS)[number];
+
+export interface Layout {
+  headings: readonly string[];
+  columns: Columns;
+  amounts: Record<AmountField, ColumnReader<Cents>>;
+  days: Record<DateField, ColumnReader<Day>>;
+}
+
+/** One row's cells by field. A cell that cannot be read gives undefined and leaves a problem, so that all are found. */
+export class RowCells {
+  readonly problems: RowProblem[] = [];
+  readonly layout: Layout;
+  private readonly row: TableRow;
+
+  constructor(row: TableRow, layout: Layout) {
+    this.row = row;
+    this.layout = layout;
+  }
+
+  cell(field: Field): Cell | undefined {
+    const cell = this.row.cells[this.layout.columns[field] ?? this.row.cells.length];
+    return cell === undefined || isBlank(cell) ? undefined : cell;
+  }
+
+  has(field: Field): boolean {
+    return this.cell(field) !== undefined;
+  }
+
+  fail(field: Field, cause: Cause): undefined {
+    if (!this.problems.some((problem) => problem.field === field))
+      this.problems.push({ row: this.row.number, field, cause });
+    return undefined;
+  }
+
+  read<Value>(field: Field, read: (cell: Cell) => Value | undefined, cause: Cause): Value | undefined {
+    const cell = this.cell(field);
+    return cell === undefined ? undefined : (read(cell) ?? this.fail(field, cause));
+  }
+
+  amount(field: AmountField): Cents | undefined {
+    return this.read(field, this.layout.amounts[field].read, "notAmount");
+  }
+
+  day(field: DateField): Day | undefined {
+    return this.read(field, this.layout.days[field].read, "notDate");
+  }
+}

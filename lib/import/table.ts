@@ -1,0 +1,90 @@
+import { isBlank, keyOf, plain, tidy, type Cell, type Sheet } from "./cells";
+import type { Columns } from "./fields";
+import { FileError, MAX_ROWS } from "./fileError";
+import { matchHeading, matchHeadings } from "./headings";
+import { CURRENCY_WORDS } from "./numbers";
+
+/** How far down the headings are looked for. */
+export const HEADING_WITHIN = 50;
+/** Lets a reader give up early, leaving room for titles and totals. */
+export const MAX_FILLED_ROWS = MAX_ROWS + 1000;
+
+const TOTAL = /^(?:(?:grand|gran|sub) ?)?(?:totals?|totales|totais|sum|sumas?|soma)\b/;
+const UNIT = new RegExp(
+  `^(?:[^\\p{L}\\p{N}]*|[a-z]{1,2}\\$|[([][^\\d]*[)\\]]|${CURRENCY_WORDS.join("|")}|\`{3}\\w*)$`,
+  "u",
+);
+
+export interface TableRow {
+  /** As the spreadsheet numbers it. */
+  number: number;
+  cells: Cell[];
+}
+
+export interface Table {
+  name: string;
+  headings: string[];
+  /** The match that the headings suggest. */
+  columns: Columns;
+  rows: TableRow[];
+  /** Numbers of the rows left out as totals. */
+  totalRows: number[];
+}
+
+const filledCount = (cells: readonly Cell[]): number => cells.filter((cell) => !isBlank(cell)).length;
+
+/** The row that names the most fields or, if none names any, the first of the widest. */
+export function findHeading(rows: readonly Cell[][]): { index: number; known: number } {
+  const top = rows.slice(0, HEADING_WITHIN);
+  const widths = top.map(filledCount);
+  const widest = Math.max(0, ...widths);
+  // A title such as "Clientes" is no heading for a table of several columns.
+  const scores = top.map((row, index) =>
+    widths[index] === 1 && widest > 2 ? 0 : Object.keys(matchHeadings(row)).length,
+  );
+  const known = Math.max(0, ...scores);
+  const fullest = Math.max(0, ...widths.filter((_, index) => scores[index] === known));
+  return { index: scores.findIndex((score, index) => score === known && widths[index] === fullest), known };
+}
+
+/** "Total Gas Ltda" is a client: a row of totals has no ID, phone, date or frequency beside its label. */
+function isTotals(cells: readonly Cell[], columns: Columns, isLast: boolean): boolean {
+  const label = cells.findIndex((cell) => /^\W*(tot|s[uo]|gran)/i.test(String(cell)) && TOTAL.test(keyOf(cell)));
+  const personal = [columns.name, columns.idNumber, columns.phone, columns.startDate, columns.frequency];
+  const unlabelled = isLast && columns.startDate !== undefined && !isBlank(cells[columns.principal ?? -1] ?? "");
+  return (
+    (label >= 0 || unlabelled) &&
+    personal.every((column) => column === undefined || column === label || isBlank(cells[column] ?? ""))
+  );
+}
+
+/** A bare "Interest" heads rates in some books and sums of money in others. */
+function settleInterest(columns: Columns, headings: readonly string[], rows: readonly TableRow[]): Columns {
+  const { rate, ...others } = columns;
+  if (rate === undefined || others.interest !== undefined || !matchHeading(headings[rate])?.vague) return columns;
+  const texts = rows.map(({ cells }) => tidy(cells[rate] ?? ""));
+  const isMoney =
+    !texts.some((text) => text.includes("%")) &&
+    texts.some((text) => /\p{Sc}|^\d{3}|^[1-9]\d?[., ]\d{3}\b/u.test(text));
+  if (!isMoney) return columns;
+  // "Interés mensual" in money is not the interest of the whole loan.
+  return keyOf(headings[rate]).includes(" ") ? others : { ...others, interest: rate };
+}
+
+export function tableOf(sheet: Sheet): Table {
+  const { index } = findHeading(sheet.rows);
+  const headings = (sheet.rows[index] ?? []).map(tidy);
+  const columns = matchHeadings(headings);
+  const rows: TableRow[] = [];
+  const totalRows: number[] = [];
+  for (let number = index + 2; number <= sheet.rows.length; number++) {
+    const cells = sheet.rows[number - 1];
+    const saysNothing = cells.every(
+      (cell, column) => cell === "" || tidy(cell) === headings[column] || UNIT.test(plain(cell)),
+    );
+    if (saysNothing) continue;
+    if (isTotals(cells, columns, number === sheet.rows.length)) totalRows.push(number);
+    else if (rows.push({ number, cells }) > MAX_ROWS) throw new FileError("tooManyRows");
+  }
+  return { name: sheet.name, headings, columns: settleInterest(columns, headings, rows), rows, totalRows };
+}
