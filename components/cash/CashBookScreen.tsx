@@ -118,7 +118,6 @@ function PeriodsCash(): ReactElement {
         data={data?.[tab] ?? []}
         keyOf={(row) => ("close" in row ? row.close.id : row.id)}
         header={header}
-        gap={0}
         renderItem={(row) => ("close" in row ? closeRow(row) : entryRow(row))}
         empty={
           data ? (

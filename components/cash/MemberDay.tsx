@@ -84,7 +84,6 @@ export function MemberDay({ records, memberId, day, picker }: Props): ReactEleme
         data={cashDay.lines}
         keyOf={(line) => line.id}
         header={header}
-        gap={0}
         renderItem={(line) => <CashLineRow line={line} when={format.time(line.at)} onVoid={setVoiding} />}
         empty={<EmptyState icon="wallet-outline" title={t("cash.lines.none")} message={t("cash.lines.noneHint")} />}
       />

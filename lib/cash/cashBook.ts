@@ -1,5 +1,6 @@
 import type { BookStore } from "@/lib/store/types";
 import { cashLineOfChange } from "@/shared/cashLines";
+import { addDays, FIRST_DAY, isWithin } from "@/shared/days";
 import { sumTotals } from "@/shared/digest";
 import type { DayTotal } from "@/shared/digest/types";
 import type { Cents, Day, DayRange, Id } from "@/shared/primitives";
@@ -57,12 +58,9 @@ function withDifferences(closes: CashClose[], { totals, entries, held }: Sources
   });
 }
 
-function addUp(
-  sources: Sources,
-  closes: CountedClose[],
-  counts: (dated: { day: Day }) => boolean,
-): Pick<CashBook, "flows" | "parts"> {
-  const totals = sumTotals(sources.totals.filter(counts));
+function addUp(sources: Sources, closes: CountedClose[], range: DayRange): Pick<CashBook, "flows" | "parts"> {
+  const counts = ({ day }: { day: Day }) => isWithin(day, range);
+  const totals = sumTotals(sources.totals, range);
   const entries = sources.entries.filter(counts);
   const entered = (kind: CashEntryKind) => sum(entries.map((entry) => (entry.kind === kind ? entry.amount : 0)));
   const spent = 0 - entered("expense");
@@ -90,7 +88,7 @@ function addUp(
 }
 
 export async function readCashBook(store: BookStore, range: DayRange): Promise<CashBook> {
-  const records = await store.cashRecords({ from: "1970-01-01", to: range.to });
+  const records = await store.cashRecords({ from: FIRST_DAY, to: range.to });
   // Each count needs its own day's totals. Before the first one, whole months will do.
   const byDayFrom = records.closes.reduce((first, { day }) => (day < first ? day : first), range.from);
   const totals = await Promise.all([store.totalsBefore(byDayFrom), store.dayTotals({ from: byDayFrom, to: range.to })]);
@@ -101,9 +99,9 @@ export async function readCashBook(store: BookStore, range: DayRange): Promise<C
   };
   const closes = withDifferences(records.closes, sources);
 
-  const inRange = ({ day }: { day: Day }) => day >= range.from && day <= range.to;
-  const opening = sum(Object.values(addUp(sources, closes, ({ day }) => day < range.from).flows));
-  const { flows, parts } = addUp(sources, closes, inRange);
+  const inRange = ({ day }: { day: Day }) => isWithin(day, range);
+  const opening = sum(Object.values(addUp(sources, closes, { from: FIRST_DAY, to: addDays(range.from, -1) }).flows));
+  const { flows, parts } = addUp(sources, closes, range);
   return {
     opening,
     flows,

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Avatar, Column, ProgressBar, Row, Section, Text } from "@/components/ui";
+import { space } from "@/constants/theme";
+import { useFormat } from "@/hooks/useFormat";
+import type { CollectorResult } from "@/lib/dashboard/period";
+import { FigureInset } from "./FigureLink";
+import type { FigureScope } from "./figureLinks";
+
+export function CollectorsCard({ results, scope }: { results: CollectorResult[]; scope: FigureScope }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Section title={t("home.collectors")} icon="people" tone="promise">
+      <Column gap={space.xl}>
+        {results.map(({ member: { id, name }, collected, scheduled }) => (
+          <Column key={id} role="group" aria-label={name}>
+            <Row>
+              <Avatar name={name} />
+              <Column grow gap={space.xs}>
+                <Row between>
+                  <Text variant="strong">{name}</Text>
+                  {scheduled > 0 && (
+                    <Column>
+                      <Text variant="title">{format.percent(Math.floor((100 * collected) / scheduled))}</Text>
+                    </Column>
+                  )}
+                </Row>
+                {scheduled > 0 && <ProgressBar value={collected / scheduled} label={name} />}
+              </Column>
+            </Row>
+            <Row wrap>
+              <FigureInset figure="collected" scope={{ ...scope, collectorId: id }} value={format.money(collected)} />
+              <FigureInset figure="scheduled" scope={{ ...scope, collectorId: id }} value={format.money(scheduled)} />
+            </Row>
+          </Column>
+        ))}
+      </Column>
+    </Section>
+  );
+}

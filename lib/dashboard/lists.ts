@@ -1,0 +1,132 @@
+import type { BookStore } from "@/lib/store/types";
+import { isWithin, LAST_DAY } from "@/shared/days";
+import {
+  addLine,
+  balanceMovement,
+  digestLoan,
+  ledgerOf,
+  scopeOf,
+  sumTotals,
+  type BookFilter,
+  type DayTotal,
+  type LedgerLine,
+  type LoanStanding,
+} from "@/shared/digest";
+import type { Cents, Day, DayRange, Id } from "@/shared/primitives";
+import type { LoanFile } from "@/shared/records";
+import {
+  isOfBalance,
+  isOfToday,
+  ROUTE_FIGURES,
+  TODAY_FIGURES,
+  type Figure,
+  type PeriodFigure,
+  type TodayFigure,
+} from "./figures";
+import { loansMeasuredBy, loansToday } from "./today";
+
+/** One loan's or one movement's share of a figure. */
+export interface FigureRow {
+  id: Id;
+  loanId: Id;
+  clientName: string;
+  amount: Cents;
+  about: { standing: LoanStanding } | { line: LedgerLine } | { principal: Cents; startDate: Day };
+}
+
+export interface FigureQuery extends BookFilter, DayRange {
+  figure: Figure;
+}
+
+type OnProgress = (share: number) => void;
+
+/** These are not made of movements within the period, so they are listed loan by loan. */
+const BY_LOAN: Figure[] = ["opening", "closing", "scheduled"];
+
+const largestFirst = (a: FigureRow, b: FigureRow): number => b.amount - a.amount;
+
+function todayRows(store: BookStore, figure: TodayFigure, filter: BookFilter, today: Day): FigureRow[] {
+  const book = store.book();
+  const rows = loansMeasuredBy(figure, loansToday(book, today, scopeOf(filter, book.members)))
+    .map(({ id, client, standing }) => {
+      const amount = TODAY_FIGURES[figure](standing, today);
+      return { id, loanId: id, clientName: client.name, amount, about: { standing } };
+    })
+    .filter((row) => row.amount > 0);
+  return figure in ROUTE_FIGURES ? rows : rows.sort(largestFirst);
+}
+
+/** A loan that was open on a day has either moved since, or is open still. */
+async function eachLoanOpenSince(
+  store: BookStore,
+  from: Day,
+  visit: (file: LoanFile) => void,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const seen = new Set<Id>();
+  await store.scanLoans({ from, to: LAST_DAY }, (files, done, total) => {
+    files.forEach(visit);
+    for (const { loan } of files) seen.add(loan.id);
+    onProgress?.(done / total);
+  });
+  for (const { id, closed } of store.book().loans.values()) {
+    const file = closed || seen.has(id) ? undefined : await store.loanFile(id);
+    if (file) visit(file);
+  }
+}
+
+async function periodRows(
+  store: BookStore,
+  figure: PeriodFigure,
+  query: FigureQuery,
+  onProgress?: OnProgress,
+): Promise<FigureRow[]> {
+  const { clients, members } = store.book();
+  const scope = scopeOf(query, members);
+  const rows: FigureRow[] = [];
+
+  function addRow({ loan }: LoanFile, id: Id, totals: DayTotal[], about: FigureRow["about"]): void {
+    const { name = "", areaId, collectorId } = clients.get(loan.clientId) ?? {};
+    const placed = totals.map((total) => ({ ...total, areaId, collectorId }));
+    const amount = isOfBalance(figure)
+      ? balanceMovement(placed, query, scope)[figure]
+      : sumTotals(placed, query, scope)[figure];
+    if (amount !== 0) rows.push({ id, loanId: loan.id, clientName: name, amount, about });
+  }
+
+  function addLoan(file: LoanFile): void {
+    const { principal, startDate } = file.loan.terms;
+    addRow(file, file.loan.id, digestLoan(file).totals, { principal, startDate });
+  }
+
+  function addMovements(file: LoanFile): void {
+    for (const line of ledgerOf(file)) {
+      if (!isWithin(line.day, query)) continue;
+      const total: DayTotal = { day: line.day, takenBy: line.takenBy };
+      addLine(total, line);
+      addRow(file, line.id, [total], { line });
+    }
+  }
+
+  if (BY_LOAN.includes(figure)) {
+    await eachLoanOpenSince(store, query.from, addLoan, onProgress);
+    return rows.sort(largestFirst);
+  }
+  await store.scanLoans(query, (files, done, total) => {
+    files.forEach(addMovements);
+    onProgress?.(done / total);
+  });
+  const dayOfRow = ({ about }: FigureRow): Day => ("line" in about ? about.line.day : "");
+  return rows.sort((a, b) => (dayOfRow(a) === dayOfRow(b) ? largestFirst(a, b) : dayOfRow(a) < dayOfRow(b) ? 1 : -1));
+}
+
+/** The rows that add up to one of Home's figures. Unlike Home, a period's list reads loan files. */
+export async function readFigureRows(
+  store: BookStore,
+  query: FigureQuery,
+  today: Day,
+  onProgress?: OnProgress,
+): Promise<FigureRow[]> {
+  const { figure } = query;
+  return isOfToday(figure) ? todayRows(store, figure, query, today) : periodRows(store, figure, query, onProgress);
+}
