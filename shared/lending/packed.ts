@@ -32,7 +32,8 @@ function areAlike(run: number[], figures: number[]): boolean {
 }
 
 export function packAccount(account: Account): PackedAccount {
-  const open = account.rows.slice(firstOpen(account));
+  // The last row stays even when only late charges are owed.
+  const open = account.rows.slice(Math.min(firstOpen(account), account.rows.length - 1));
   const periods: number[] = [];
   const rows: number[][] = [];
   for (const row of open) {
