@@ -29,7 +29,8 @@ const METRES_PER_DEGREE = 111_320;
 /** A phone's position is good to a few metres, so a closer view would only show its error. */
 const CLOSEST = 0.25;
 const FARTHEST = 200_000;
-const EDGE_PIXELS = 56;
+/** Keeps points off the edges, and above and below clear of the map's own buttons. */
+const MARGIN: Point = { x: 32, y: 76 };
 
 /** Leaves out clients with no position. Over the length of a route the earth is as good as flat. */
 export function placeStops(stops: readonly Stop[]): PlacedStop[] {
@@ -57,7 +58,7 @@ export function viewportAround(points: readonly Point[], size: Size): Viewport {
   const span = (axis: keyof Point, pixels: number): { middle: number; scale: number } => {
     const values = points.map((point) => point[axis]);
     const [least, most] = [Math.min(...values), Math.max(...values)];
-    return { middle: (least + most) / 2, scale: (most - least) / Math.max(1, pixels - 2 * EDGE_PIXELS) };
+    return { middle: (least + most) / 2, scale: (most - least) / Math.max(1, pixels - 2 * MARGIN[axis]) };
   };
   const [across, down] = [span("x", size.width), span("y", size.height)];
   return zoomed(

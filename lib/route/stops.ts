@@ -1,6 +1,6 @@
 import type { Book } from "@/lib/store/types";
-import { standingOf } from "@/shared/digest";
-import type { LoanStanding, LoanSummary } from "@/shared/digest/types";
+import { scopeOf, standingOf } from "@/shared/digest";
+import type { BookFilter, LoanStanding, LoanSummary } from "@/shared/digest/types";
 import { isOnRouteOf } from "@/shared/permissions";
 import type { Day, Id } from "@/shared/primitives";
 import type { Client, Member } from "@/shared/records";
@@ -20,18 +20,25 @@ export interface Stop {
 }
 
 // A summary keeps its identity until its loan changes, so after a payment only that loan is worked out again.
-const known = new WeakMap<LoanSummary, { day: Day; client: Client; stop: Stop | undefined }>();
+const known = new WeakMap<LoanSummary, { day: Day; stop: Stop }>();
 
-function stopFor(loan: LoanSummary, client: Client, day: Day): Stop | undefined {
+function stopFor(loan: LoanSummary, client: Client, day: Day): Stop {
   const last = known.get(loan);
-  if (last?.day === day && last.client === client) return last.stop;
+  if (last?.day === day && last.stop.client === client) return last.stop;
 
   const standing = standingOf(loan, day);
-  const done = standing.collected > 0 || standing.visited !== undefined;
-  const awaited = !loan.closed && (standing.amountDue > 0 || standing.promise?.day === day);
-  const stop = done || awaited ? { id: loan.id, client, loan, standing, done } : undefined;
-  known.set(loan, { day, client, stop });
+  const stop = { id: loan.id, client, loan, standing, done: standing.collected > 0 || standing.visited !== undefined };
+  known.set(loan, { day, stop });
   return stop;
+}
+
+function belongsToDay({ loan, standing, done }: Stop, day: Day): boolean {
+  if (loan.closed) return standing.collected > 0;
+  return done || standing.amountDue > 0 || standing.promise?.day === day;
+}
+
+function oldestFirst({ loan: one }: Stop, { loan: other }: Stop): number {
+  return one.startDate + one.id < other.startDate + other.id ? -1 : 1;
 }
 
 function stopsWhere({ clients, loans }: RouteBook, day: Day, includes: (client: Client) => boolean): Stop[] {
@@ -39,14 +46,21 @@ function stopsWhere({ clients, loans }: RouteBook, day: Day, includes: (client: 
   loans.forEach((loan) => {
     if (loan.closed && loan.lastActiveOn < day) return;
     const client = clients.get(loan.clientId);
-    const stop = client && includes(client) && stopFor(loan, client, day);
-    if (stop) stops.push(stop);
+    if (!client || !includes(client)) return;
+    const stop = stopFor(loan, client, day);
+    if (belongsToDay(stop, day)) stops.push(stop);
   });
-  return stops.sort(
-    (one, other) =>
-      byRouteOrder(one.client, other.client) ||
-      (one.loan.createdAt + one.id < other.loan.createdAt + other.id ? -1 : 1),
-  );
+  return stops.sort((one, other) => byRouteOrder(one.client, other.client) || oldestFirst(one, other));
+}
+
+/** Every open loan as it stands on the day, due or not, in no order. */
+export function openLoansOf({ clients, loans }: Omit<RouteBook, "members">, day: Day): Stop[] {
+  const open: Stop[] = [];
+  loans.forEach((loan) => {
+    const client = !loan.closed && clients.get(loan.clientId);
+    if (client) open.push(stopFor(loan, client, day));
+  });
+  return open;
 }
 
 /** Whose route a client is on depends only on their area and collector, and few such pairs exist. */
@@ -64,14 +78,18 @@ function onRouteOfAny(collectors: readonly Member[], members: readonly Member[])
   };
 }
 
+function onRouteOf(collectorId: Id | undefined, members: readonly Member[]): (client: Client) => boolean {
+  if (collectorId === undefined) return () => true;
+  const collectors = members.filter((member) => member.id === collectorId);
+  return onRouteOfAny(collectors, members);
+}
+
 /**
  * The loans that are due, overdue or promised on the day, and those already paid or visited on it, in route order.
  * With no collector, everyone's.
  */
 export function stopsOf(book: RouteBook, day: Day, collectorId?: Id): Stop[] {
-  if (collectorId === undefined) return stopsWhere(book, day, () => true);
-  const collectors = book.members.filter((member) => member.id === collectorId);
-  return stopsWhere(book, day, onRouteOfAny(collectors, book.members));
+  return stopsWhere(book, day, onRouteOf(collectorId, book.members));
 }
 
 /** Stops still to visit that are on no member's route. */
@@ -85,4 +103,15 @@ export function stopNumbers(stops: readonly Stop[]): Map<Id, number> {
   const numbers = new Map<Id, number>();
   for (const { client } of stops) if (!numbers.has(client.id)) numbers.set(client.id, numbers.size + 1);
   return numbers;
+}
+
+/** The first day after `day` on which an instalment falls due on this route. */
+export function nextDueDay(book: RouteBook, day: Day, filter: BookFilter): Day | undefined {
+  const { holds } = scopeOf(filter, book.members);
+  let first: Day | undefined;
+  for (const { client, standing } of openLoansOf(book, day)) {
+    const next = standing.nextDue?.day;
+    if (next && (!first || next < first) && holds(client)) first = next;
+  }
+  return first;
 }

@@ -124,7 +124,16 @@ export const clients = {
       es: "Este cliente aún no ha tenido préstamos.",
       pt: "Este cliente ainda não teve empréstimos.",
     },
-    closed: { en: "Closed loans", es: "Préstamos cerrados", pt: "Empréstimos encerrados" },
+    earlier_one: {
+      en: "{{count}} earlier loan",
+      es: "{{count}} préstamo anterior",
+      pt: "{{count}} empréstimo anterior",
+    },
+    earlier_other: {
+      en: "{{count}} earlier loans",
+      es: "{{count}} préstamos anteriores",
+      pt: "{{count}} empréstimos anteriores",
+    },
   },
   payments: {
     title: { en: "Payment history", es: "Historial de pagos", pt: "Histórico de pagamentos" },
@@ -144,7 +153,6 @@ export const clients = {
     days_one: { en: "{{count}} day", es: "{{count}} día", pt: "{{count}} dia" },
     days_other: { en: "{{count}} days", es: "{{count}} días", pt: "{{count}} dias" },
     promisesBroken: { en: "Promises broken", es: "Promesas incumplidas", pt: "Promessas não cumpridas" },
-    someOf: { en: "{{some}} of {{all}}", es: "{{some}} de {{all}}", pt: "{{some}} de {{all}}" },
     writtenOff: { en: "Written off", es: "Castigado", pt: "Baixado como perda" },
   },
   pin: {

@@ -4,7 +4,24 @@ export const visits = {
   noPayment: { en: "No payment", es: "No pagó", pt: "Não pagou" },
   noPaymentFrom: { en: "No payment from {{name}}", es: "No pagó: {{name}}", pt: "Não pagou: {{name}}" },
   why: { en: "What happened?", es: "¿Qué pasó?", pt: "O que aconteceu?" },
-  chooseReason: { en: "Choose what happened.", es: "Elige qué pasó.", pt: "Escolha o que aconteceu." },
+  problem: {
+    noReason: { en: "Choose what happened.", es: "Elige qué pasó.", pt: "Escolha o que aconteceu." },
+    pastDay: {
+      en: "Choose today or a later day.",
+      es: "Elige hoy o un día posterior.",
+      pt: "Escolha hoje ou um dia depois.",
+    },
+    noAmount: {
+      en: "Type an amount above zero.",
+      es: "Escribe un monto mayor que cero.",
+      pt: "Digite um valor maior que zero.",
+    },
+    overBalance: {
+      en: "The client owes {{amount}} in all.",
+      es: "El cliente debe {{amount}} en total.",
+      pt: "O cliente deve {{amount}} no total.",
+    },
+  },
   outcome: {
     notHome: { en: "Not home", es: "No estaba", pt: "Não estava" },
     noMoney: { en: "No money", es: "Sin dinero", pt: "Sem dinheiro" },
@@ -21,21 +38,6 @@ export const visits = {
   },
   promiseDay: { en: "Promised day", es: "Día prometido", pt: "Dia prometido" },
   promiseAmount: { en: "Promised amount", es: "Monto prometido", pt: "Valor prometido" },
-  pastDay: {
-    en: "Choose today or a later day.",
-    es: "Elige hoy o un día posterior.",
-    pt: "Escolha hoje ou um dia depois.",
-  },
-  needsAmount: {
-    en: "Type an amount above zero.",
-    es: "Escribe un monto mayor que cero.",
-    pt: "Digite um valor maior que zero.",
-  },
-  overBalance: {
-    en: "The client owes {{amount}} in all.",
-    es: "El cliente debe {{amount}} en total.",
-    pt: "O cliente deve {{amount}} no total.",
-  },
   note: { en: "Note", es: "Nota", pt: "Observação" },
   save: { en: "Save visit", es: "Guardar visita", pt: "Salvar visita" },
   saved: { en: "Visit saved", es: "Visita guardada", pt: "Visita salva" },
@@ -51,8 +53,9 @@ export const visits = {
   },
   history: { en: "Visits and promises", es: "Visitas y promesas", pt: "Visitas e promessas" },
   promise: {
-    open: { en: "Awaited", es: "Pendiente", pt: "Aguardando" },
+    pending: { en: "Awaited", es: "Pendiente", pt: "Aguardando" },
     kept: { en: "Kept", es: "Cumplida", pt: "Cumprida" },
     broken: { en: "Broken", es: "Incumplida", pt: "Não cumprida" },
+    replaced: { en: "No longer applies", es: "Sin efecto", pt: "Sem efeito" },
   },
 } satisfies Messages;

@@ -1,0 +1,29 @@
+import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { PinSheet } from "@/components/clients/PinSheet";
+import { QuickPaySheet } from "@/components/pay/QuickPaySheet";
+import { Screen } from "@/components/ui";
+import { NoPaymentSheet } from "@/components/visits/NoPaymentSheet";
+import { useDayRoute } from "@/hooks/useDayRoute";
+import { useFormat } from "@/hooks/useFormat";
+import type { Stop } from "@/lib/route";
+import { RouteStops } from "./RouteStops";
+import type { StopAction } from "./StopCard";
+
+export function RouteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [open, setOpen] = useState<{ action: StopAction; stop: Stop }>();
+  const route = useDayRoute(open?.action === "pay");
+  const act = useCallback((action: StopAction, stop: Stop) => setOpen({ action, stop }), []);
+  const close = (): void => setOpen(undefined);
+
+  return (
+    <Screen title={t("route.title")} subtitle={format.longDay(route.today)} scroll={false}>
+      <RouteStops route={route} onAction={act} />
+      <QuickPaySheet loanId={open?.action === "pay" ? open.stop.id : null} onClose={close} />
+      {open?.action === "noPayment" && <NoPaymentSheet stop={open.stop} onClose={close} />}
+      {open?.action === "pin" && <PinSheet client={open.stop.client} onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { payingHabit, paymentsOf, promisesOf, replayFile, summaryOf } from "@/shared/digest";
+import type { LoanSummary, PayingHabit, PromiseToPay } from "@/shared/digest";
+import { visitsOf } from "@/shared/digest/promises";
+import type { Movement } from "@/shared/lending";
+import { compareEvents } from "@/shared/lending/run";
+import type { Cents, Day } from "@/shared/primitives";
+import type { LoanFile, Payment, Visit } from "@/shared/records";
+import { debtOf, type Debt } from "./debt";
+
+interface PaymentLine {
+  payment: Payment;
+  /** Absent for a voided payment. */
+  split?: Movement;
+}
+
+export interface VisitLine {
+  visit: Visit;
+  promise?: PromiseToPay;
+}
+
+/** Each list has the newest first, and open loans come before closed ones. */
+export interface ClientHistory {
+  loans: LoanSummary[];
+  payments: PaymentLine[];
+  visits: VisitLine[];
+  debt: Debt;
+  paid: Cents;
+  habit: PayingHabit;
+}
+
+const newestFirst = (one: string, other: string): number => (one > other ? -1 : one < other ? 1 : 0);
+
+function paymentLines(file: LoanFile): PaymentLine[] {
+  const splits = new Map(replayFile(file).payments.map((movement) => [movement.id, movement]));
+  return paymentsOf(file).map((payment) => ({ payment, split: splits.get(payment.id) }));
+}
+
+function visitLines(file: LoanFile, today: Day): VisitLine[] {
+  const promises = new Map(promisesOf(file, today).map((promise) => [promise.visit.id, promise]));
+  return visitsOf(file).map((visit) => ({ visit, promise: promises.get(visit.id) }));
+}
+
+/** Counts what was paid before a loan came into Ronda, and not what was handed back. */
+function paidOn({ entries }: LoanFile): Cents {
+  return entries.reduce((sum, entry) => {
+    if (entry.voidedAt) return sum;
+    if (entry.kind === "refund") return sum - entry.amount;
+    return entry.kind === "payment" || entry.kind === "opening" ? sum + entry.amount : sum;
+  }, 0);
+}
+
+export function historyOf(clientFiles: readonly LoanFile[], today: Day): ClientHistory {
+  const files = clientFiles.filter(({ loan }) => !loan.deletedAt);
+  const loans = files.map(summaryOf).sort((a, b) => newestFirst(a.startDate + a.createdAt, b.startDate + b.createdAt));
+  return {
+    loans: [...loans.filter((loan) => !loan.closed), ...loans.filter((loan) => loan.closed)],
+    payments: files.flatMap(paymentLines).sort((a, b) => compareEvents(b.payment, a.payment)),
+    visits: files
+      .flatMap((file) => visitLines(file, today))
+      .sort((a, b) => newestFirst(a.visit.day + a.visit.at, b.visit.day + b.visit.at)),
+    debt: debtOf(loans, today),
+    paid: files.reduce((sum, file) => sum + paidOn(file), 0),
+    habit: payingHabit(files, today),
+  };
+}
