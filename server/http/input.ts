@@ -1,0 +1,34 @@
+import express, { type Request, type RequestHandler, type Response } from "express";
+import type { z } from "zod";
+import { MAX_BODY_BYTES, MAX_BODY_DEPTH } from "@/server/limits";
+import { ApiError } from "./errors";
+
+export function parse<Value>(schema: z.ZodType<Value>, input: unknown, name = "request"): Value {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  throw new ApiError("malformed", `${path.join(".") || name}: ${message}`);
+}
+
+/** Runs a body parser from inside a route, so that nothing is read for a caller who is then turned away. */
+export function runParser(parser: RequestHandler, request: Request): Promise<void> {
+  return new Promise((resolve, reject) => {
+    parser(request, request.res as Response, (error?: unknown) => (error ? reject(error) : resolve()));
+  });
+}
+
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== "object" || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner));
+}
+
+export async function readJson<Value>(
+  request: Request,
+  schema: z.ZodType<Value>,
+  limit = MAX_BODY_BYTES,
+): Promise<Value> {
+  await runParser(express.json({ limit }), request);
+  if (isDeeperThan(MAX_BODY_DEPTH, request.body))
+    throw new ApiError("malformed", `The body may be nested at most ${MAX_BODY_DEPTH} deep.`);
+  return parse(schema, request.body, "JSON body");
+}

@@ -1,0 +1,75 @@
+import { ApiError } from "@/server/http/errors";
+import { insertBusiness } from "@/server/storage/businesses";
+import type { Db } from "@/server/storage/database";
+import { editBook } from "@/server/storage/editBook";
+import { isInvited, seatsOf, type Seat } from "@/server/storage/members";
+import { deleteUser, type User } from "@/server/storage/users";
+import { can, isWorking } from "@/shared/permissions";
+import type { Id } from "@/shared/primitives";
+import type { Me, Membership, NewBusiness } from "@/shared/protocol";
+import { NEW_BUSINESS, type Member } from "@/shared/records";
+import { derivedId } from "@/shared/rules/derivedId";
+
+function membershipOf({ business, member }: Seat): Membership {
+  return { businessId: business.id, businessName: business.name, memberId: member.id, role: member.role };
+}
+
+export async function meOf(db: Db, user: User): Promise<Me> {
+  const seats = (await seatsOf(db, user)).sort((a, b) => a.business.name.localeCompare(b.business.name));
+  return {
+    user,
+    memberships: seats.filter(({ member }) => member.active && member.userId === user.id).map(membershipOf),
+    invitations: seats.filter(({ member }) => isInvited(member)).map(membershipOf),
+  };
+}
+
+export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: NewBusiness): Promise<void> {
+  // Derived, so that if a restore loses the business, the changes on its founder's phone still name the right member.
+  const id = derivedId(settings.id, user.id);
+  const owner: Member = {
+    type: "member",
+    id,
+    userId: user.id,
+    email: user.email,
+    name: ownerName,
+    role: "owner",
+    areaIds: [],
+    active: true,
+  };
+  return db.transaction(async (tx) => {
+    const isNew = await insertBusiness(tx, settings.id);
+    await editBook(tx, settings.id, async (book) => {
+      if (isNew) book.put([{ ...NEW_BUSINESS, ...settings }, owner]);
+      else if (!(await book.get("member", id))) throw new ApiError("forbidden", "Another business has this id.");
+    });
+  });
+}
+
+/** Either answer is safe to repeat. */
+export async function answerInvitation(db: Db, user: User, businessId: Id, accept: boolean): Promise<void> {
+  const noInvitation = new ApiError("notFound", "There is no invitation for you from this business.");
+  if (!(await seatsOf(db, user)).some(({ business }) => business.id === businessId)) throw noInvitation;
+  await editBook(db, businessId, async (book) => {
+    const team = await book.members();
+    const joined = team.find((member) => member.userId === user.id);
+    const invited = team.find((member) => isInvited(member) && member.email === user.email);
+    if (invited && !accept) book.put([{ ...invited, active: false }]);
+    else if (invited && !joined) book.put([{ ...invited, userId: user.id }]);
+    else if (accept && !joined?.active) throw noInvitation;
+  });
+}
+
+/** The member's name stays on what they recorded, since the books are the businesses'. */
+export function deleteAccount(db: Db, user: User): Promise<void> {
+  return db.transaction(async (tx) => {
+    for (const seat of await seatsOf(tx, user)) {
+      await editBook(tx, seat.business.id, async (book) => {
+        const { userId, email, ...member } = (await book.get("member", seat.member.id)) ?? seat.member;
+        book.put([{ ...member, active: false }]);
+        if (!(await book.members()).some((other) => isWorking(other) && can(other, "manage")))
+          throw new ApiError("lastOwner");
+      });
+    }
+    await deleteUser(tx, user.id);
+  });
+}

@@ -1,0 +1,50 @@
+import { Router, type Request } from "express";
+import { z } from "zod";
+import type { Chores } from "@/server/chores";
+import { admitMember, idInHeader } from "@/server/http/guards";
+import { parse, readJson } from "@/server/http/input";
+import { sendInvitations } from "@/server/mail/invitations";
+import type { Services } from "@/server/services";
+import type { Access } from "@/server/storage/access";
+import { noteSync } from "@/server/storage/devices";
+import { pageJson } from "@/server/sync/page";
+import { pull } from "@/server/sync/pull";
+import { push } from "@/server/sync/push";
+import {
+  BUSINESS_HEADER,
+  DEVICE_HEADER,
+  MAX_CHANGES_PER_PUSH,
+  MAX_PUSH_BYTES,
+  pullQuerySchema,
+  pushSchema,
+} from "@/shared/protocol";
+
+/** Counts before it reads, or a million empty changes would each be described as wrong. */
+const countedPushSchema = z.object({ changes: z.array(z.any()).max(MAX_CHANGES_PER_PUSH) }).pipe(pushSchema);
+
+export function syncRoutes(services: Services, chores: Chores): Router {
+  const { db, feed, clock } = services;
+
+  async function admitDevice(request: Request, writes: boolean): Promise<Access> {
+    const access = await admitMember(services, request, { writes, evenIfInactive: writes });
+    const deviceId = access.deviceIsStale && idInHeader(request, DEVICE_HEADER);
+    if (deviceId) await noteSync(db, access, deviceId, clock());
+    return access;
+  }
+
+  return Router()
+    .post("/sync/push", async (request, response) => {
+      const access = await admitDevice(request, true);
+      const { changes } = await readJson(request, countedPushSchema, MAX_PUSH_BYTES);
+      response.json(await push(services, access, changes));
+      if (changes.some(({ name }) => name === "member.invite" || name === "member.edit")) chores.soon(sendInvitations);
+    })
+    .get("/sync/pull", async (request, response) => {
+      const { since, wait } = parse(pullQuerySchema, request.query);
+      // Watching starts before anything is read, so that no commit falls between the reading and the waiting.
+      const watch = feed.watch(idInHeader(request, BUSINESS_HEADER) ?? "", wait * 1000);
+      response.once("close", watch.stop);
+      const page = await pull(db, () => admitDevice(request, false), since, watch);
+      response.type("json").send(pageJson(page, clock()));
+    });
+}

@@ -1,0 +1,49 @@
+import type { Id } from "@/shared/primitives";
+import type { LockedBook } from "./lockedBook";
+import type { RecordCache } from "./recordCache";
+import type { RecordRow } from "./recordRows";
+
+interface Move {
+  id: Id;
+  fromAreaId: Id | null;
+  toAreaId: Id | null;
+}
+
+export function movedClients(cache: RecordCache): Move[] {
+  return cache.changed.flatMap(({ record, stored }) => {
+    if (record.type !== "client" || !stored) return [];
+    const toAreaId = record.areaId ?? null;
+    return stored.areaId === toAreaId ? [] : [{ id: record.id, fromAreaId: stored.areaId, toAreaId }];
+  });
+}
+
+/** Tells the area's collectors, and nobody else, to drop the client. */
+export function departureOf(clientId: Id, areaId: Id, stamp: number): RecordRow {
+  return { type: "departure", id: `${clientId} ${areaId}`, stamp, areaId, body: clientId };
+}
+
+const RESTAMP = `
+  with loans as materialized (
+    select loan.id, moved.area_id
+    from unnest($2::text[], $3::text[]) as moved (client_id, area_id)
+    join records loan on loan.client_id = moved.client_id and loan.business_id = $1
+  ), under as materialized (
+    select *, $4::bigint + row_number() over (order by loan_id, type desc, id) as stamp
+    from (
+      select 'loan' as type, id, id as loan_id, area_id from loans
+      union all
+      select 'entry', entry.id, loans.id, loans.area_id
+      from loans join records entry on entry.loan_id = loans.id and entry.business_id = $1
+    ) found
+  ), restamped as (
+    update records set area_id = under.area_id, stamp = under.stamp
+    from under where records.id = under.id and records.type = under.type and records.business_id = $1
+  )
+  update businesses set counter = $4::bigint + (select count(*) from under) where id = $1 returning counter`;
+
+/** Stamps the clients' loans and entries anew, so that the new area's phones get the whole history. Returns the counter. */
+export async function restampUnder({ tx, businessId }: LockedBook, moved: Move[], counter: number): Promise<number> {
+  const values = [businessId, moved.map((move) => move.id), moved.map((move) => move.toAreaId), counter];
+  const [business] = await tx.rows<{ counter: number }>(RESTAMP, values);
+  return business.counter;
+}

@@ -1,0 +1,99 @@
+import { userInfo } from "node:os";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+import { createSealer, type Sealer } from "./sealing";
+
+export const SERVER_APPLICATION = "ronda-server";
+
+// Counters and counts stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** SQL on the sync path, which each connection parses and plans once. */
+export interface Statement {
+  name: string;
+  text: string;
+}
+
+/** The pool, or one transaction on it. */
+export interface Db {
+  orm: NodePgDatabase;
+  sealer: Sealer;
+  rows<Row>(statement: Statement | string, values?: unknown[]): Promise<Row[]>;
+  /** Inside a transaction, the work simply joins it. */
+  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+}
+
+export interface Database extends Db {
+  pool: pg.Pool;
+}
+
+export function connectionConfig(databaseUrl: string, application = SERVER_APPLICATION): pg.ClientConfig {
+  // As psql does for an address with no user. pg looks only at $USER, which services often lack.
+  if (!new URL(databaseUrl).username) pg.defaults.user ??= userInfo().username;
+  return {
+    connectionString: databaseUrl,
+    application_name: application,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    connectionTimeoutMillis: 10_000,
+    // Compiling takes longer than any of these queries runs.
+    options: "-c jit=off",
+    // A copy of the server that vanishes must not keep a business locked, nor a request wait for ever.
+    ...(application === SERVER_APPLICATION && { idle_in_transaction_session_timeout: 60_000, query_timeout: 120_000 }),
+  };
+}
+
+function over(client: pg.Pool | pg.PoolClient, sealer: Sealer): Omit<Db, "transaction"> {
+  return {
+    orm: drizzle({ client, casing: "snake_case" }),
+    sealer,
+    rows: async (statement, values) =>
+      (await client.query(typeof statement === "string" ? { text: statement, values } : { ...statement, values })).rows,
+  };
+}
+
+export function openDatabase(
+  { databaseUrl, dataKey }: { databaseUrl: string; dataKey: Buffer },
+  application?: string,
+): Database {
+  const sealer = createSealer(dataKey);
+  const pool = new pg.Pool(connectionConfig(databaseUrl, application));
+  // A lost connection fails its own query and leaves the pool. Unheard, the event would end the process.
+  pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
+
+  async function transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const tx: Db = { ...over(client, sealer), transaction: (inner) => inner(tx) };
+    let broken = false;
+    try {
+      await client.query("begin");
+      const result = await work(tx);
+      await client.query("commit");
+      return result;
+    } catch (error) {
+      await client.query("rollback").catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return { ...over(pool, sealer), pool, transaction };
+}
+
+/** Whether PostgreSQL was out of reach, shutting down or out of room, so that the same request may work later. */
+export function isOutage(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  if (error instanceof pg.DatabaseError) return /^(08|53|57|3D|40|25006)/.test(error.code ?? "");
+  if (error instanceof AggregateError) return error.errors.some(isOutage);
+  if ("syscall" in error) return true;
+  // pg gives these no code.
+  return (
+    /^(Connection terminated|timeout e|Query read timeout|Client has encountered)/.test(error.message) ||
+    isOutage(error.cause)
+  );
+}
+
+export function isDatabaseFailure(error: unknown): boolean {
+  return error instanceof pg.DatabaseError || isOutage(error);
+}

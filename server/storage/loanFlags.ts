@@ -1,0 +1,37 @@
+import type { Id } from "@/shared/primitives";
+import type { Loan } from "@/shared/records";
+import type { LockedBook } from "./lockedBook";
+import type { Slot } from "./recordCache";
+
+const SET_FLAGS = {
+  name: "set-loan-flags",
+  text: `
+    update records
+    set live_since = case when id = any($3) then coalesce(live_since, $5) end, cancelled = id = any($4)
+    where id = any($2) and type = 'loan' and business_id = $1
+      and (live_since is not null, cancelled) <> (id = any($3), id = any($4))`,
+};
+
+/**
+ * The loan that a record may have closed or reopened. A payment is taken at its receipt's word, so two phones that
+ * finish a loan between them leave it flagged open: it then only comes early in a full copy.
+ */
+function loanInDoubt({ record, stored }: Slot): Id | undefined {
+  if (record.type === "loan") return stored && record.id;
+  if (record.type !== "entry" || record.kind === "visit") return undefined;
+  return record.kind === "payment" && !stored && record.receipt.balance > 0 ? undefined : record.loanId;
+}
+
+export async function updateLoanFlags(book: LockedBook, stamp: number): Promise<void> {
+  const loans: Loan[] = [];
+  for (const id of new Set(book.cache.changed.map(loanInDoubt))) {
+    const loan = id && (await book.get("loan", id));
+    if (loan) loans.push(loan);
+  }
+  if (loans.length === 0) return;
+
+  const open = await book.openAmong(loans);
+  const cancelled: Id[] = [];
+  for (const { id } of loans) if (await book.isCancelled(id)) cancelled.push(id);
+  await book.tx.rows(SET_FLAGS, [book.businessId, loans.map((loan) => loan.id), [...open], cancelled, stamp]);
+}

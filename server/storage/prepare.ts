@@ -1,0 +1,28 @@
+import path from "node:path";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import { randomId } from "@/server/secrets";
+import { OperatorError } from "@/server/settings";
+import { connectionConfig } from "./database";
+import { serverState } from "./schema";
+
+const MIGRATION_LOCK = 0x726f6e64;
+
+/** Brings the schema up to date, one copy of the server at a time, and refuses a key other than the data's. */
+export async function prepareDatabase(databaseUrl: string, keyId: string): Promise<void> {
+  const client = new pg.Client(connectionConfig(databaseUrl, "ronda-migrations")).on("error", () => {});
+  await client.connect().catch((error: Error & { code?: string }) => {
+    throw new OperatorError(`Cannot use the PostgreSQL database in DATABASE_URL: ${error.message || error.code}.`);
+  });
+  try {
+    const orm = drizzle({ client, casing: "snake_case" });
+    await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
+    await migrate(orm, { migrationsFolder: path.join(__dirname, "migrations") });
+    await orm.insert(serverState).values({ epoch: randomId(), keyId }).onConflictDoNothing();
+    const [state] = await orm.select().from(serverState);
+    if (state.keyId !== keyId) throw new OperatorError("DATA_KEY is not the key that this database is sealed with.");
+  } finally {
+    await client.end();
+  }
+}

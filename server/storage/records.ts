@@ -1,0 +1,53 @@
+import { and, eq, gt, isNull, sql } from "drizzle-orm";
+import type { Id } from "@/shared/primitives";
+import type { Business, RecordOf, RecordType } from "@/shared/records";
+import type { Db } from "./database";
+import { jsonFrom, recordFrom } from "./recordRows";
+import { businesses, records } from "./schema";
+
+const BATCH_ROWS = 1000;
+
+export async function findRecord<Type extends RecordType>(
+  db: Db,
+  businessId: Id,
+  type: Type,
+  id: Id,
+): Promise<RecordOf<Type> | undefined> {
+  const [row] = await db.orm
+    .select({ body: records.body })
+    .from(records)
+    .where(and(eq(records.businessId, businessId), eq(records.type, type), eq(records.id, id)));
+  return row && recordFrom<Type>(db, row.body);
+}
+
+export async function listBusinesses(db: Db): Promise<Business[]> {
+  const rows = await db.orm
+    .select({ body: records.body })
+    .from(businesses)
+    .innerJoin(records, and(eq(records.id, businesses.id), eq(records.type, "business")));
+  return rows.map((row) => recordFrom<"business">(db, row.body));
+}
+
+/** The JSON of every record of a type, in batches. No connection is held while the reader is busy with one. */
+export async function* allJsonOf(db: Db, businessId: Id, type: RecordType): AsyncGenerator<string[]> {
+  const inBusiness = eq(records.businessId, businessId);
+  const select = () => db.orm.select({ id: records.id, body: records.body }).from(records);
+  // Entries are reached through their loans, a few of which hold as many rows as a batch.
+  const [walked, limit] = type === "entry" ? (["loan", 50] as const) : [type, BATCH_ROWS];
+  for (let after = ""; ;) {
+    const rows = await select()
+      .where(and(inBusiness, isNull(records.loanId), eq(records.type, walked), gt(records.id, after)))
+      .orderBy(records.id)
+      .limit(limit);
+    if (rows.length === 0) return;
+    const ids = rows.map((row) => row.id);
+    const batch =
+      type === "entry"
+        ? await select()
+            .where(and(inBusiness, sql`${records.loanId} in ${ids}`))
+            .orderBy(records.loanId, records.stamp)
+        : rows;
+    yield batch.map((row) => jsonFrom(db, row.body));
+    after = ids[ids.length - 1];
+  }
+}
