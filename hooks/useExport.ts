@@ -1,16 +1,19 @@
+import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 import { deliverFile } from "@/lib/device/files";
 import type { OutputFile } from "@/lib/documents/file";
+import { makePdf } from "@/lib/documents/makePdf";
 import type { Progress } from "@/lib/documents/progress";
-import type { BookStore } from "@/lib/store/types";
+import type { ExportJob } from "@/lib/documents/reports";
+import { toast } from "@/lib/overlays";
 import { useBookStore } from "./useBookStore";
 
-export type MakeFile = (store: BookStore, progress: Progress) => Promise<OutputFile>;
+export type MakeFile = (job: ExportJob) => Promise<OutputFile>;
 
 export interface Export {
   /** The share done, while it runs. */
   progress: number | undefined;
-  /** Makes the file and hands it to the user. Rejects when that fails, but not when it is cancelled. */
+  /** Makes the file and hands it to the user, or tells them that it failed, on whichever screen they are by then. */
   run(make: MakeFile): Promise<void>;
   cancel(): void;
 }
@@ -24,6 +27,7 @@ interface Job {
 const useJobs = create<Record<string, Job | undefined>>(() => ({}));
 
 export function useExport(name: string): Export {
+  const { t } = useTranslation();
   const store = useBookStore();
   const job = useJobs((jobs) => jobs[name]);
 
@@ -37,11 +41,11 @@ export function useExport(name: string): Export {
     };
     try {
       report(0);
-      const file = await make(store, report);
+      const file = await make({ store, progress: report, draw: (content, drawn) => makePdf(content, store, drawn) });
       report(1);
       await deliverFile(file);
-    } catch (error) {
-      if (!stop.signal.aborted) throw error;
+    } catch {
+      if (!stop.signal.aborted) toast(t("documents.failed"), "danger");
     } finally {
       useJobs.setState({ [name]: undefined });
     }

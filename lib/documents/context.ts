@@ -1,7 +1,8 @@
 import { translator, type Translate } from "@/lib/i18n";
 import type { Book, BookStore } from "@/lib/store/types";
 import { createFormat, type Format } from "@/shared/format";
-import type { Day, Id, Instant } from "@/shared/primitives";
+import type { Cents, Day, Id, Instant } from "@/shared/primitives";
+import type { Fact } from "./slip";
 
 /** What every document is worded from. */
 export interface DocumentContext extends Pick<Book, "business" | "me" | "members" | "areas" | "clients"> {
@@ -15,6 +16,10 @@ export function documentContext(store: Pick<BookStore, "book" | "now" | "today">
   const { business, me, members, areas, clients } = store.book();
   const wording = { t: translator(business.language), format: createFormat(business) };
   return { business, me, members, areas, clients, now: store.now(), today: store.today(), ...wording };
+}
+
+export function moneyFacts({ format }: DocumentContext): (label: string, cents: Cents) => Fact {
+  return (label, cents) => ({ label, value: format.money(cents) });
 }
 
 /** A member's or an area's name, or nothing when there is none. */

@@ -1,5 +1,4 @@
 import { isPremium } from "@/shared/plan";
-import type { Cents } from "@/shared/primitives";
 import {
   receiptNumberOf,
   STANDARD_RECEIPT,
@@ -10,7 +9,7 @@ import {
   type ReceiptFigures,
   type ReceiptTemplate,
 } from "@/shared/records";
-import { nameIn, type DocumentContext } from "./context";
+import { moneyFacts, nameIn, type DocumentContext } from "./context";
 import { present, type Fact, type Slip } from "./slip";
 
 /** Whom and what a slip is about. */
@@ -82,7 +81,7 @@ export function receiptSlip(
   const { toPrincipal, toInterest, toCharges = 0, extra = 0, stillDue, balance, nextDue } = payment.receipt;
   const credit = payment.amount - toPrincipal - toInterest - toCharges;
   const shows = (field: ReceiptField): boolean => !template.hiddenFields.includes(field);
-  const money = (label: string, cents: Cents): Fact => ({ label, value: format.money(cents) });
+  const money = moneyFacts(context);
   const mistake = awaitsOwner(payment) ? t("documents.receipt.mistake") : undefined;
 
   const who = present([

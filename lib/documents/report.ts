@@ -1,6 +1,6 @@
 import type { Id } from "@/shared/primitives";
 import { mapInTurns, type Progress } from "./progress";
-import { present, type Fact } from "./slip";
+import type { Fact } from "./slip";
 
 /** A full-page document, already worded. */
 export interface Report {
@@ -41,6 +41,8 @@ export interface Table {
   title?: string;
   columns: ColumnLayout[];
   rowCount: number;
+  /** In points. */
+  minRowHeight?: number;
   /** Wording a long table takes a while, so it is left until the table is drawn. */
   rows(progress: Progress): Promise<TableRow[]>;
 }
@@ -54,11 +56,12 @@ export interface Column<Item> extends ColumnLayout {
 export function tableOf<Item>(table: {
   title?: string;
   items: readonly Item[];
-  columns: (Column<Item> | false)[];
-  isVoided?: (item: Item) => boolean;
+  columns: Column<NoInfer<Item>>[];
+  withoutTotals?: boolean;
+  minRowHeight?: number;
+  isVoided?: (item: NoInfer<Item>) => boolean;
 }): Table {
-  const { title, items, isVoided } = table;
-  const columns = present(table.columns);
+  const { title, items, columns, withoutTotals, minRowHeight, isVoided } = table;
   const rowOf = (item: Item, index: number): TableRow => ({
     cells: columns.map((column) => column.cell(item, index)),
     look: isVoided?.(item) ? "voided" : undefined,
@@ -67,11 +70,11 @@ export function tableOf<Item>(table: {
     kind: "table",
     title,
     columns,
+    minRowHeight,
     rowCount: items.length,
     async rows(progress) {
       const rows = await mapInTurns(items, rowOf, progress);
-      if (columns.some(({ total }) => total))
-        rows.push({ cells: columns.map(({ total }) => total ?? ""), look: "total" });
+      if (!withoutTotals) rows.push({ cells: columns.map(({ total }) => total ?? ""), look: "total" });
       return rows;
     },
   };

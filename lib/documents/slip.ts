@@ -23,7 +23,7 @@ export interface Slip {
   fileName: string;
 }
 
-export function filledSections(slip: Slip): Fact[][] {
+export function filledSections(slip: Pick<Slip, "sections">): Fact[][] {
   return slip.sections.filter((facts) => facts.length > 0);
 }
 

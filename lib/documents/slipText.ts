@@ -8,7 +8,7 @@ function factLine({ label, value, strong }: Fact): string {
 }
 
 /** The slip as a message for a chat app. */
-export function slipText(slip: Slip): string {
+export function slipText(slip: Omit<Slip, "fileName">): string {
   const paragraphs = [
     [bold(slip.business), slip.header],
     [

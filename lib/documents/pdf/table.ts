@@ -40,10 +40,10 @@ export async function drawTable(flow: Flow, table: Table, progress: Progress): P
   const pens = pensAt(flow.pdf, SIZE * scale);
   const inset = PADDING.across * scale;
 
-  const layOut = (cells: string[], pen: Pen) => {
+  const layOut = (cells: string[], pen: Pen, minHeight = 0) => {
     const wrapped = cells.map((cell, index) => wrap(cell, pen, widths[index] - 2 * inset));
     const lineCount = wrapped.reduce((most, lines) => Math.max(most, lines.length), 1);
-    return { wrapped, pen, height: lineCount * lineHeight(pen) + 2 * PADDING.down };
+    return { wrapped, pen, height: Math.max(minHeight, lineCount * lineHeight(pen) + 2 * PADDING.down) };
   };
   const draw = ({ wrapped, pen, height }: ReturnType<typeof layOut>): void => {
     let x = flow.span.x + inset;
@@ -68,7 +68,7 @@ export async function drawTable(flow: Flow, table: Table, progress: Progress): P
     draw(headings);
   };
   const drawRow = ({ cells, look }: TableRow): void => {
-    const row = layOut(cells, pens[look ?? "plain"]);
+    const row = layOut(cells, pens[look ?? "plain"], table.minRowHeight);
     if (flow.makeRoom(row.height)) drawHeadings();
     if (look === "total") flow.rule(0.8, INKS.text);
     else flow.rule(0.3, INKS.rule);

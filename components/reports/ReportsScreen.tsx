@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  AreaFilter,
+  CollectorFilter,
+  Columns,
+  ErrorState,
+  FilterBar,
+  LoadingState,
+  Notice,
+  PeriodFilter,
+  Screen,
+  Section,
+} from "@/components/ui";
+import { useBook } from "@/hooks/useBook";
+import { useBookQuery } from "@/hooks/useBookQuery";
+import { useFormat } from "@/hooks/useFormat";
+import { usePeriod } from "@/hooks/usePeriod";
+import { readSummary } from "@/lib/documents/reports/collections";
+import type { Id } from "@/shared/primitives";
+import { ExportRow } from "./ExportRow";
+import { CollectedCards, SummaryLists, TotalsTables } from "./SummarySections";
+
+export function ReportsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const complete = useBook((book) => book.complete);
+  const { period, setPeriod, range } = usePeriod("thisMonth");
+  const [areaId, setAreaId] = useState<Id>();
+  const [collectorId, setCollectorId] = useState<Id>();
+  const selection = { range, areaId, collectorId };
+  const query = useBookQuery(["report", selection], (store) => readSummary(store, selection), {
+    enabled: complete,
+    keepPrevious: true,
+  });
+
+  function content(): ReactElement {
+    const summary = query.data;
+    if (!complete) return <LoadingState message={t("reports.incomplete")} />;
+    if (query.error) return <ErrorState onRetry={query.refetch} />;
+    if (!summary) return <LoadingState />;
+    return (
+      <>
+        <CollectedCards summary={summary} />
+        <Section title={t("reports.files.title")}>
+          <Columns>
+            <ExportRow file="collectionsPdf" selection={selection} />
+            <ExportRow file="collectionsCsv" selection={selection} />
+            <ExportRow file="loansCsv" selection={selection} />
+          </Columns>
+        </Section>
+        <SummaryLists summary={summary} />
+        {collectorId && <Notice message={t("reports.balance.ofRoute")} />}
+        <TotalsTables summary={summary} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t("reports.title")} subtitle={format.range(range)}>
+      <FilterBar>
+        <PeriodFilter value={period} onChange={setPeriod} />
+        <AreaFilter value={areaId} onChange={setAreaId} />
+        <CollectorFilter value={collectorId} onChange={setCollectorId} />
+      </FilterBar>
+      {content()}
+    </Screen>
+  );
+}
