@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { PrinterLink } from "@/lib/printer/link";
 
 /** What a store hands over for a purchase. Only the server's verifier decides what it is worth. */
 export interface Purchase {
@@ -36,4 +37,5 @@ export interface Services {
   billing?: Billing;
   AdSlot?: AdSlot;
   pushChannel?: PushChannel;
+  printer?: PrinterLink;
 }

@@ -10,6 +10,7 @@ import { IconButton } from "./Button";
 import { AboveKeyboard } from "./Keyboard";
 import { Column, Row } from "./Layout";
 import { OverlayOutlet } from "./OverlayOutlet";
+import { SlideIn } from "./SlideIn";
 import { Text } from "./Text";
 
 export interface SheetProps {
@@ -35,10 +36,18 @@ function OpenSheet({ onClose, title, subtitle, footer, dirty, scroll = true, chi
   const close = (): void => (dirty ? askToDiscard(onClose) : onClose());
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={close}
+    >
       <AboveKeyboard style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xl }]}>
         <Backdrop onPress={close} />
-        <View
+        <SlideIn
+          from="bottom"
           onAccessibilityEscape={close}
           style={[styles.sheet, wide && styles.floating, { paddingBottom: insets.bottom }]}
         >
@@ -66,7 +75,7 @@ function OpenSheet({ onClose, title, subtitle, footer, dirty, scroll = true, chi
             <View style={[styles.shrink, styles.body]}>{children}</View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </SlideIn>
       </AboveKeyboard>
       <OverlayOutlet />
     </Modal>

@@ -1,0 +1,96 @@
+import { CommonActions, type NavigationAction } from "expo-router/react-navigation";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, StyleSheet, View } from "react-native";
+import { ReminderScheduler } from "@/components/inbox/ReminderScheduler";
+import { PremiumRenewal } from "@/components/plan/PremiumRenewal";
+import { Backdrop } from "@/components/ui/Backdrop";
+import { SlideIn } from "@/components/ui/SlideIn";
+import { colors, widths } from "@/constants/theme";
+import { FrameContext } from "@/context/FrameContext";
+import { useSession } from "@/hooks/useSession";
+import { useWide } from "@/hooks/useWide";
+import { pathOf } from "@/lib/navigation";
+import { Banners } from "./Banners";
+import { Drawer } from "./Drawer";
+import { SyncBadge } from "./SyncBadge";
+
+interface FrameProps {
+  routeNames: string[];
+  currentName: string;
+  dispatch: (action: NavigationAction) => void;
+  children: ReactNode;
+}
+
+/** What surrounds every screen of an open book: the drawer, the sync badge and the banners. */
+export function Frame({ routeNames, currentName, dispatch, children }: FrameProps): ReactElement {
+  const { t } = useTranslation();
+  const ready = useSession((session) => session.phase === "ready");
+  const wide = useWide();
+  const [menuOpen, setMenuOpen] = useState(false);
+  if (menuOpen && (wide || !ready)) setMenuOpen(false);
+  const closeMenu = (): void => setMenuOpen(false);
+
+  const frame = useMemo(
+    () =>
+      ready ? { openMenu: wide ? undefined : () => setMenuOpen(true), badge: <SyncBadge />, banners: <Banners /> } : {},
+    [ready, wide],
+  );
+
+  // One action, so that a form with typed text can hold back all of it.
+  function openSection(path: string): void {
+    closeMenu();
+    if (path === pathOf(currentName)) return;
+    const names = [...new Set(["/home", path])].flatMap((wanted) =>
+      routeNames.filter((name) => pathOf(name) === wanted),
+    );
+    dispatch(CommonActions.reset({ routes: names.map((name) => ({ name })) }));
+  }
+
+  const drawer = ready && (
+    <Drawer
+      routeNames={routeNames}
+      currentPath={pathOf(currentName)}
+      onOpen={openSection}
+      onClose={wide ? undefined : closeMenu}
+    />
+  );
+
+  return (
+    <View style={styles.frame}>
+      {ready && <ReminderScheduler />}
+      {ready && <PremiumRenewal />}
+      {wide && drawer && <View style={styles.drawer}>{drawer}</View>}
+      <View role="main" style={styles.screens}>
+        <FrameContext value={frame}>{children}</FrameContext>
+      </View>
+      {menuOpen && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          supportedOrientations={["portrait", "landscape"]}
+          aria-label={t("ui.menu")}
+          onRequestClose={closeMenu}
+        >
+          <Backdrop onPress={closeMenu} />
+          <SlideIn from="left" style={styles.drawer}>
+            {drawer}
+          </SlideIn>
+        </Modal>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: "row", backgroundColor: colors.page },
+  screens: { flex: 1 },
+  drawer: {
+    width: widths.drawer,
+    height: "100%",
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

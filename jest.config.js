@@ -1,0 +1,14 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ["<rootDir>/test/phone"],
+  testMatch: ["**/*.test.ts?(x)"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  // These are published as ES modules or untranspiled source.
+  transformIgnorePatterns: [
+    "/node_modules/(?!react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|gifted-charts-core|nanoid|@noble|@exodus|@point-of-sale)",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+});
+
+module.exports = { projects: ["android", "ios"].map(project), testTimeout: 120_000 };
