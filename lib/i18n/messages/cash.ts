@@ -180,11 +180,11 @@ export const cashBook = {
   },
   part: {
     interest: { en: "Interest collected", es: "Interés cobrado", pt: "Juros recebidos" },
-    charges: { en: "Late charges collected", es: "Recargos por mora cobrados", pt: "Encargos de atraso recebidos" },
+    charges: { en: "Late charges collected", es: "Cargos por mora cobrados", pt: "Encargos por atraso recebidos" },
     renewed: { en: "Earned in renewals", es: "Ganado en renovaciones", pt: "Ganho em renovações" },
     lost: {
       en: "Principal written off or cancelled",
-      es: "Capital condonado o cancelado",
+      es: "Capital castigado o cancelado",
       pt: "Capital baixado ou cancelado",
     },
     spent: cash.sum.expense,

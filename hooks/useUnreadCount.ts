@@ -1,0 +1,6 @@
+import { useInbox } from "./useInbox";
+
+export function useUnreadCount(): number {
+  const { unread } = useInbox();
+  return unread.reminders + unread.messages;
+}
