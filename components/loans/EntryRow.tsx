@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Column, ListRow, Pill, Row, Text } from "@/components/ui";
+import { useBook } from "@/hooks/useBook";
+import type { MoneyEntry } from "@/shared/records";
+import { PendingPill } from "./PendingPill";
+
+interface EntryRowProps {
+  entry: MoneyEntry;
+  title: string;
+  lines: (string | undefined)[];
+  value?: string;
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+/** One entry of a loan with what has become of it. It opens the client's copy, where there is one. */
+export function EntryRow({ entry, title, lines, value, action, children }: EntryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const unsent = useBook((book) => book.unsentIds.has(entry.id));
+  const hasSlip = "amount" in entry && entry.kind !== "opening";
+  return (
+    <Column gap={6}>
+      <ListRow
+        title={title}
+        subtitle={lines.filter(Boolean).join("\n")}
+        value={value}
+        trailing={action}
+        onPress={hasSlip ? () => router.push(`/receipts/${entry.loanId}/${entry.id}`) : undefined}
+      />
+      {entry.voidedAt && (
+        <Row wrap>
+          <Pill tone="danger" icon="ban-outline" label={t("documents.voided")} />
+          <Text variant="small">{entry.voidReason}</Text>
+        </Row>
+      )}
+      {children}
+      {unsent && <PendingPill />}
+    </Column>
+  );
+}
