@@ -4,6 +4,7 @@ import { onShutdown, runProgram } from "@/server/lifecycle";
 import { createLog } from "@/server/log";
 import { OperatorError, readSettings } from "@/server/settings";
 import { startServer } from "@/server/start";
+import { seedDemo } from "./demo";
 import { startMailbox, type Message } from "./mailbox";
 import { serveMailbox } from "./mailboxPage";
 import { startMetro } from "./metro";
@@ -39,7 +40,11 @@ runProgram(async () => {
   // No draining: Metro's sockets stay open for as long as a tab does.
   onShutdown(async () => {});
 
+  const logins = await seedDemo({ url: server.url, mailbox });
   await startMetro(metroPort);
   isReady = true;
   console.log(`\nRonda (app and API)  ${appUrl}\nMailbox              http://localhost:${mailboxPort}\n`);
+  console.log("Test logins of the invented demo business. Their codes appear here and in the mailbox.");
+  for (const { email, role } of logins) console.log(`  ${role.padEnd(19)}${email}`);
+  console.log("Any other address starts a business of its own.\n");
 });
