@@ -14,9 +14,25 @@ const PRODUCTS: (Omit<LoanTerms, "startDate" | "skipHolidays"> & { age: number }
   { ...QUOTED, principal: 1_000_000_00, agreedInterest: 200_000_00, frequency: "daily", count: 40, age: 26 },
   { ...QUOTED, principal: 800_000_00, agreedInterest: 160_000_00, frequency: "weekly", count: 8, age: 35 },
   { ...QUOTED, principal: 300_000_00, agreedInterest: 60_000_00, frequency: "daily", count: 30, age: 6 },
-  { method: "declining", ratePct: "5", ratePeriod: "month", principal: 3_000_000_00, frequency: "biweekly", count: 10, age: 70 },
+  {
+    method: "declining",
+    ratePct: "5",
+    ratePeriod: "month",
+    principal: 3_000_000_00,
+    frequency: "biweekly",
+    count: 10,
+    age: 70,
+  },
   { ...QUOTED, principal: 1_500_000_00, agreedInterest: 300_000_00, frequency: "daily", count: 60, age: 47 },
-  { method: "compound", ratePct: "36", ratePeriod: "year", principal: 4_000_000_00, frequency: "monthly", count: 12, age: 100 },
+  {
+    method: "compound",
+    ratePct: "36",
+    ratePeriod: "year",
+    principal: 4_000_000_00,
+    frequency: "monthly",
+    count: 12,
+    age: 100,
+  },
 ];
 
 /** How many days ago some clients stopped paying, by their place in the book. */
@@ -38,7 +54,11 @@ function loanHistory(borrower: Borrower, terms: LoanTerms, today: Day): Change[]
   const { clientId, index, ownerId, collectorId } = borrower;
   const dueDates = dueDatesOf(terms, NO_HOLIDAYS);
   const handedOver = { memberId: ownerId, day: terms.startDate, tender: "cash" as const };
-  const made = change("loan.create", { id: newId(), clientId, terms, dueDates, handedOver }, { at: during(terms.startDate, index) });
+  const made = change(
+    "loan.create",
+    { id: newId(), clientId, terms, dueDates, handedOver },
+    { at: during(terms.startDate, index) },
+  );
   const file = fileOfNewLoan(made, ownerId);
 
   const missesOne = (seq: number): boolean => seq < terms.count - 1 && (seq + index) % 11 === 7;
@@ -48,7 +68,11 @@ function loanHistory(borrower: Borrower, terms: LoanTerms, today: Day): Change[]
       const amount = replayFile(file, paidOn).amountDue;
       const tender = index % 9 === 4 ? "transfer" : "cash";
       const receiptNo = borrower.nextReceiptNo();
-      return payInto(file, { amount, paidOn, collectorId, tender, receiptPrefix: "DEMO", receiptNo }, during(paidOn, index));
+      return payInto(
+        file,
+        { amount, paidOn, collectorId, tender, receiptPrefix: "DEMO", receiptNo },
+        during(paidOn, index),
+      );
     });
   return [made, ...payments];
 }

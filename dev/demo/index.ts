@@ -22,14 +22,26 @@ async function fillBook(site: Site, owner: Actor): Promise<void> {
     await owner.save([change("area.save", { id: areaId, name: round.area })]);
     const collectorId = newId();
     const lendingLimit = round === ROUNDS[0] ? 1_000_000_00 : undefined;
-    await addMember(site, owner, { id: collectorId, role: "collector", areaIds: [areaId], lendingLimit, ...round.collector });
+    await addMember(site, owner, {
+      id: collectorId,
+      role: "collector",
+      areaIds: [areaId],
+      lendingLimit,
+      ...round.collector,
+    });
     changes.push(change("cash.record", { kind: "float", memberId: collectorId, day: today, amount: 200_000_00 }));
 
     for (const name of round.clients) {
       const clientId = newId();
       const { details, position } = inventedDetails(name, index, round.centre);
       changes.push(
-        change("client.create", { id: clientId, ...details, areaId, collectorId, routeOrder: index * ROUTE_ORDER_STEP }),
+        change("client.create", {
+          id: clientId,
+          ...details,
+          areaId,
+          collectorId,
+          routeOrder: index * ROUTE_ORDER_STEP,
+        }),
         change("client.pin", { id: clientId, ...position }),
         ...historyOf({ clientId, index: index++, ownerId, collectorId, nextReceiptNo: () => ++receiptNo }, today),
       );
@@ -43,7 +55,11 @@ async function fillBook(site: Site, owner: Actor): Promise<void> {
 export async function seedDemo(site: Site): Promise<{ email: string; role: Role }[]> {
   const user = await signIn(site, OWNER.email);
   if (user.me.memberships.length === 0) {
-    const owner = await createBusiness(user, { name: "La Esquina (invented demo)", ownerName: OWNER.name, timeZone: TIME_ZONE });
+    const owner = await createBusiness(user, {
+      name: "La Esquina (invented demo)",
+      ownerName: OWNER.name,
+      timeZone: TIME_ZONE,
+    });
     await owner.call("POST", "/billing/purchase", { proof: `dev-${newId()}` });
     await fillBook(site, owner);
   }

@@ -12,8 +12,20 @@ export const ROUNDS = [
     collector: { email: "collector1@example.com", name: "Diego Salcedo" },
     centre: { lat: 4.6, lng: -74.08 },
     clients: [
-      "Inés Muñoz Peña", "Rosa Elvira Cárdenas", "Julián Restrepo", "Marleny Ospina", "Óscar Iván Beltrán", "Yolanda Cifuentes", "Héctor Fabio Loaiza",
-      "Luz Dary Montoya", "Wilson Arévalo", "Nubia Carvajal", "Fernando Gaitán", "María del Pilar Echeverría de la Torre", "Álvaro Sepúlveda", "Gloria Amparo Niño",
+      "Inés Muñoz Peña",
+      "Rosa Elvira Cárdenas",
+      "Julián Restrepo",
+      "Marleny Ospina",
+      "Óscar Iván Beltrán",
+      "Yolanda Cifuentes",
+      "Héctor Fabio Loaiza",
+      "Luz Dary Montoya",
+      "Wilson Arévalo",
+      "Nubia Carvajal",
+      "Fernando Gaitán",
+      "María del Pilar Echeverría de la Torre",
+      "Álvaro Sepúlveda",
+      "Gloria Amparo Niño",
     ],
   },
   {
@@ -21,16 +33,38 @@ export const ROUNDS = [
     collector: { email: "collector2@example.com", name: "Camila Duarte" },
     centre: { lat: 4.63, lng: -74.12 },
     clients: [
-      "João da Conceição", "Blanca Nelly Rincón", "Edgar Pineda", "Sandra Milena Toro", "Ramiro Cuéllar", "Inês Figueiredo", "Jairo Bermúdez",
-      "Consuelo Vanegas", "Néstor Ibáñez", "Adriana Lizarazo", "Gustavo Peñaloza", "Teresa Caicedo",
+      "João da Conceição",
+      "Blanca Nelly Rincón",
+      "Edgar Pineda",
+      "Sandra Milena Toro",
+      "Ramiro Cuéllar",
+      "Inês Figueiredo",
+      "Jairo Bermúdez",
+      "Consuelo Vanegas",
+      "Néstor Ibáñez",
+      "Adriana Lizarazo",
+      "Gustavo Peñaloza",
+      "Teresa Caicedo",
     ],
   },
 ];
 
-const TRADES = ["Fruit stall", "Bakery", "Barber's shop", "Shoe repair", "Lunch counter", "Phone accessories", "Tailor"];
+const TRADES = [
+  "Fruit stall",
+  "Bakery",
+  "Barber's shop",
+  "Shoe repair",
+  "Lunch counter",
+  "Phone accessories",
+  "Tailor",
+];
 
 /** Spread on a spiral, so that the map shows a round. */
-export function inventedDetails(name: string, index: number, centre: Position): { details: ClientDetails; position: Position } {
+export function inventedDetails(
+  name: string,
+  index: number,
+  centre: Position,
+): { details: ClientDetails; position: Position } {
   const distance = 0.003 + (index % 4) * 0.0009;
   return {
     details: {
@@ -40,6 +74,9 @@ export function inventedDetails(name: string, index: number, centre: Position): 
       addressText: `Calle ${10 + index} # ${4 + (index % 9)}-${12 + index * 3}`,
       notes: `${TRADES[index % TRADES.length]}. An invented client.`,
     },
-    position: { lat: centre.lat + distance * Math.sin(index * 0.43), lng: centre.lng + distance * Math.cos(index * 0.43) },
+    position: {
+      lat: centre.lat + distance * Math.sin(index * 0.43),
+      lng: centre.lng + distance * Math.cos(index * 0.43),
+    },
   };
 }

@@ -36,5 +36,8 @@ it("keeps the day of a payment that was taken last night and sent this morning, 
   const loanId = await newLoan();
   await pay(loanId, COLLECTOR, { paidOn: "2027-03-09" }, { at: "2027-03-10T01:30:00.000Z" });
   await pay(loanId, COLLECTOR, { paidOn: "2028-01-01" }, { at: "2028-01-01T15:00:00.000Z" });
-  expect(book.all("entry").map(({ paidOn, flags }) => [paidOn, flags])).toEqual([["2027-03-09", undefined], [TODAY, ["futureDate"]]]);
+  expect(book.all("entry").map(({ paidOn, flags }) => [paidOn, flags])).toEqual([
+    ["2027-03-09", undefined],
+    [TODAY, ["futureDate"]],
+  ]);
 });

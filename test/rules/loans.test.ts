@@ -25,7 +25,9 @@ describe("a collector who may lend", () => {
     expect((await client(COLLECTOR, { areaId: undefined })).reason).toBe("outsideYourAreas");
     const { id } = await client(COLLECTOR);
     expect((await submit(COLLECTOR, "client.edit", { id, patch: { areaId: null } })).reason).toBe("outsideYourAreas");
-    expect((await submit(COLLECTOR, "loan.edit", { id: await newLoan(), ...scheduled({ principal: 10_00 }) })).reason).toBe("notAllowed");
+    expect(
+      (await submit(COLLECTOR, "loan.edit", { id: await newLoan(), ...scheduled({ principal: 10_00 }) })).reason,
+    ).toBe("notAllowed");
   });
 });
 
@@ -75,7 +77,11 @@ describe("editing a loan", () => {
   it("replaces the opening amount and says what changed", async () => {
     const { book, client, lend, submit } = openOffice();
     const { id } = await lend((await client()).id, OWNER, { alreadyPaid: { amount: 220_00, day: TODAY } });
-    const edit = await submit(OWNER, "loan.edit", { id, ...scheduled({ principal: 2000_00 }), alreadyPaid: { amount: 440_00, day: TODAY } });
+    const edit = await submit(OWNER, "loan.edit", {
+      id,
+      ...scheduled({ principal: 2000_00 }),
+      alreadyPaid: { amount: 440_00, day: TODAY },
+    });
     expect(edit.audit[0].details.changed).toEqual({ principal: [1000_00, 2000_00], alreadyPaid: [220_00, 440_00] });
     expect(replayFile(book.file(id)).balance).toBe(2200_00 - 440_00);
   });
@@ -98,6 +104,10 @@ it("undoes an import but keeps a client who has borrowed since", async () => {
   for (const clientId of [stays, goes]) await lend(clientId, OWNER, { importId });
   const later = await lend(stays);
   await submit(OWNER, "import.undo", { id: importId });
-  const standing = (type) => book.all(type).filter((record) => !record.deletedAt).map((record) => record.id);
+  const standing = (type) =>
+    book
+      .all(type)
+      .filter((record) => !record.deletedAt)
+      .map((record) => record.id);
   expect([standing("client"), standing("loan")]).toEqual([[stays], [later.id]]);
 });

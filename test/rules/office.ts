@@ -13,7 +13,17 @@ export const NORTH = "north-id";
 export const SOUTH = "south-id";
 
 export function scheduled(given = {}) {
-  const terms = { principal: 1000_00, ratePct: "1", ratePeriod: "day", method: "flat", frequency: "daily", count: 10, startDate: TODAY, skipHolidays: false, ...given };
+  const terms = {
+    principal: 1000_00,
+    ratePct: "1",
+    ratePeriod: "day",
+    method: "flat",
+    frequency: "daily",
+    count: 10,
+    startDate: TODAY,
+    skipHolidays: false,
+    ...given,
+  };
   return { terms, dueDates: dueDatesOf(terms, NO_HOLIDAYS) };
 }
 
@@ -21,9 +31,26 @@ export const handedOverBy = (memberId) => ({ memberId, day: TODAY, tender: "cash
 
 /** A free business with an Owner, and a collector of the north who may lend up to 2,000.00. */
 export function openOffice() {
-  const member = (id, role, rest) => ({ type: "member", id, userId: id, email: `${role}@example.com`, name: role, role, active: true, areaIds: [], ...rest });
+  const member = (id, role, rest) => ({
+    type: "member",
+    id,
+    userId: id,
+    email: `${role}@example.com`,
+    name: role,
+    role,
+    active: true,
+    areaIds: [],
+    ...rest,
+  });
   const book = new MemoryBook([
-    { ...NEW_BUSINESS, id: "business-id", name: "Test", currencySymbol: "$", language: "en", timeZone: "America/Bogota" },
+    {
+      ...NEW_BUSINESS,
+      id: "business-id",
+      name: "Test",
+      currencySymbol: "$",
+      language: "en",
+      timeZone: "America/Bogota",
+    },
     { type: "area", id: NORTH, name: "North" },
     { type: "area", id: SOUTH, name: "South" },
     member(OWNER, "owner"),
@@ -38,15 +65,38 @@ export function openOffice() {
     book.put(outcome.accepted ? outcome.records : await recordsOfRefusal(outcome, submission));
     return { ...outcome, changeId: made.id, id: body.id ?? made.id };
   }
-  const client = (by = OWNER, rest = {}) => submit(by, "client.create", { id: newId(), name: "Inés", areaId: NORTH, routeOrder: 0, ...rest });
-  const lend = (clientId, by = OWNER, rest = {}) => submit(by, "loan.create", { id: newId(), clientId, ...scheduled(), handedOver: handedOverBy(by), ...rest });
+  const client = (by = OWNER, rest = {}) =>
+    submit(by, "client.create", { id: newId(), name: "Inés", areaId: NORTH, routeOrder: 0, ...rest });
+  const lend = (clientId, by = OWNER, rest = {}) =>
+    submit(by, "loan.create", { id: newId(), clientId, ...scheduled(), handedOver: handedOverBy(by), ...rest });
   const pay = (loanId, by = COLLECTOR, rest = {}, envelope = {}) =>
-    submit(by, "payment.take", {
-      loanId, amount: 110_00, paidOn: TODAY, allocation: "both", covers: 1, collectorId: by, tender: "cash", loanRevision: 0, receiptPrefix: "AAAA", receiptNo: 1,
-      receipt: { toPrincipal: 100_00, toInterest: 10_00, balance: 990_00, stillDue: 0 }, ...rest,
-    }, envelope);
+    submit(
+      by,
+      "payment.take",
+      {
+        loanId,
+        amount: 110_00,
+        paidOn: TODAY,
+        allocation: "both",
+        covers: 1,
+        collectorId: by,
+        tender: "cash",
+        loanRevision: 0,
+        receiptPrefix: "AAAA",
+        receiptNo: 1,
+        receipt: { toPrincipal: 100_00, toInterest: 10_00, balance: 990_00, stillDue: 0 },
+        ...rest,
+      },
+      envelope,
+    );
   const renew = (loanId, by = OWNER, principal = 2000_00) =>
-    submit(by, "loan.renew", { id: newId(), loanId, balance: 1000_00, ...scheduled({ principal }), handedOver: handedOverBy(by) });
+    submit(by, "loan.renew", {
+      id: newId(),
+      loanId,
+      balance: 1000_00,
+      ...scheduled({ principal }),
+      handedOver: handedOverBy(by),
+    });
   const newLoan = async () => (await lend((await client()).id)).id;
 
   return { book, submit, client, lend, pay, renew, newLoan };
