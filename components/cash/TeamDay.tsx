@@ -2,9 +2,8 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, Card, Column, InsetAmounts, List, ListRow, Pill, Row, Section, Text } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
-import { useBookQuery } from "@/hooks/useBookQuery";
 import { useFormat } from "@/hooks/useFormat";
-import { cashDayOf, readUnconfirmed, stateOf } from "@/lib/cash/cashDay";
+import { cashDayOf, stateOf } from "@/lib/cash/cashDay";
 import { headlineRows, nameOf } from "@/lib/cash/statement";
 import type { CashRecords } from "@/lib/store/types";
 import { can, isWorking } from "@/shared/permissions";
@@ -34,7 +33,7 @@ export function TeamDay({ records, day, picker }: Props): ReactElement {
         .sort((a, b) => (a.member.role + a.member.name).localeCompare(b.member.role + b.member.name)),
     [members, records, day],
   );
-  const { data: unconfirmed = [] } = useBookQuery(["unconfirmedCloses"], readUnconfirmed);
+  const unconfirmed = useBook((book) => book.unconfirmedCloses);
   const otherDays = unconfirmed.filter((close) => close.day !== day).slice(0, UNCONFIRMED_SHOWN);
 
   return (

@@ -87,7 +87,7 @@ function Share({ row: { id, loanId, clientName, amount, about } }: { row: Figure
     <Card white>
       <ListRow
         leading={<Avatar name={clientName} />}
-        title={clientName || t("home.list.formerClient")}
+        title={clientName}
         subtitle={details().filter(Boolean).join(" · ")}
         value={format.money(amount)}
         onPress={() => router.push(isPayment ? `/receipts/${loanId}/${id}` : `/loans/${loanId}`)}

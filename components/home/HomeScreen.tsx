@@ -15,40 +15,30 @@ import { useBook } from "@/hooks/useBook";
 import { useBookQuery } from "@/hooks/useBookQuery";
 import { useFormat } from "@/hooks/useFormat";
 import { usePeriod } from "@/hooks/usePeriod";
-import { useSyncStatus } from "@/hooks/useSyncStatus";
+import { useSession } from "@/hooks/useSession";
 import { useToday } from "@/hooks/useToday";
 import { readSnapshot } from "@/lib/dashboard/period";
 import { can } from "@/shared/permissions";
-import type { Id } from "@/shared/primitives";
-import type { Member } from "@/shared/records";
+import type { Day, Id } from "@/shared/primitives";
 import { Dashboard } from "./Dashboard";
 import { NoClients, NoLoans } from "./GettingStarted";
 
 export function HomeScreen(): ReactElement {
-  const { me, isEmpty } = useBook((book) => ({ me: book.me, isEmpty: book.clients.size === 0 }));
-  return (
-    <Frame>
-      <AdBanner />
-      <Figures me={me} hasClients={!isEmpty} />
-    </Frame>
-  );
-}
-
-/** Apart, so that the sync status, which changes with every request, draws nothing else again. */
-function Frame({ children }: { children: ReactElement[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { syncNow } = useSyncStatus();
+  const today = useToday();
+  const syncNow = useSession((session) => session.syncNow);
   return (
-    <Screen title={t("home.title")} subtitle={format.longDay(useToday())} onRefresh={syncNow}>
-      {children}
+    <Screen title={t("home.title")} subtitle={format.longDay(today)} onRefresh={syncNow}>
+      <AdBanner />
+      <Figures today={today} />
     </Screen>
   );
 }
 
-function Figures({ me, hasClients }: { me: Member; hasClients: boolean }): ReactElement {
+function Figures({ today }: { today: Day }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const me = useBook((book) => book.me);
   const readsAll = can(me, "readAll");
   const { period, setPeriod, range } = usePeriod(readsAll ? "last30" : "last7");
   const [areaId, setAreaId] = useState<Id>();
@@ -60,7 +50,7 @@ function Figures({ me, hasClients }: { me: Member; hasClients: boolean }): React
   if (!data) return error ? <ErrorState onRetry={refetch} /> : <LoadingState />;
   // A business whose clients have all paid and left still has its past to show.
   const neverLent = data.range.to === data.today && data.totals.length === 0 && data.book.loans.size === 0;
-  if (neverLent && data.book.complete) return hasClients ? <NoLoans /> : <NoClients me={me} />;
+  if (neverLent && data.book.complete) return data.book.clients.size > 0 ? <NoLoans /> : <NoClients me={me} />;
 
   return (
     <>

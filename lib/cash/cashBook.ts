@@ -1,10 +1,10 @@
-import type { BookStore } from "@/lib/store/types";
+import type { BookStore, CloseHeading } from "@/lib/store/types";
 import { cashLineOfChange } from "@/shared/cashLines";
 import { addDays, FIRST_DAY, isWithin } from "@/shared/days";
 import { sumTotals } from "@/shared/digest";
 import type { DayTotal } from "@/shared/digest/types";
 import type { Cents, Day, DayRange, Id } from "@/shared/primitives";
-import type { CashClose, CashEntry, CashEntryKind, CashLine, CashLineKind } from "@/shared/records";
+import type { CashEntry, CashEntryKind, CashLine, CashLineKind } from "@/shared/records";
 import { handedIn } from "./cashDay";
 import { BAG_SIGN, effectOnBag } from "./sums";
 
@@ -12,7 +12,7 @@ export const FLOWS = ["putIn", "takenOut", "collected", "lent", "refunded", "spe
 export const PROFIT_PARTS = ["interest", "charges", "renewed", "lost", "spent", "miscounted"] as const;
 
 export interface CountedClose {
-  close: CashClose;
+  close: CloseHeading;
   day: Day;
   /** Handed in − expected, with the adjustments. */
   difference: Cents;
@@ -45,7 +45,7 @@ const sum = (amounts: Cents[]): Cents => amounts.reduce((total, amount) => total
  * Counts are set against the day as it stands now. Against the frozen lines, a payment entered by mistake would be
  * lost twice: once as a short count, and again when it is voided.
  */
-function withDifferences(closes: CashClose[], { totals, entries, held }: Sources): CountedClose[] {
+function withDifferences(closes: CloseHeading[], { totals, entries, held }: Sources): CountedClose[] {
   const expected = new Map<string, Cents>();
   const add = (day: Day, memberId: Id, amount: Cents) =>
     expected.set(day + memberId, (expected.get(day + memberId) ?? 0) + amount);
@@ -88,7 +88,7 @@ function addUp(sources: Sources, closes: CountedClose[], range: DayRange): Pick<
 }
 
 export async function readCashBook(store: BookStore, range: DayRange): Promise<CashBook> {
-  const records = await store.cashRecords({ from: FIRST_DAY, to: range.to });
+  const records = await store.cashHeadings({ from: FIRST_DAY, to: range.to });
   // Each count needs its own day's totals. Before the first one, whole months will do.
   const byDayFrom = records.closes.reduce((first, { day }) => (day < first ? day : first), range.from);
   const totals = await Promise.all([store.totalsBefore(byDayFrom), store.dayTotals({ from: byDayFrom, to: range.to })]);

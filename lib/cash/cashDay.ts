@@ -1,6 +1,5 @@
-import type { BookStore, CashRecords } from "@/lib/store/types";
+import type { BookStore, CashRecords, CloseHeading } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
-import { addDays } from "@/shared/days";
 import type { Cents, Day, Id } from "@/shared/primitives";
 import type { CashClose, CashEntry } from "@/shared/records";
 import { effectOnBag, passesThroughBag, sumsOf, type CashSums } from "./sums";
@@ -46,7 +45,7 @@ export function stateOf({ closed }: CashDay): CashDayState {
 }
 
 /** The member's count stands until the Owner says what reached them. */
-export function handedIn(close: CashClose): Cents {
+export function handedIn(close: CloseHeading): Cents {
   return close.confirmed?.received ?? close.counted;
 }
 
@@ -95,13 +94,6 @@ export async function readCashOfDay(store: BookStore, day: Day): Promise<CashRec
   const range = { from: day, to: day };
   const [lines, records] = await Promise.all([store.cashLines(range), store.cashRecords(range)]);
   return { lines, ...records };
-}
-
-/** Recent closes that wait for the Owner, newest first. Older ones are in the cash book. */
-export async function readUnconfirmed(store: BookStore): Promise<CashClose[]> {
-  const today = store.today();
-  const { closes } = await store.cashRecords({ from: addDays(today, -60), to: today });
-  return closes.filter((close) => !close.confirmed).sort((a, b) => (a.id < b.id ? 1 : -1));
 }
 
 /** Freezes the lines that the count was checked against. */

@@ -38,6 +38,7 @@ export interface FigureQuery extends BookFilter, DayRange {
   figure: Figure;
 }
 
+type Visit = (file: LoanFile) => void;
 type OnProgress = (share: number) => void;
 
 /** These are not made of movements within the period, so they are listed loan by loan. */
@@ -56,21 +57,23 @@ function todayRows(store: BookStore, figure: TodayFigure, filter: BookFilter, to
   return figure in ROUTE_FIGURES ? rows : rows.sort(largestFirst);
 }
 
-/** A loan that was open on a day has either moved since, or is open still. */
-async function eachLoanOpenSince(
-  store: BookStore,
-  from: Day,
-  visit: (file: LoanFile) => void,
-  onProgress?: OnProgress,
-): Promise<void> {
-  const seen = new Set<Id>();
-  await store.scanLoans({ from, to: LAST_DAY }, (files, done, total) => {
+function eachLoanMoved(store: BookStore, range: DayRange, visit: Visit, onProgress?: OnProgress): Promise<void> {
+  return store.scanLoans(range, (files, done, total) => {
     files.forEach(visit);
-    for (const { loan } of files) seen.add(loan.id);
     onProgress?.(done / total);
   });
-  for (const { id, closed } of store.book().loans.values()) {
-    const file = closed || seen.has(id) ? undefined : await store.loanFile(id);
+}
+
+/** A loan that was open on a day has either moved since, or is open still. */
+async function eachLoanOpenSince(store: BookStore, from: Day, visit: Visit, onProgress?: OnProgress): Promise<void> {
+  const unseen = new Set(store.book().loans.keys());
+  const visitMoved: Visit = (file) => {
+    unseen.delete(file.loan.id);
+    visit(file);
+  };
+  await eachLoanMoved(store, { from, to: LAST_DAY }, visitMoved, onProgress);
+  for (const id of unseen) {
+    const file = await store.loanFile(id);
     if (file) visit(file);
   }
 }
@@ -81,12 +84,11 @@ async function periodRows(
   query: FigureQuery,
   onProgress?: OnProgress,
 ): Promise<FigureRow[]> {
-  const { clients, members } = store.book();
-  const scope = scopeOf(query, members);
+  const scope = scopeOf(query, store.book().members);
   const rows: FigureRow[] = [];
 
   function addRow({ loan }: LoanFile, id: Id, totals: DayTotal[], about: FigureRow["about"]): void {
-    const { name = "", areaId, collectorId } = clients.get(loan.clientId) ?? {};
+    const { name = "", areaId, collectorId } = store.client(loan.clientId) ?? {};
     const placed = totals.map((total) => ({ ...total, areaId, collectorId }));
     const amount = isOfBalance(figure)
       ? balanceMovement(placed, query, scope)[figure]
@@ -112,10 +114,7 @@ async function periodRows(
     await eachLoanOpenSince(store, query.from, addLoan, onProgress);
     return rows.sort(largestFirst);
   }
-  await store.scanLoans(query, (files, done, total) => {
-    files.forEach(addMovements);
-    onProgress?.(done / total);
-  });
+  await eachLoanMoved(store, query, addMovements, onProgress);
   const dayOfRow = ({ about }: FigureRow): Day => ("line" in about ? about.line.day : "");
   return rows.sort((a, b) => (dayOfRow(a) === dayOfRow(b) ? largestFirst(a, b) : dayOfRow(a) < dayOfRow(b) ? 1 : -1));
 }

@@ -121,7 +121,6 @@ export const home = {
       es: "Vuelve para elegir otro período, zona o cobrador.",
       pt: "Volte para escolher outro período, área ou cobrador.",
     },
-    formerClient: { en: "Deleted client", es: "Cliente eliminado", pt: "Cliente excluído" },
     late_one: { en: "{{count}} day late", es: "{{count}} día de mora", pt: "{{count}} dia de atraso" },
     late_other: { en: "{{count}} days late", es: "{{count}} días de mora", pt: "{{count}} dias de atraso" },
     paidOf: { en: "{{paid}} of {{all}} paid", es: "{{paid}} de {{all}} pagadas", pt: "{{paid}} de {{all}} pagas" },
