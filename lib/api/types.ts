@@ -17,21 +17,21 @@ import type { Business } from "@/shared/records";
 
 /** Every call of the server's API. Each throws an ApiError. */
 export interface Api {
-  config(): Promise<RemoteConfig>;
+  config(signal?: AbortSignal): Promise<RemoteConfig>;
   requestCode(email: string, language: Language): Promise<void>;
   signIn(email: string, code: string): Promise<SignedIn>;
   signOut(refreshToken: string): Promise<void>;
 
-  me(): Promise<Me>;
+  me(signal?: AbortSignal): Promise<Me>;
   createBusiness(business: NewBusiness): Promise<Me>;
   answerInvitation(businessId: Id, answer: "accept" | "decline"): Promise<Me>;
   deleteAccount(): Promise<void>;
 
-  registerDevice(device: NewDevice): Promise<void>;
-  push(changes: readonly Change[]): Promise<PushReply>;
+  registerDevice(device: NewDevice, signal?: AbortSignal): Promise<void>;
+  push(changes: readonly Change[], signal?: AbortSignal): Promise<PushReply>;
   pull(query: { since?: string; wait?: number }, signal?: AbortSignal): Promise<PullPage>;
-  uploadPicture(key: Id, picture: Picture): Promise<void>;
-  picture(key: Id): Promise<Picture>;
+  uploadPicture(key: Id, picture: Picture, signal?: AbortSignal): Promise<void>;
+  picture(key: Id, signal?: AbortSignal): Promise<Picture>;
 
   audit(query: AuditQuery): Promise<AuditPage>;
   devices(): Promise<TeamDevice[]>;

@@ -24,6 +24,9 @@ export interface Picture {
   bytes: Uint8Array;
 }
 
+/** A close without its frozen lines, which are most of its weight. */
+export type CloseHeading = Omit<CashClose, "lines">;
+
 export interface RejectedChange {
   change: Change;
   reason: Refusal;
@@ -46,6 +49,7 @@ export interface Book {
   loans: ReadonlyMap<Id, LoanSummary>;
   /** Those still waiting for the Owner. */
   held: readonly HeldChange[];
+  unconfirmedCloses: readonly CloseHeading[];
   notices: readonly Notice[];
   imports: readonly ImportBatch[];
   unsent: readonly Change[];
@@ -86,6 +90,9 @@ export interface BookStore {
   forgetRejected(changeIds: readonly Id[]): Promise<void>;
   setPreference(name: string, value: unknown): Promise<void>;
 
+  /** Also a deleted one, whose payments still need a name in reports. */
+  client(clientId: Id): Client | undefined;
+  /** Also a deleted one, which the other reads leave out. */
   loanFile(loanId: Id): Promise<LoanFile | undefined>;
   loanFilesOf(clientId: Id): Promise<LoanFile[]>;
   /** Summaries of every loan, closed ones included. */
@@ -101,6 +108,8 @@ export interface BookStore {
   /** Reads loan files, so it is for a day or a few. */
   cashLines(range: DayRange): Promise<CashRecords["lines"]>;
   cashRecords(range: DayRange): Promise<Omit<CashRecords, "lines">>;
+  /** Cheap over any range. */
+  cashHeadings(range: DayRange): Promise<{ entries: CashEntry[]; closes: CloseHeading[] }>;
   /** From the device if it is there, else fetched and kept. Undefined when it cannot be had now. */
   picture(key: Id): Promise<Picture | undefined>;
 }

@@ -1,0 +1,7 @@
+import type { BookRecord } from "@/shared/records";
+
+export type RecordName = Pick<BookRecord, "type" | "id">;
+
+export function recordKey({ type, id }: RecordName): string {
+  return `${type}/${id}`;
+}

@@ -1,0 +1,58 @@
+import type { Queued } from "@/lib/store/outbox";
+import type { Replica } from "@/lib/store/replica";
+import type { Change } from "@/shared/changes";
+import type { PushReply } from "@/shared/protocol";
+import type { Refusal } from "@/shared/rules";
+
+/** Stores the server's answer to a push in one transaction. */
+export function acknowledge(replica: Replica, { results, epoch, counter, serverTime }: PushReply): Promise<void> {
+  const { marks, outbox, overlay } = replica;
+  return replica.transact(async () => {
+    if ((marks.value.epoch ?? epoch) !== epoch) {
+      // The server was restored from a backup, and may have lost anything that it once accepted or held.
+      await outbox.sendAgain(() => true);
+      for (const { acceptedAt, ...queued } of outbox.queue.all())
+        if (acceptedAt !== undefined) outbox.queue.put(queued);
+      marks.update({ counter: 0, resending: true });
+    }
+    marks.update({ epoch, serverTime });
+
+    const kept: Change[] = [];
+    const refused: Queued[] = [];
+    for (const result of results) {
+      const queued = outbox.queue.get(result.id);
+      if (!queued || result.status === "waiting") continue;
+      if (result.status === "accepted") {
+        outbox.queue.put({ ...queued, acceptedAt: counter });
+        outbox.rejected.delete(result.id);
+      } else {
+        listAsRejected(replica, queued.change, result.reason, result.held);
+        refused.push(queued);
+      }
+      if (result.status === "accepted" || result.held) kept.push(queued.change);
+    }
+    await overlay.lift(refused);
+    await outbox.sent.append(kept, serverTime);
+    await settleAccepted(replica);
+  });
+}
+
+/** For a change so large that the server will not read it, which would otherwise hold up all the others. */
+export function giveUpOn(replica: Replica, queued: Queued): Promise<void> {
+  return replica.transact(() => {
+    listAsRejected(replica, queued.change, "malformed", false);
+    return replica.overlay.lift([queued]);
+  });
+}
+
+function listAsRejected({ outbox }: Replica, change: Change, reason: Refusal, held: boolean): void {
+  outbox.queue.delete(change.id);
+  outbox.rejected.put({ change, reason, held });
+}
+
+/** Accepted changes leave the queue once a pull has brought their records, whichever reply came first. */
+export async function settleAccepted({ marks, outbox: { queue }, overlay }: Replica): Promise<void> {
+  const pulled = queue.all().filter(({ acceptedAt = Infinity }) => acceptedAt <= marks.value.counter);
+  for (const { change } of pulled) queue.delete(change.id);
+  await overlay.lift(pulled);
+}
