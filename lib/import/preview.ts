@@ -1,7 +1,7 @@
 import { mapInTurns, type Progress } from "@/lib/documents/progress";
+import type { BookStore } from "@/lib/store/types";
 import type { LoanSummary } from "@/shared/digest/types";
 import { replayLoan, type Calendar, type LoanEvent } from "@/shared/lending";
-import { FREE_CLIENT_LIMIT, FREE_LOAN_LIMIT } from "@/shared/plan";
 import type { Cents, Day, Id } from "@/shared/primitives";
 import { clientDetailsSchema, type Client } from "@/shared/records";
 import { derivedId } from "@/shared/rules/derivedId";
@@ -21,11 +21,17 @@ export interface Destination {
   loans: readonly Pick<LoanSummary, "id" | "clientId" | "principal" | "startDate" | "frequency" | "closed">[];
 }
 
+export async function destinationOf(store: BookStore): Promise<Destination> {
+  const loans = await store.allLoans();
+  const { business, calendar, clients } = store.book();
+  return { businessId: business.id, today: store.today(), calendar, clients, loans };
+}
+
 export interface PreviewRow {
   number: number;
   /** Shared by all the rows of one person, with the details of them all. */
   client: ClientRow & { id: Id; isNew: boolean };
-  loan?: ImportedLoan & { id: Id; overdue: Cents; daysLate: number };
+  loan?: ImportedLoan & { id: Id; overdue: Cents; daysLate: number; sameAsRow?: number };
   /** False when the book already has what the row holds. */
   isNew: boolean;
 }
@@ -66,6 +72,7 @@ export async function previewOf(
   const people = new People(businessId, clients.values());
   const clientsOfFile = new Map<Id, PreviewRow["client"]>();
   const repeats = new Map<string, number>();
+  const firstRows = new Map<string, number>();
 
   function previewRow({ number, client: details, loan: loanRow }: BookRow): PreviewRow | RowProblem {
     const loan = loanRow && loanOf(loanRow, calendar);
@@ -91,10 +98,12 @@ export async function previewOf(
     // What is paid is no part of the id, so the same book saved a week later adds nothing either.
     const likeness = `${likenessOf(client.id, loan.terms)} ${loan.terms.count}`;
     const id = derivedId("loan", likeness, String(countUp(repeats, likeness)));
+    const sameAsRow = firstRows.get(likeness);
+    firstRows.set(likeness, sameAsRow ?? number);
     const opening: LoanEvent[] =
       loan.paid > 0 ? [{ id, kind: "opening", amount: loan.paid, paidOn: today, paidAt: "" }] : [];
     const { overdueAmount: overdue, daysLate } = replayLoan({ ...loan.terms, dueDates: loan.dueDates }, opening, today);
-    return { number, client, loan: { ...loan, id, overdue, daysLate }, isNew: true };
+    return { number, client, loan: { ...loan, id, overdue, daysLate, sameAsRow }, isNew: true };
   }
 
   const results = await mapInTurns(reading.rows, previewRow, progress);
@@ -114,6 +123,7 @@ export interface PreviewTotals {
   overdueLoans: number;
   newClients: number;
   newLoans: number;
+  newRows: number;
 }
 
 export function totalsOf(rows: readonly PreviewRow[]): PreviewTotals {
@@ -131,29 +141,6 @@ export function totalsOf(rows: readonly PreviewRow[]): PreviewTotals {
     overdueLoans: sum((loan) => Math.sign(loan.overdue)),
     newClients: clients.filter((client) => client.isNew).length,
     newLoans: rows.filter((row) => row.loan && row.isNew).length,
+    newRows: rows.filter((row) => row.isNew).length,
   };
-}
-
-export interface Room {
-  clients: number;
-  loans: number;
-}
-
-export function roomInFreePlan(clientCount: number, loans: Iterable<Pick<LoanSummary, "closed">>): Room {
-  return {
-    clients: Math.max(0, FREE_CLIENT_LIMIT - clientCount),
-    loans: Math.max(0, FREE_LOAN_LIMIT - [...loans].filter((loan) => !loan.closed).length),
-  };
-}
-
-/** The rows from the top that there is room for. A loan that is already repaid takes none. */
-export function rowsThatFit(rows: readonly PreviewRow[], room: Room): readonly PreviewRow[] {
-  const clients = new Set<Id>();
-  let loans = 0;
-  const overflow = rows.findIndex(({ client, loan, isNew }) => {
-    if (client.isNew) clients.add(client.id);
-    if (isNew && loan && loan.paid < loan.total) loans++;
-    return clients.size > room.clients || loans > room.loans;
-  });
-  return overflow < 0 ? rows : rows.slice(0, overflow);
 }

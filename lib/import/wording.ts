@@ -1,15 +1,32 @@
 import type { Translate } from "@/lib/i18n";
 import type { Format } from "@/shared/format";
 import { MAX_INSTALMENTS, MAX_RATE_PCT } from "@/shared/lending/terms";
-import { columnLetter, tidy } from "./cells";
+import { columnLetter, tidy, type Cell } from "./cells";
+import { readDay } from "./dates";
 import type { Columns } from "./fields";
 import { MAX_COLUMNS, MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_BYTES, type FileError } from "./fileError";
+import { readAmount } from "./numbers";
 import type { RowProblem } from "./problems";
-import type { Question } from "./questions";
+import type { Answers, Question, Topic } from "./questions";
 import type { Table } from "./table";
 
 const MEGABYTE = 1024 * 1024;
 const LONGEST_QUOTE = 60;
+const LONGEST_LIST = 12;
+
+export function quoted(cell: Cell = ""): string {
+  const text = tidy(cell);
+  return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+}
+
+export function listed(items: readonly Cell[]): string {
+  const shown = items.slice(0, LONGEST_LIST).join(", ");
+  return items.length > LONGEST_LIST ? `${shown} (+${items.length - LONGEST_LIST})` : shown;
+}
+
+export function wordCounts(clients: number, loans: number, t: Translate): Record<"clients" | "loans", string> {
+  return { clients: t("activity.clients", { count: clients }), loans: t("activity.loans", { count: loans }) };
+}
 
 export function limitsIn(format: Format): Record<"rows" | "columns" | "megabytes" | "unpacked", string> {
   return {
@@ -28,6 +45,43 @@ export function wordQuestion({ topic, example, row }: Question, t: Translate): s
   return t(`importer.question.${topic}`, { example, row });
 }
 
+/** An answer about notation shows what it would make of the question's example. */
+export function wordAnswer(
+  answer: NonNullable<Answers[Topic]>,
+  { example = "" }: Question,
+  t: Translate,
+  format: Format,
+): string {
+  switch (answer) {
+    case "dayFirst":
+    case "monthFirst":
+      return `${t(`importer.answer.${answer}`)}: ${format.day(readDay(example, answer) ?? "")}`;
+    case ",":
+    case ".":
+      return `${answer === "," ? t("importer.answer.comma") : t("importer.answer.point")}: ${format.money(readAmount(example, answer) ?? 0)}`;
+    case "percent":
+    case "fraction":
+      return format.percent(Number(example.replace(",", ".")) * (answer === "fraction" ? 100 : 1), 4);
+    case "daily":
+    case "weekly":
+    case "biweekly":
+    case "monthly":
+      return t(`loans.frequency.${answer}`);
+    case "day":
+    case "week":
+    case "month":
+    case "year":
+      return t(`loans.ratePeriod.${answer}`);
+    case "flat":
+    case "declining":
+    case "compound":
+    case "interest_only":
+      return t(`loans.method.${answer}`);
+    default:
+      return t(`importer.answer.${answer}`);
+  }
+}
+
 export function wordProblem(
   { row, field, cause }: RowProblem,
   { table, columns }: { table: Table; columns: Columns },
@@ -35,8 +89,7 @@ export function wordProblem(
   format: Format,
 ): { where: string; why: string } {
   const column = cause === "extraCells" ? undefined : columns[field];
-  const text = tidy(table.rows.find(({ number }) => number === row)?.cells[column ?? -1] ?? "");
-  const value = text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+  const value = quoted(table.rows.find(({ number }) => number === row)?.cells[column ?? -1]);
   return {
     where:
       column === undefined

@@ -64,3 +64,10 @@ export function staffingDrafts(areaId: Id, collectors: readonly Member[], chosen
 export function activeCollectors(members: readonly Member[]): Member[] {
   return members.filter((member) => member.active && member.role === "collector");
 }
+
+export function areaNames(areaIds: readonly Id[], areas: readonly { id: Id; name: string }[]): string {
+  return areas
+    .filter((area) => areaIds.includes(area.id))
+    .map((area) => area.name)
+    .join(", ");
+}

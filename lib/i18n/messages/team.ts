@@ -1,3 +1,201 @@
 import type { Messages } from "@/lib/i18n/types";
 
-export const team = {} satisfies Messages;
+export const team = {
+  title: { en: "Routes and Team", es: "Rutas y equipo", pt: "Rotas e equipe" },
+  tabs: {
+    routes: { en: "Routes", es: "Rutas", pt: "Rotas" },
+    clients: { en: "Assign", es: "Asignar", pt: "Atribuir" },
+    members: { en: "Team", es: "Equipo", pt: "Equipe" },
+  },
+  unrouted_one: {
+    en: "{{count}} due loan is on nobody's route",
+    es: "{{count}} préstamo por cobrar no está en ninguna ruta",
+    pt: "{{count}} empréstimo a cobrar não está em nenhuma rota",
+  },
+  unrouted_other: {
+    en: "{{count}} due loans are on nobody's route",
+    es: "{{count}} préstamos por cobrar no están en ninguna ruta",
+    pt: "{{count}} empréstimos a cobrar não estão em nenhuma rota",
+  },
+  unroutedHint: {
+    en: "{{amount}} is due from clients that no collector is sent to.",
+    es: "Hay {{amount}} por cobrar a clientes que ningún cobrador visita.",
+    pt: "Há {{amount}} a cobrar de clientes que nenhum cobrador visita.",
+  },
+  assignThem: { en: "Assign them", es: "Asignarlos", pt: "Atribuir" },
+  nobodysRoute: { en: "On nobody's route", es: "Sin ruta", pt: "Sem rota" },
+  area: {
+    title: { en: "Areas", es: "Zonas", pt: "Áreas" },
+    add: { en: "Add area", es: "Agregar zona", pt: "Adicionar área" },
+    edit: { en: "Edit area", es: "Editar zona", pt: "Editar área" },
+    empty: {
+      en: "A collector sees only the clients in their areas. Add one for each neighbourhood, market or route.",
+      es: "Un cobrador solo ve a los clientes de sus zonas. Agrega una por cada barrio, mercado o ruta.",
+      pt: "Um cobrador só vê os clientes das suas áreas. Adicione uma para cada bairro, feira ou rota.",
+    },
+    name: { en: "Area name", es: "Nombre de la zona", pt: "Nome da área" },
+    taken: {
+      en: "Another area has this name.",
+      es: "Otra zona ya tiene este nombre.",
+      pt: "Outra área já tem este nome.",
+    },
+    collectors: { en: "Collectors who work it", es: "Cobradores que la recorren", pt: "Cobradores que a atendem" },
+    noCollector: { en: "No collector", es: "Sin cobrador", pt: "Sem cobrador" },
+    save: { en: "Save area", es: "Guardar zona", pt: "Salvar área" },
+    delete: { en: "Delete area", es: "Eliminar zona", pt: "Excluir área" },
+  },
+  route: {
+    title: { en: "Collectors' routes", es: "Rutas de los cobradores", pt: "Rotas dos cobradores" },
+    empty: {
+      en: "Invite a collector and give them an area. Their route shows here.",
+      es: "Invita a un cobrador y dale una zona. Su ruta aparecerá aquí.",
+      pt: "Convide um cobrador e dê uma área a ele. A rota aparecerá aqui.",
+    },
+    visited: {
+      en: "{{done}} of {{stops}} stops done",
+      es: "{{done}} de {{stops}} paradas hechas",
+      pt: "{{done}} de {{stops}} paradas feitas",
+    },
+    collected: {
+      en: "{{collected}} of {{expected}}",
+      es: "{{collected}} de {{expected}}",
+      pt: "{{collected}} de {{expected}}",
+    },
+    noStops: { en: "No stops today", es: "Sin paradas hoy", pt: "Sem paradas hoje" },
+    open: { en: "Open route", es: "Ver ruta", pt: "Ver rota" },
+    handOver: { en: "Hand over", es: "Traspasar", pt: "Repassar" },
+  },
+  handOver: {
+    title: {
+      en: "Hand over the route of {{name}}",
+      es: "Traspasar la ruta de {{name}}",
+      pt: "Repassar a rota de {{name}}",
+    },
+    message: {
+      en: "Their areas and assigned clients pass to the collector you choose, and leave the phone of {{name}} when it next syncs.",
+      es: "Sus zonas y clientes asignados pasan al cobrador que elijas, y salen del teléfono de {{name}} en su próxima sincronización.",
+      pt: "As áreas e os clientes atribuídos passam para o cobrador que você escolher e saem do celular de {{name}} na próxima sincronização.",
+    },
+    to: { en: "To", es: "A", pt: "Para" },
+    choose: { en: "Choose a collector.", es: "Elige un cobrador.", pt: "Escolha um cobrador." },
+    nobody: {
+      en: "There is no other collector. Invite one first.",
+      es: "No hay otro cobrador. Invita a uno primero.",
+      pt: "Não há outro cobrador. Convide um primeiro.",
+    },
+    confirm: { en: "Hand over route", es: "Traspasar ruta", pt: "Repassar rota" },
+  },
+  assign: {
+    search: { en: "Search clients", es: "Buscar clientes", pt: "Buscar clientes" },
+    selectAll: { en: "Select all ({{number}})", es: "Elegir todos ({{number}})", pt: "Selecionar todos ({{number}})" },
+    clear: { en: "Clear", es: "Limpiar", pt: "Limpar" },
+    empty: { en: "No clients here", es: "No hay clientes aquí", pt: "Nenhum cliente aqui" },
+    emptyHint: {
+      en: "Change the search or the filters, or add clients first.",
+      es: "Cambia la búsqueda o los filtros, o agrega clientes primero.",
+      pt: "Mude a busca ou os filtros, ou cadastre clientes primeiro.",
+    },
+    open_one: { en: "Assign {{count}} client", es: "Asignar {{count}} cliente", pt: "Atribuir {{count}} cliente" },
+    open_other: { en: "Assign {{count}} clients", es: "Asignar {{count}} clientes", pt: "Atribuir {{count}} clientes" },
+    keep: { en: "Leave as it is", es: "Dejar como está", pt: "Deixar como está" },
+    anyCollector: { en: "Whoever works the area", es: "Quien recorra la zona", pt: "Quem atender a área" },
+    choose: {
+      en: "Choose an area or a collector.",
+      es: "Elige una zona o un cobrador.",
+      pt: "Escolha uma área ou um cobrador.",
+    },
+    needsArea: {
+      en: "Choose an area too: a collector cannot see clients who have none.",
+      es: "Elige también una zona: un cobrador no ve a los clientes sin zona.",
+      pt: "Escolha também uma área: um cobrador não vê clientes sem área.",
+    },
+    grant: {
+      en: "{{name}} will also work {{areas}}, and see all the clients there.",
+      es: "{{name}} también recorrerá {{areas}} y verá a todos sus clientes.",
+      pt: "{{name}} também atenderá {{areas}} e verá todos os clientes de lá.",
+    },
+    confirm: { en: "Assign", es: "Asignar", pt: "Atribuir" },
+  },
+  member: {
+    invite: { en: "Invite a member", es: "Invitar a un miembro", pt: "Convidar um membro" },
+    send: { en: "Send invitation", es: "Enviar invitación", pt: "Enviar convite" },
+    emailHint: {
+      en: "They sign in to Ronda with this address and accept the invitation there.",
+      es: "Inicia sesión en Ronda con este correo y acepta allí la invitación.",
+      pt: "A pessoa entra no Ronda com este e-mail e aceita o convite lá.",
+    },
+    you: { en: "You", es: "Tú", pt: "Você" },
+    invited: { en: "Invited", es: "Invitado", pt: "Convidado" },
+    inactive: { en: "Inactive", es: "Inactivo", pt: "Inativo" },
+    noAreas: { en: "No areas: sees no clients", es: "Sin zonas: no ve clientes", pt: "Sem áreas: não vê clientes" },
+    noAreasYet: {
+      en: "Add areas under Routes. Until then a collector sees no clients.",
+      es: "Agrega zonas en Rutas. Hasta entonces un cobrador no ve clientes.",
+      pt: "Adicione áreas em Rotas. Até lá um cobrador não vê clientes.",
+    },
+    can: {
+      owner: {
+        en: "Sees and does everything, the team included.",
+        es: "Ve y hace todo, incluido el equipo.",
+        pt: "Vê e faz tudo, inclusive a equipe.",
+      },
+      collector: {
+        en: "Takes payments in their areas, and sees no other clients.",
+        es: "Cobra en sus zonas y no ve a otros clientes.",
+        pt: "Recebe pagamentos nas suas áreas e não vê outros clientes.",
+      },
+      viewer: {
+        en: "Reads and exports everything, and changes nothing.",
+        es: "Consulta y exporta todo, sin cambiar nada.",
+        pt: "Consulta e exporta tudo, sem alterar nada.",
+      },
+    },
+    lends: {
+      en: "May register clients and lend",
+      es: "Puede registrar clientes y prestar",
+      pt: "Pode cadastrar clientes e emprestar",
+    },
+    limitHint: {
+      en: "The most they may lend or renew in one loan.",
+      es: "Lo máximo que puede prestar o renovar en un préstamo.",
+      pt: "O máximo que pode emprestar ou renovar em um empréstimo.",
+    },
+    lendsUpTo: { en: "Lends up to {{amount}}", es: "Presta hasta {{amount}}", pt: "Empresta até {{amount}}" },
+    deactivate: { en: "Deactivate", es: "Desactivar", pt: "Desativar" },
+    deactivateTitle: { en: "Deactivate {{name}}?", es: "¿Desactivar a {{name}}?", pt: "Desativar {{name}}?" },
+    deactivateMessage: {
+      en: "They lose access at once, and the book leaves their phone when it next connects. Payments that they have not sent yet are held for you to decide.",
+      es: "Pierde el acceso de inmediato y la cartera se borra de su teléfono cuando se conecte. Los pagos que aún no envió quedan retenidos para que decidas.",
+      pt: "A pessoa perde o acesso na hora, e a carteira sai do celular dela na próxima conexão. Os pagamentos ainda não enviados ficam retidos para você decidir.",
+    },
+    withdraw: { en: "Withdraw invitation", es: "Retirar invitación", pt: "Cancelar convite" },
+    reactivate: { en: "Reactivate", es: "Reactivar", pt: "Reativar" },
+    ownRole: {
+      en: "You will no longer be able to manage the business.",
+      es: "Ya no podrás administrar el negocio.",
+      pt: "Você não poderá mais administrar o negócio.",
+    },
+  },
+  phone: {
+    title: { en: "Phones", es: "Teléfonos", pt: "Celulares" },
+    none: {
+      en: "Has not signed in on any phone.",
+      es: "No ha iniciado sesión en ningún teléfono.",
+      pt: "Não entrou em nenhum celular.",
+    },
+    unnamed: { en: "Phone", es: "Teléfono", pt: "Celular" },
+    receipts: { en: "Receipts {{prefix}}", es: "Recibos {{prefix}}", pt: "Recibos {{prefix}}" },
+    signedOut: { en: "Signed out", es: "Sesión cerrada", pt: "Sessão encerrada" },
+    end: { en: "End session", es: "Cerrar sesión", pt: "Encerrar sessão" },
+    endTitle: {
+      en: "End the session on {{phone}}?",
+      es: "¿Cerrar la sesión en {{phone}}?",
+      pt: "Encerrar a sessão em {{phone}}?",
+    },
+    endMessage: {
+      en: "Do this for a lost phone. It gets nothing more, and the book is wiped from it when it next connects. The member can still sign in again.",
+      es: "Hazlo si el teléfono se perdió. No recibe nada más y la cartera se borra de él cuando se conecte. El miembro puede volver a iniciar sesión.",
+      pt: "Faça isso se o celular foi perdido. Ele não recebe mais nada, e a carteira é apagada dele na próxima conexão. O membro pode entrar de novo.",
+    },
+  },
+} satisfies Messages;

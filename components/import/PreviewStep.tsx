@@ -1,0 +1,119 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Card, Column, ErrorNotice, List, Notice, Row, Screen, Tabs, Text } from "@/components/ui";
+import { useFormat } from "@/hooks/useFormat";
+import type { ImportReading } from "@/hooks/useImportReading";
+import { useImportRoom } from "@/hooks/useImportRoom";
+import type { CollectorChoices } from "@/lib/import/placing";
+import type { Preview, PreviewRow } from "@/lib/import/preview";
+import type { RowProblem } from "@/lib/import/problems";
+import { rowsThatFit } from "@/lib/import/room";
+import type { ImportJob } from "@/lib/import/saveImport";
+import { listed, wordProblem } from "@/lib/import/wording";
+import { PlanRoom } from "./PlanRoom";
+import { PreviewPlacing } from "./PreviewPlacing";
+import { PreviewRowCard } from "./PreviewRowCard";
+import { PreviewTotals } from "./PreviewTotals";
+
+const TABS = ["problems", "fresh", "known"] as const;
+
+interface Props {
+  source: ImportReading;
+  preview: Preview;
+  error?: string;
+  onBack(): void;
+  onImport(choice: Omit<ImportJob, "fileName">): unknown;
+}
+
+export function PreviewStep({ source, preview: { rows, problems }, error, onBack, onImport }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const room = useImportRoom();
+  const lists = useMemo(
+    () => ({ problems, fresh: rows.filter((row) => row.isNew), known: rows.filter((row) => !row.isNew) }),
+    [rows, problems],
+  );
+  const tabs = TABS.filter((name) => lists[name].length > 0);
+  const [tab, setTab] = useState(tabs[0]);
+  const [collectors, setCollectors] = useState<CollectorChoices>({});
+
+  const fitting = useMemo(() => (room ? rowsThatFit(rows, room) : rows), [rows, room]);
+  const count = fitting.filter((row) => row.isNew).length;
+  const badRows = new Set(problems.map(({ row }) => row)).size;
+  const repeats = lists.fresh.filter((row) => row.loan?.sameAsRow).map((row) => row.number);
+
+  function renderItem(item: PreviewRow | RowProblem): ReactElement {
+    if ("client" in item) return <PreviewRowCard row={item} />;
+    const { where, why } = wordProblem(item, source, t, format);
+    return (
+      <Card white edge="danger">
+        <Column gap={2}>
+          <Text variant="strong">{where}</Text>
+          <Text>{why}</Text>
+        </Column>
+      </Card>
+    );
+  }
+
+  const header = (
+    <>
+      {count < lists.fresh.length && (
+        <PlanRoom warning={t("importer.plan.overflow", { fit: count, rows: format.number(lists.fresh.length) })} />
+      )}
+      {badRows > 0 && (
+        <Notice
+          tone="danger"
+          title={t("importer.preview.problems", { count: badRows })}
+          message={t("importer.preview.problemsHint")}
+        />
+      )}
+      {repeats.length > 0 && (
+        <Notice tone="warning" message={t("importer.preview.repeats", { rows: listed(repeats) })} />
+      )}
+      {badRows + lists.fresh.length === 0 && <Notice tone="success" message={t("importer.preview.nothingNew")} />}
+      {rows.length > 0 && <PreviewTotals rows={rows} source={source} />}
+      <PreviewPlacing rows={fitting} choices={collectors} onChange={setCollectors} />
+      <Tabs
+        options={tabs.map((value) => ({
+          value,
+          label: t(`importer.preview.tabs.${value}`),
+          count: lists[value].length,
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+  const footer = (
+    <>
+      <ErrorNotice message={error} />
+      <Row>
+        <Button grow={count === 0} variant="secondary" label={t("common.back")} onPress={onBack} />
+        {count > 0 && (
+          <Button
+            grow
+            label={t("importer.preview.import", { count, number: format.number(count) })}
+            onPress={() => onImport({ rows: fitting, collectors })}
+          />
+        )}
+      </Row>
+    </>
+  );
+  return (
+    <Screen
+      title={t("importer.title")}
+      subtitle={t("importer.step", { step: 3 })}
+      footer={footer}
+      scroll={false}
+      narrow
+    >
+      <List<PreviewRow | RowProblem>
+        data={lists[tab]}
+        keyOf={(item) => ("client" in item ? `${item.number}` : `${item.row} ${item.field}`)}
+        kindOf={(item) => ("client" in item ? "row" : "problem")}
+        renderItem={renderItem}
+        header={header}
+      />
+    </Screen>
+  );
+}

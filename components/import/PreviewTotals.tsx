@@ -1,0 +1,45 @@
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { InfoRow, Section, Text } from "@/components/ui";
+import { useFormat } from "@/hooks/useFormat";
+import type { ImportReading } from "@/hooks/useImportReading";
+import { totalsOf, type PreviewRow } from "@/lib/import/preview";
+import { listed } from "@/lib/import/wording";
+
+export function PreviewTotals({
+  rows,
+  source: { table, columns },
+}: {
+  rows: readonly PreviewRow[];
+  source: ImportReading;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const totals = useMemo(() => totalsOf(rows), [rows]);
+  const unused = table.headings.filter((heading, column) => heading && !Object.values(columns).includes(column));
+  return (
+    <Section title={t("importer.preview.totals")} icon="calculator-outline">
+      <InfoRow label={t("importer.preview.clients")} value={format.number(totals.clients)} />
+      {totals.loans > 0 && (
+        <>
+          <InfoRow label={t("importer.preview.loans")} value={format.number(totals.loans)} />
+          <InfoRow label={t("importer.field.principal")} value={format.money(totals.principal)} />
+          <InfoRow label={t("importer.field.total")} value={format.money(totals.total)} />
+          <InfoRow label={t("importer.field.paid")} value={format.money(totals.paid)} />
+          <InfoRow strong label={t("importer.field.balance")} value={format.money(totals.total - totals.paid)} />
+          <InfoRow
+            label={t("importer.preview.overdue", { loans: t("activity.loans", { count: totals.overdueLoans }) })}
+            value={format.money(totals.overdue)}
+            tone={totals.overdue > 0 ? "danger" : undefined}
+          />
+        </>
+      )}
+      {table.totalRows.length > 0 && (
+        <Text variant="small">{t("importer.preview.totalRows", { rows: listed(table.totalRows) })}</Text>
+      )}
+      {unused.length > 0 && (
+        <Text variant="small">{t("importer.preview.unusedColumns", { columns: listed(unused) })}</Text>
+      )}
+    </Section>
+  );
+}

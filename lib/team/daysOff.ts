@@ -1,0 +1,41 @@
+import type { Progress } from "@/lib/documents/progress";
+import type { Book, BookStore } from "@/lib/store/types";
+import type { Draft } from "@/shared/changes";
+import { addDays, LAST_DAY, weekdayOf } from "@/shared/days";
+import { comingInstalments, replayToday } from "@/shared/digest";
+import { datesOffHolidays } from "@/shared/lending";
+import type { Day, Id } from "@/shared/primitives";
+
+const LOANS_PER_SAVE = 50;
+
+/** Open loans that skip holidays and yet have a coming instalment on one, because the calendar changed after them. */
+export function loansDueOnDaysOff({ loans, calendar }: Pick<Book, "loans" | "calendar">, today: Day): Id[] {
+  const holidays = calendar.holidays.filter((day) => day > today).sort();
+  const { restWeekdays } = calendar;
+  if (holidays.length + restWeekdays.length === 0) return [];
+  const range =
+    restWeekdays.length > 0
+      ? { from: addDays(today, 1), to: LAST_DAY }
+      : { from: holidays[0], to: holidays[holidays.length - 1] };
+  const isOff = ({ day }: { day: Day }): boolean => holidays.includes(day) || restWeekdays.includes(weekdayOf(day));
+  return [...loans.values()]
+    .filter((loan) => loan.skipHolidays && !loan.closed && comingInstalments(loan, range).some(isOff))
+    .map((loan) => loan.id);
+}
+
+/** Moves them a batch at a time. Those that an interruption leaves are still found by `loansDueOnDaysOff`. */
+export async function moveOffDaysOff(store: BookStore, progress: Progress): Promise<void> {
+  const today = store.today();
+  const ids = loansDueOnDaysOff(store.book(), today);
+  for (let done = 0; done < ids.length; done += LOANS_PER_SAVE) {
+    progress(done / ids.length);
+    const files = await Promise.all(ids.slice(done, done + LOANS_PER_SAVE).map((id) => store.loanFile(id)));
+    const drafts = files.flatMap((file): Draft[] => {
+      const dates = file ? datesOffHolidays(replayToday(file, today), store.book().calendar, today) : [];
+      return file && dates.length > 0
+        ? [{ name: "loan.moveDates", body: { loanId: file.loan.id, paidOn: today, dates } }]
+        : [];
+    });
+    if (drafts.length > 0) await store.save(drafts);
+  }
+}
