@@ -6,7 +6,8 @@ import { CONTENT_WIDTH, type Flow } from "./flow";
 import { lineHeight, widthOf, wrap, type Pen } from "./page";
 
 const SIZE = 8;
-const PADDING = { across: 4, down: 2.5 };
+const PADDING = { across: 5, down: 2.5 };
+const WIDEST_HEADING = 52;
 
 type Pens = Record<NonNullable<TableRow["look"]> | "plain" | "heading", Pen>;
 
@@ -20,7 +21,11 @@ function pensAt(pdf: Pdf, size: number): Pens {
 }
 
 async function measure(table: Table, rows: TableRow[], pens: Pens, progress: Progress): Promise<number[]> {
-  const longest = table.columns.map(({ heading }) => widthOf(heading, pens.heading));
+  // A long heading wraps rather than take room from the names.
+  const longest = table.columns.map(({ heading }) => {
+    const words = heading.split(" ").map((word) => widthOf(word, pens.heading));
+    return Math.max(...words, Math.min(widthOf(heading, pens.heading), WIDEST_HEADING));
+  });
   const measureRow = ({ cells, look }: TableRow): void => {
     const pen = pens[look ?? "plain"];
     for (let index = 0; index < cells.length; index++) {

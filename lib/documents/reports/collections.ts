@@ -14,7 +14,7 @@ import {
 } from "@/shared/digest";
 import type { Day, DayRange } from "@/shared/primitives";
 import type { Client, Member } from "@/shared/records";
-import { historyOf, type HistoryLine } from "./history";
+import { historyOf, isVoided, type HistoryLine } from "./history";
 
 export type ReportSource = Pick<BookStore, "book" | "today" | "client" | "scanLoans" | "dayTotals" | "totalsBefore">;
 
@@ -95,7 +95,7 @@ export async function readCollections(
     const key = `${day} ${areaId} ${collectorId} ${takenBy}`;
     const total = totals.get(key) ?? { day, areaId, collectorId, takenBy };
     totals.set(key, total);
-    addLine(total, line);
+    if (!isVoided(line)) addLine(total, line);
     const selected = takenBy ? scope.took(total, takenBy) : scope.holds(total);
     if (selected && line.kind !== "lent") (linesByDay[day] ??= []).push(line);
   }

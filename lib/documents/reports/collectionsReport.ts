@@ -35,7 +35,7 @@ function paymentsTable(context: DocumentContext, payments: ClientLine[]): Table 
       {
         heading: t("terms.client"),
         holds: "words",
-        cell: (line) => joined([line.client?.name, remarkOn(context, line)]),
+        cell: (line) => joined([line.client?.name, remarkOn(context, line)], "\n"),
       },
       { heading: t("terms.collector"), holds: "words", cell: ({ takenBy }) => nameIn(members, takenBy) },
       ...amountColumns(context, payments),

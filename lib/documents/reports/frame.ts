@@ -5,12 +5,8 @@ import type { Cents } from "@/shared/primitives";
 
 type Optional<Value> = Value | false | undefined;
 
-/** On one line, even where a part, such as an address, was typed on several. */
-export function joined(parts: Optional<string>[]): string {
-  return parts
-    .filter(Boolean)
-    .join(" · ")
-    .replace(/\s*\n\s*/g, " ");
+export function joined(parts: Optional<string>[], separator: " · " | "\n" = " · "): string {
+  return parts.filter(Boolean).join(separator);
 }
 
 /** Puts a report's content on the business's letterhead. */

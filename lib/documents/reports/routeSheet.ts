@@ -21,13 +21,13 @@ function stopsTable(context: DocumentContext, stops: Stop[]): Table {
       {
         heading: t("terms.client"),
         holds: "words",
-        cell: (stop) => joined([stop.client.name, promised(stop)]),
+        cell: (stop) => joined([stop.client.name, promised(stop)], "\n"),
         total: t("terms.total"),
       },
       {
         heading: t("reports.routeSheet.contact"),
         holds: "words",
-        cell: ({ client }) => joined([client.addressText, client.phone]),
+        cell: ({ client }) => joined([client.addressText?.replace(/\s+/g, " "), client.phone], "\n"),
       },
       {
         heading: t("reports.routeSheet.late"),

@@ -125,7 +125,7 @@ function loanBlocks(context: DocumentContext, loan: Replayed, alone: boolean): B
 export function statementReport(context: DocumentContext, client: Client, files: LoanFile[]): Report {
   const { t, format, today } = context;
   const title = t("reports.statement.title");
-  const contact = joined([client.idNumber, client.phone, client.addressText]);
+  const contact = joined([client.idNumber, client.phone, client.addressText]).replace(/\s+/g, " ");
   const order = ({ loan }: LoanFile): string => loan.terms.startDate + loan.createdAt;
   const loans = files
     .filter(({ loan }) => !loan.deletedAt)

@@ -1,0 +1,146 @@
+import { encode } from "@cantoo/pdf-lib/upng";
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import { documentContext } from "@/lib/documents/context";
+import { reportPdf, slipPdf } from "@/lib/documents/pdf";
+import { receiptSlip } from "@/lib/documents/receipt";
+import { isWithin } from "@/shared/days";
+import { digestLoan, previewPayment, replayFile, summaryOf } from "@/shared/digest";
+import { dueDatesOf, NO_HOLIDAYS } from "@/shared/lending";
+import { NEW_BUSINESS } from "@/shared/records";
+
+const font = (family, file) =>
+  readFileSync(
+    createRequire(import.meta.url).resolve(`@expo-google-fonts/${family}/${file.split("_")[1]}/${file}.ttf`),
+  );
+const fonts = {
+  regular: [font("outfit", "Outfit_400Regular"), font("noto-sans", "NotoSans_400Regular")],
+  bold: [font("outfit", "Outfit_700Bold"), font("noto-sans", "NotoSans_700Bold")],
+};
+
+/** A black ring on a clear ground. */
+export function ringPicture(width, height) {
+  const pixels = new Uint8Array(width * height * 4);
+  for (let at = 0; at < width * height; at++) {
+    const radius = Math.hypot((at % width) / width - 0.5, Math.floor(at / width) / height - 0.5);
+    if (radius > 0.35 && radius < 0.48) pixels[at * 4 + 3] = 255;
+  }
+  return { type: "image/png", bytes: new Uint8Array(encode([pixels.buffer], width, height, 0)) };
+}
+
+export const MARCH = { from: "2026-03-01", to: "2026-03-31" };
+/** Ten daily instalments of 110.00, from 2 March. */
+const TERMS = {
+  principal: 1_000_00,
+  ratePct: "1",
+  ratePeriod: "day",
+  method: "flat",
+  frequency: "daily",
+  count: 10,
+  startDate: MARCH.from,
+  skipHolidays: false,
+};
+
+const member = (id, name, role, areaIds) => ({ type: "member", id, userId: id, name, role, areaIds, active: true });
+
+/** A business on 31 March 2026, kept by the real engine and read as the documents read a store. */
+export function openOffice(settings = {}) {
+  const business = {
+    ...NEW_BUSINESS,
+    id: "business",
+    name: "Créditos La Esquina",
+    currencySymbol: "$",
+    language: "en",
+    timeZone: "America/Bogota",
+    plan: "premium",
+    ...settings,
+  };
+  const members = [
+    member("olga", "Olga", "owner", []),
+    member("caio", "Caio", "collector", ["north"]),
+    member("dora", "Dora", "collector", ["south"]),
+  ];
+  const areas = [
+    { id: "north", name: "North" },
+    { id: "south", name: "South" },
+  ];
+  const pictures = { logo: ringPicture(320, 320), signature: ringPicture(480, 200) };
+  const clients = new Map();
+  const files = [];
+  let serial = 0;
+  let receiptNo = 0;
+
+  const dayTotals = () =>
+    files.flatMap((file) => {
+      const { areaId, collectorId } = clients.get(file.loan.clientId);
+      return digestLoan(file).totals.map((total) => ({ ...total, areaId, collectorId }));
+    });
+  const store = {
+    book: () => ({
+      business,
+      me: members[0],
+      members,
+      areas,
+      clients,
+      get loans() {
+        return new Map(files.map((file) => [file.loan.id, summaryOf(file)]));
+      },
+    }),
+    now: () => "2026-04-01T01:30:00.000Z",
+    today: () => MARCH.to,
+    client: (id) => clients.get(id),
+    picture: async (key) => pictures[key],
+    loanFile: async (id) => files.find(({ loan }) => loan.id === id),
+    loanFilesOf: async (id) => files.filter(({ loan }) => loan.clientId === id),
+    scanLoans: async (_range, visit) => files.forEach((file, index) => visit([file], index + 1, files.length)),
+    dayTotals: async (range) => dayTotals().filter(({ day }) => isWithin(day, range)),
+    totalsBefore: async (first) => dayTotals().filter(({ day }) => day < first),
+  };
+  const supplies = { fonts, picture: store.picture };
+
+  function lend(name, terms = {}, details = {}) {
+    if (!clients.has(name))
+      clients.set(name, { id: name, name, areaId: "north", routeOrder: clients.size, ...details });
+    const agreed = { ...TERMS, ...terms };
+    const loan = {
+      id: `loan-${files.length + 1}`,
+      clientId: name,
+      terms: agreed,
+      dueDates: dueDatesOf(agreed, NO_HOLIDAYS),
+      createdAt: `${agreed.startDate}T13:00:00.000Z`,
+      handedOver: { memberId: "olga", day: agreed.startDate, tender: "cash" },
+    };
+    files.push({ loan, entries: [] });
+    return files.at(-1);
+  }
+
+  function record(file, kind, amount, paidOn, more = {}) {
+    const id = `entry-${String(++serial).padStart(7, "0")}`;
+    const paidAt = `${paidOn}T15:00:00.000Z`;
+    file.entries.push({ id, loanId: file.loan.id, createdBy: "olga", kind, amount, paidOn, paidAt, ...more });
+    return file.entries.at(-1);
+  }
+
+  function pay(file, amount, paidOn, more = {}) {
+    const choice = { allocation: "both", covers: replayFile(file, paidOn).dueCount };
+    const { receipt } = previewPayment(file, { paidOn, amount, ...choice });
+    const taken = { collectorId: "caio", tender: "cash", receiptPrefix: "K7Q", receiptNo: ++receiptNo };
+    return record(file, "payment", amount, paidOn, { ...choice, ...taken, receipt, ...more });
+  }
+
+  return {
+    store,
+    business,
+    pictures,
+    lend,
+    record,
+    pay,
+    context: () => documentContext(store),
+    receipt: ({ loan }, payment) =>
+      receiptSlip(documentContext(store), { client: clients.get(loan.clientId), terms: loan.terms }, payment),
+    slipPdf: async (slip) => (await slipPdf(slip, supplies)).parts[0],
+    job: (progress = () => {}) => ({ store, progress, draw: (report, drawn) => reportPdf(report, supplies, drawn) }),
+  };
+}
+
+export const VOIDED = { voidedAt: "2026-03-20T15:00:00.000Z", voidReason: "Wrong client" };
