@@ -26,7 +26,7 @@ export function MoreOptions({ pay, loan, onRenew }: MoreOptionsProps): ReactElem
 
   const unusual = [
     choosesAllocation && form.allocation !== "both" && t(`pay.allocation.${form.allocation}`),
-    form.tender !== "cash" && t(`pay.tender.${form.tender}`),
+    form.tender !== "cash" && t(`documents.tender.${form.tender}`),
     form.earlierDay && format.day(form.earlierDay),
     form.collectorId !== me.id && collectors.find(({ id }) => id === form.collectorId)?.name,
   ].filter(Boolean);
@@ -50,8 +50,8 @@ export function MoreOptions({ pay, loan, onRenew }: MoreOptionsProps): ReactElem
         />
       )}
       <Chips
-        label={t("pay.tender.label")}
-        options={TENDERS.map((value) => ({ value, label: t(`pay.tender.${value}`) }))}
+        label={t("documents.receipt.tender")}
+        options={TENDERS.map((value) => ({ value, label: t(`documents.tender.${value}`) }))}
         value={form.tender}
         onChange={(tender) => change({ tender })}
       />

@@ -34,11 +34,6 @@ export const pay = {
     interest_first: { en: "Interest first", es: "Primero interés", pt: "Juros primeiro" },
     principal_only: { en: "Principal only", es: "Solo capital", pt: "Só o capital" },
   },
-  tender: {
-    label: { en: "Paid by", es: "Forma de pago", pt: "Forma de pagamento" },
-    cash: { en: "Cash", es: "Efectivo", pt: "Dinheiro" },
-    transfer: { en: "Transfer", es: "Transferencia", pt: "Transferência" },
-  },
   paidOn: { en: "Payment date", es: "Fecha del pago", pt: "Data do pagamento" },
   takenBy: { en: "Taken by", es: "Recibido por", pt: "Recebido por" },
   signature: { en: "Client's signature", es: "Firma del cliente", pt: "Assinatura do cliente" },
@@ -92,7 +87,7 @@ export const pay = {
     charges: {
       en: "{{amount}} goes to late charges",
       es: "{{amount}} va a cargos por mora",
-      pt: "{{amount}} vai para encargos de atraso",
+      pt: "{{amount}} vai para encargos por atraso",
     },
     extra: {
       en: "{{amount}} lowers the principal",
@@ -153,6 +148,6 @@ export const pay = {
   charges: {
     en: "{{amount}} of late charges",
     es: "{{amount}} de cargos por mora",
-    pt: "{{amount}} de encargos de atraso",
+    pt: "{{amount}} de encargos por atraso",
   },
 } satisfies Messages;
