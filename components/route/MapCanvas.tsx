@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { IconButton, Text, Touchable } from "@/components/ui";
 import { colors, radius, space, TOUCH } from "@/constants/theme";
 import type { Stop } from "@/lib/route";
@@ -45,7 +45,7 @@ export function MapCanvas({ placed, numbers, size, onChoose }: MapCanvasProps): 
   }
 
   return (
-    <>
+    <GestureHandlerRootView>
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <MapPaper placed={placed} viewport={viewport} size={size} />
@@ -79,7 +79,7 @@ export function MapCanvas({ placed, numbers, size, onChoose }: MapCanvasProps): 
         <IconButton icon="remove" label={t("route.map.zoomOut")} onPress={() => setChosen(zoomed(viewport, 1 / 2))} />
         <IconButton icon="scan-outline" label={t("route.map.fit")} onPress={() => setChosen(undefined)} />
       </View>
-    </>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { lazy, Suspense, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Card, EmptyState, IconButton, ListRow, Row, Text } from "@/components/ui";
@@ -7,8 +7,9 @@ import { useFormat } from "@/hooks/useFormat";
 import type { Stop } from "@/lib/route";
 import { placeStops, type Size } from "@/lib/route/map";
 import type { Id } from "@/shared/primitives";
-import { MapCanvas } from "./MapCanvas";
 import { StopNumber } from "./StopNumber";
+
+const MapCanvas = lazy(async () => ({ default: (await import("./MapCanvas")).MapCanvas }));
 
 interface RouteMapProps {
   stops: readonly Stop[];
@@ -36,7 +37,7 @@ export function RouteMap({ stops, numbers, onOpen }: RouteMapProps): ReactElemen
     <>
       {/* A covered screen measures zero in a browser, which is no size to draw at. */}
       <View style={styles.frame} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
-        {size && <MapCanvas placed={placed} numbers={numbers} size={size} onChoose={choose} />}
+        <Suspense>{size && <MapCanvas placed={placed} numbers={numbers} size={size} onChoose={choose} />}</Suspense>
         {listed.length > 0 && (
           <Card white style={styles.choices}>
             <Row between>

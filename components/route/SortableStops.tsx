@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { Column, Icon, IconButton, Text, Touchable } from "@/components/ui";
@@ -24,24 +25,26 @@ interface SortableStopsProps extends Moves {
 export function SortableStops({ stops, start, children, ...moves }: SortableStopsProps): ReactElement {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   return (
-    <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
-      {children}
-      <Sortable.Grid
-        data={stops}
-        keyExtractor={clientIdOf}
-        renderItem={({ item, index }) => <OrderRow stop={item} index={start + index} {...moves} />}
-        onDragEnd={({ fromIndex, toIndex }) => moves.onMove(start + fromIndex, start + toIndex)}
-        scrollableRef={scroller}
-        rowGap={space.sm}
-        customHandle
-        dragActivationDelay={0}
-        activeItemScale={1.02}
-        enableActiveItemSnap={false}
-        overDrag="vertical"
-        itemEntering={null}
-        itemExiting={null}
-      />
-    </Animated.ScrollView>
+    <GestureHandlerRootView>
+      <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
+        {children}
+        <Sortable.Grid
+          data={stops}
+          keyExtractor={clientIdOf}
+          renderItem={({ item, index }) => <OrderRow stop={item} index={start + index} {...moves} />}
+          onDragEnd={({ fromIndex, toIndex }) => moves.onMove(start + fromIndex, start + toIndex)}
+          scrollableRef={scroller}
+          rowGap={space.sm}
+          customHandle
+          dragActivationDelay={0}
+          activeItemScale={1.02}
+          enableActiveItemSnap={false}
+          overDrag="vertical"
+          itemEntering={null}
+          itemExiting={null}
+        />
+      </Animated.ScrollView>
+    </GestureHandlerRootView>
   );
 }
 

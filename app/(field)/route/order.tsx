@@ -1,0 +1,1 @@
+export { RouteOrderScreen as default } from "@/components/route/RouteOrderScreen";
