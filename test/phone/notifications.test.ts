@@ -1,0 +1,84 @@
+import { requireNativeModule } from "expo";
+import {
+  askForNotifications,
+  notificationPermission,
+  onNotificationTapped,
+  scheduleDigests,
+} from "@/lib/device/notifications";
+
+// expo-notifications runs as it is. Only the native modules under it are played here.
+const scheduler = requireNativeModule("ExpoNotificationScheduler");
+const permissions = requireNativeModule("ExpoNotificationPermissionsModule");
+const emitter = requireNativeModule("ExpoNotificationsEmitter");
+
+const scheduled = new Map();
+const bodies = () => Array.from(scheduled.values(), ({ content }) => content.body).sort();
+const digest = (day: string, body: string) => ({ day, at: new Date(`${day}T08:00:00`), title: "Crédito Sol", body });
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Date, "now").mockReturnValue(new Date("2026-03-30T09:00:00").getTime());
+  scheduled.clear();
+  scheduler.getAllScheduledNotificationsAsync.mockImplementation(async () => [...scheduled.values()]);
+  scheduler.cancelScheduledNotificationAsync.mockImplementation(async (identifier) => scheduled.delete(identifier));
+  scheduler.scheduleNotificationAsync.mockImplementation(async (identifier, content, trigger) => {
+    scheduled.set(identifier, { identifier, content, trigger });
+  });
+});
+
+test("coming digests are scheduled for their morning, and one whose hour has passed is not", async () => {
+  await scheduleDigests([digest("2026-03-30", "past"), digest("2026-03-31", "coming")], "Reminders");
+
+  expect([...scheduled.values()]).toMatchObject([
+    {
+      content: { title: "Crédito Sol", body: "coming" },
+      trigger: { type: "date", timestamp: new Date(2026, 2, 31, 8).getTime(), channelId: "reminders" },
+    },
+  ]);
+});
+
+test("a new plan replaces only what changed, and leaves other notifications alone", async () => {
+  scheduled.set("other", { identifier: "other", content: { body: "someone else's" }, trigger: null });
+  await scheduleDigests(
+    [digest("2026-03-31", "same"), digest("2026-04-01", "old"), digest("2026-04-02", "paid")],
+    "Reminders",
+  );
+  scheduler.scheduleNotificationAsync.mockClear();
+
+  await scheduleDigests([digest("2026-03-31", "same"), digest("2026-04-01", "new")], "Reminders");
+
+  expect(bodies()).toEqual(["new", "same", "someone else's"]);
+  expect(scheduler.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test("signing out while a plan is being scheduled leaves nothing to ring", async () => {
+  const planning = scheduleDigests([digest("2026-03-31", "a"), digest("2026-04-01", "b")], "Reminders");
+  await Promise.all([planning, scheduleDigests([], "Reminders")]);
+  expect(bodies()).toEqual([]);
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, "granted"],
+  [{ granted: false, canAskAgain: true }, "canAsk"],
+  [{ granted: false, canAskAgain: false }, "denied"],
+])("the system's answer %j means %s", async (answer, meaning) => {
+  permissions.getPermissionsAsync.mockResolvedValue(answer);
+  permissions.requestPermissionsAsync.mockResolvedValue(answer);
+
+  expect(await notificationPermission()).toBe(meaning);
+  expect(permissions.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(await askForNotifications("Reminders")).toBe(meaning);
+});
+
+test("the tap that started the app is reported once", () => {
+  emitter.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: {} } } });
+  emitter.clearLastNotificationResponse.mockImplementation(() =>
+    emitter.getLastNotificationResponse.mockReturnValue(null),
+  );
+  const opened = jest.fn();
+
+  onNotificationTapped(opened)();
+  onNotificationTapped(opened)();
+
+  expect(opened).toHaveBeenCalledTimes(1);
+});
