@@ -2,7 +2,7 @@ import { moneyFacts, type DocumentContext } from "@/lib/documents/context";
 import { tableOf, type Report } from "@/lib/documents/report";
 import { present, type Fact } from "@/lib/documents/slip";
 import { slipText } from "@/lib/documents/slipText";
-import { termFacts } from "@/lib/documents/terms";
+import { termFacts } from "@/lib/loans/termFacts";
 import { scheduleTotals, trueYearlyRate, type LoanTerms, type ScheduledInstalment } from "@/shared/lending";
 import { framed, joined } from "./frame";
 import { amountOf, scheduleColumns } from "./schedule";

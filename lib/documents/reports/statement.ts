@@ -1,7 +1,7 @@
 import { moneyFacts, type DocumentContext } from "@/lib/documents/context";
 import { tableOf, type Block, type Report, type Table } from "@/lib/documents/report";
 import { present, type Fact } from "@/lib/documents/slip";
-import { termFacts } from "@/lib/documents/terms";
+import { termFacts } from "@/lib/loans/termFacts";
 import { replayToday } from "@/shared/digest";
 import type { LoanState } from "@/shared/lending";
 import { receiptNumberOf, type Client, type LoanFile } from "@/shared/records";
