@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import type { Digest, NotificationPermission } from "@/lib/reminders/digests";
 
 const CHANNEL = "reminders";
@@ -27,8 +28,9 @@ export async function notificationPermission(): Promise<NotificationPermission> 
   return permissionOf(await Notifications.getPermissionsAsync());
 }
 
-/** Android lists it by this name in the system's settings. On iOS the call does nothing. */
+/** Android lists it by this name in the system's settings. */
 async function nameChannel(name: string): Promise<void> {
+  if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name,
     importance: Notifications.AndroidImportance.DEFAULT,

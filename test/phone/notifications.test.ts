@@ -1,4 +1,5 @@
-import { requireNativeModule } from "expo";
+import { Platform } from "react-native";
+import { channels, emitter, permissions, scheduled, scheduler } from "./support/nativeNotifications";
 import {
   askForNotifications,
   notificationPermission,
@@ -6,12 +7,6 @@ import {
   scheduleDigests,
 } from "@/lib/device/notifications";
 
-// expo-notifications runs as it is. Only the native modules under it are played here.
-const scheduler = requireNativeModule("ExpoNotificationScheduler");
-const permissions = requireNativeModule("ExpoNotificationPermissionsModule");
-const emitter = requireNativeModule("ExpoNotificationsEmitter");
-
-const scheduled = new Map();
 const bodies = () => Array.from(scheduled.values(), ({ content }) => content.body).sort();
 const digest = (day: string, body: string) => ({ day, at: new Date(`${day}T08:00:00`), title: "Crédito Sol", body });
 
@@ -19,16 +14,13 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(Date, "now").mockReturnValue(new Date("2026-03-30T09:00:00").getTime());
   scheduled.clear();
-  scheduler.getAllScheduledNotificationsAsync.mockImplementation(async () => [...scheduled.values()]);
-  scheduler.cancelScheduledNotificationAsync.mockImplementation(async (identifier) => scheduled.delete(identifier));
-  scheduler.scheduleNotificationAsync.mockImplementation(async (identifier, content, trigger) => {
-    scheduled.set(identifier, { identifier, content, trigger });
-  });
 });
 
 test("coming digests are scheduled for their morning, and one whose hour has passed is not", async () => {
   await scheduleDigests([digest("2026-03-30", "past"), digest("2026-03-31", "coming")], "Reminders");
 
+  const named = channels.setNotificationChannelAsync.mock.calls.map(([id, { name }]) => [id, name]);
+  expect(named).toEqual(Platform.OS === "android" ? [["reminders", "Reminders"]] : []);
   expect([...scheduled.values()]).toMatchObject([
     {
       content: { title: "Crédito Sol", body: "coming" },
@@ -72,9 +64,6 @@ test.each([
 
 test("the tap that started the app is reported once", () => {
   emitter.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: {} } } });
-  emitter.clearLastNotificationResponse.mockImplementation(() =>
-    emitter.getLastNotificationResponse.mockReturnValue(null),
-  );
   const opened = jest.fn();
 
   onNotificationTapped(opened)();
