@@ -18,11 +18,7 @@ export const AGES = {
 export type Age = keyof typeof AGES;
 
 function arrearsAged([least, most]: readonly [number, number]): LoanMeasure {
-  return ({ daysLate, overdueAmount }) => {
-    // Late charges can be all that is left unpaid. They count as the youngest arrears.
-    const age = Math.max(daysLate, 1);
-    return age >= least && age <= most ? overdueAmount : 0;
-  };
+  return ({ daysLate, overdueAmount }) => (daysLate >= least && daysLate <= most ? overdueAmount : 0);
 }
 
 /** Of the stops on today's routes. */
