@@ -43,6 +43,12 @@ export async function askForNotifications(channelName: string): Promise<Notifica
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
+/** Without permission, nothing is shown. */
+export async function showNotification(title: string, body: string): Promise<void> {
+  if ((await notificationPermission()) !== "granted") return;
+  await Notifications.scheduleNotificationAsync({ content: { title, body }, trigger: null });
+}
+
 /** Leaves exactly these digests scheduled, and touches neither those that are already right nor anyone else's. */
 export function scheduleDigests(digests: readonly Digest[], channelName: string): Promise<void> {
   return scheduling.runExclusive(async () => {

@@ -19,16 +19,16 @@ export async function askForNotifications(): Promise<NotificationPermission> {
   return notificationPermission();
 }
 
-async function show({ day, title, body }: Digest): Promise<void> {
-  const options = { body, tag: day };
+export async function showNotification(title: string, body: string): Promise<void> {
+  if ((await notificationPermission()) !== "granted") return;
   try {
-    new Notification(title, options).onclick = () => {
+    new Notification(title, { body }).onclick = () => {
       window.focus();
       tapHandlers.forEach((handler) => handler());
     };
   } catch {
     // A phone's browser lets only the service worker raise one.
-    await (await navigator.serviceWorker.getRegistration())?.showNotification(title, options);
+    await (await navigator.serviceWorker.getRegistration())?.showNotification(title, { body });
   }
 }
 
@@ -45,7 +45,7 @@ export async function scheduleDigests(digests: readonly Digest[]): Promise<void>
   const todays = digests.find(({ at }) => at <= now && at.toDateString() === now.toDateString());
   if (!todays || localStorage.getItem(LAST_SHOWN) === todays.day) return;
   localStorage.setItem(LAST_SHOWN, todays.day);
-  await show(todays);
+  await showNotification(todays.title, todays.body);
 }
 
 export function onNotificationTapped(handler: () => void): () => void {
