@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PendingMark } from "@/components/clients/PendingMark";
 import { Column, ListRow, Pill, Row, Text } from "@/components/ui";
-import { useBook } from "@/hooks/useBook";
 import type { MoneyEntry } from "@/shared/records";
-import { PendingPill } from "./PendingPill";
 
 interface EntryRowProps {
   entry: MoneyEntry;
@@ -18,7 +17,6 @@ interface EntryRowProps {
 /** One entry of a loan with what has become of it. It opens the client's copy, where there is one. */
 export function EntryRow({ entry, title, lines, value, action, children }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const unsent = useBook((book) => book.unsentIds.has(entry.id));
   const hasSlip = "amount" in entry && entry.kind !== "opening";
   return (
     <Column gap={6}>
@@ -36,7 +34,7 @@ export function EntryRow({ entry, title, lines, value, action, children }: Entry
         </Row>
       )}
       {children}
-      {unsent && <PendingPill />}
+      <PendingMark id={entry.id} />
     </Column>
   );
 }

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { PendingMark } from "@/components/clients/PendingMark";
 import { Button, Card, Column, InsetAmounts, Pill, Row, Text, type InsetAmount } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
@@ -12,7 +13,6 @@ import type { Format } from "@/shared/format";
 import type { Balances } from "@/shared/lending";
 import type { Id } from "@/shared/primitives";
 import { LoanProgress } from "./LoanProgress";
-import { PendingPill } from "./PendingPill";
 import { statusPill } from "./statusPill";
 
 interface LoanCardProps {
@@ -35,12 +35,11 @@ export function owedAmounts(owed: Balances, t: Translate, format: Format): Inset
   return [{ label: t("terms.balance"), value: format.money(balance) }, due];
 }
 
-export function LoanCard({ summary, showClient, onPay }: LoanCardProps): ReactElement {
+export const LoanCard = memo(function LoanCard({ summary, showClient, onPay }: LoanCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const standing = standingOf(summary, useToday());
   const name = useBook((book) => (showClient ? book.clients.get(summary.clientId)?.name : undefined));
-  const unsent = useBook((book) => book.unsentIds.has(summary.id));
   const status = statusPill(standing, summary.closedBy, t);
   const lent = { amount: format.money(summary.principal), day: format.day(summary.startDate) };
   const pay = onPay && !summary.closed && (
@@ -61,10 +60,10 @@ export function LoanCard({ summary, showClient, onPay }: LoanCardProps): ReactEl
       {standing.credit > 0 && (
         <Pill tone="warning" label={t("loans.card.credit", { amount: format.money(standing.credit) })} />
       )}
-      {unsent && <PendingPill />}
+      <PendingMark id={summary.id} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },

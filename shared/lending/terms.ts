@@ -3,6 +3,7 @@ import { amountSchema, centsSchema, daySchema, type Day } from "@/shared/primiti
 
 export const MAX_INSTALMENTS = 1200;
 export const MAX_RATE_PCT = 1000;
+export const MAX_GRACE_DAYS = 365;
 
 export const METHODS = ["flat", "declining", "compound", "interest_only"] as const;
 export const RATE_PERIODS = ["day", "week", "month", "year"] as const;
@@ -19,7 +20,7 @@ export const percentSchema = z
   .refine((percent) => Number(percent) <= MAX_RATE_PCT);
 
 export const lateChargesSchema = z.object({
-  graceDays: z.int().min(0).max(365),
+  graceDays: z.int().min(0).max(MAX_GRACE_DAYS),
   fee: z.union([z.object({ amount: amountSchema }), z.object({ pct: percentSchema })]).optional(),
   interest: z.object({ ratePct: percentSchema, ratePeriod: z.enum(RATE_PERIODS) }).optional(),
 });

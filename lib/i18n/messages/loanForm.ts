@@ -69,7 +69,6 @@ export const loanForm = {
     label: { en: "Due dates", es: "Fechas de vencimiento", pt: "Datas de vencimento" },
     pick: { en: "Date to add", es: "Fecha para agregar", pt: "Data a adicionar" },
     remove: { en: "Remove {{day}}", es: "Quitar el {{day}}", pt: "Remover {{day}}" },
-    howMany: { en: "How many dates to fill in", es: "Cuántas fechas llenar", pt: "Quantas datas preencher" },
     preset: {
       middleAndEnd: { en: "The 15th and the last day", es: "El 15 y el último día", pt: "Dia 15 e último dia" },
       monthEnd: { en: "The last day of each month", es: "El último día de cada mes", pt: "Último dia de cada mês" },

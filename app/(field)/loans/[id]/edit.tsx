@@ -1,0 +1,1 @@
+export { EditLoanScreen as default } from "@/components/loan-form/LoanFormScreens";

@@ -1,0 +1,1 @@
+export { NewLoanScreen as default } from "@/components/loan-form/LoanFormScreens";
