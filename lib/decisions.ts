@@ -1,29 +1,46 @@
-import type { Book } from "@/lib/store/types";
-import type { Concern, LoanSummary } from "@/shared/digest/types";
-import type { CashClose, HeldChange } from "@/shared/records";
+import type { Book, CloseHeading } from "@/lib/store/types";
+import { paymentsOf, replayFile, type Concern, type LoanSummary } from "@/shared/digest";
+import type { Id } from "@/shared/primitives";
+import type { HeldChange, LoanFile, Payment } from "@/shared/records";
 
 export type Decision = { key: string } & (
   | { kind: "held"; held: HeldChange }
   | { kind: "concern"; loan: LoanSummary; concern: Concern }
-  | { kind: "close"; close: CashClose }
+  | { kind: "close"; close: CloseHeading }
 );
 
-function subjectOf(concern: Concern): string {
-  return "paymentId" in concern ? concern.paymentId : "paymentIds" in concern ? concern.paymentIds.join() : "";
+export function paymentIdsOf(concern: Concern): Id[] {
+  return "paymentId" in concern ? [concern.paymentId] : "paymentIds" in concern ? concern.paymentIds : [];
+}
+
+/** For credit, these are the payments that left some, and the one before them that closed the loan. */
+export function paymentsInQuestion(concern: Concern, file: LoanFile): Payment[] {
+  const movements = concern.kind === "credit" ? replayFile(file).payments : [];
+  const firstOver = movements.findIndex((movement) => movement.toCredit > 0);
+  const ids = [
+    ...paymentIdsOf(concern),
+    ...movements.slice(firstOver > 0 ? firstOver - 1 : firstOver).map(({ id }) => id),
+  ];
+  return paymentsOf(file).filter((payment) => ids.includes(payment.id));
 }
 
 /** Everything that waits for the Owner. Held changes come first, since their money is not in the book yet. */
 export function decisionsOf({
   held,
   loans,
-  unconfirmedCloses = [],
+  unconfirmedCloses,
 }: Pick<Book, "held" | "loans" | "unconfirmedCloses">): Decision[] {
   const decisions: Decision[] = [...held]
     .sort((one, other) => one.change.at.localeCompare(other.change.at))
     .map((change) => ({ key: change.id, kind: "held", held: change }));
   for (const loan of loans.values()) {
     for (const concern of loan.concerns ?? []) {
-      decisions.push({ key: `${loan.id} ${concern.kind} ${subjectOf(concern)}`, kind: "concern", loan, concern });
+      decisions.push({
+        key: `${loan.id} ${concern.kind} ${paymentIdsOf(concern).join()}`,
+        kind: "concern",
+        loan,
+        concern,
+      });
     }
   }
   for (const close of unconfirmedCloses) decisions.push({ key: close.id, kind: "close", close });

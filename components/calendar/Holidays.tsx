@@ -20,7 +20,7 @@ export function Holidays({ showPast, onAdded }: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
   const { save, error } = useSave();
-  const holidays = useBook((book) => [...book.holidays].sort((one, other) => one.date.localeCompare(other.date)));
+  const holidays = useBook((book) => book.holidays);
   const [adding, setAdding] = useState(false);
   const [removing, setRemoving] = useState<Holiday>();
   const listed = holidays.filter(({ date }) => showPast || date >= today);

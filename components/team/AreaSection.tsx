@@ -23,22 +23,20 @@ export function AreaSection(): ReactElement {
       action={<Button small icon="add" label={t("team.area.add")} onPress={() => setEditing({})} />}
     >
       {areas.length === 0 && <Text tone="muted">{t("team.area.empty")}</Text>}
-      {[...areas]
-        .sort((one, other) => one.name.localeCompare(other.name))
-        .map((area) => {
-          const staff = activeCollectors(members).filter((member) => member.areaIds.includes(area.id));
-          const names = staff.map((member) => member.name).join(", ") || t("team.area.noCollector");
-          return (
-            <ListRow
-              key={area.id}
-              icon="location-outline"
-              tone={staff.length > 0 ? "ink" : "warning"}
-              title={area.name}
-              subtitle={`${t("activity.clients", { count: clientCounts.get(area.id) ?? 0 })} · ${names}`}
-              onPress={() => setEditing({ area })}
-            />
-          );
-        })}
+      {areas.map((area) => {
+        const staff = activeCollectors(members).filter((member) => member.areaIds.includes(area.id));
+        const names = staff.map((member) => member.name).join(", ") || t("team.area.noCollector");
+        return (
+          <ListRow
+            key={area.id}
+            icon="location-outline"
+            tone={staff.length > 0 ? "ink" : "warning"}
+            title={area.name}
+            subtitle={`${t("activity.clients", { count: clientCounts.get(area.id) ?? 0 })} · ${names}`}
+            onPress={() => setEditing({ area })}
+          />
+        );
+      })}
       {editing && <AreaSheet area={editing.area} onClose={() => setEditing(undefined)} />}
     </Section>
   );

@@ -23,9 +23,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 export function MemberList(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const members = useBook((book) =>
-    [...book.members].sort((one, other) => rankOf(one) - rankOf(other) || one.name.localeCompare(other.name)),
-  );
+  const members = useBook((book) => [...book.members].sort((one, other) => rankOf(one) - rankOf(other)));
   const { data: devices, refetch } = useTeamDevices();
   const [openId, setOpenId] = useState<Id>();
   const open = members.find((member) => member.id === openId);

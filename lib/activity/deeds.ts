@@ -175,7 +175,12 @@ export function mergeDeeds(
   fromRecords: readonly Deed[] = [],
 ): Deed[] {
   const auditedIds = new Set(audited.map((deed) => deed.id));
-  const known = [...unsent.filter((deed) => !auditedIds.has(deed.id)).reverse(), ...audited];
+  // A void names only its entry, and the records know the amount.
+  const detailsByKey = new Map(fromRecords.map((deed) => [deed.id, deed.details]));
+  const waiting = unsent
+    .filter((deed) => !auditedIds.has(deed.id))
+    .map((deed) => ({ ...deed, details: { ...detailsByKey.get(deedKey(deed)), ...deed.details } }));
+  const known = [...waiting.reverse(), ...audited];
   const keys = new Set(known.map(deedKey));
   const rest = fromRecords.filter((deed) => !keys.has(deed.id) && keys.add(deed.id));
   return [...known, ...rest].sort((one, other) => (one.at === other.at ? 0 : one.at < other.at ? 1 : -1));

@@ -28,7 +28,7 @@ export function wordDeed(deed: Deed, wording: Wording, timeZone: string): DeedTe
   const { t, format } = wording;
   const { action, details } = deed;
   const particulars = [
-    details.kind && wordKind(details.kind, wording),
+    details.kind && details.kind !== "payment" && wordKind(details.kind, wording),
     details.receipt && t("activity.receipt", { number: details.receipt }),
     details.count && wordCount(deed, details.count, wording),
   ];
@@ -40,7 +40,10 @@ export function wordDeed(deed: Deed, wording: Wording, timeZone: string): DeedTe
     else if (details.day !== dayOf(deed.at, timeZone)) particulars.push(t("activity.forDay", { day }));
   }
   return {
-    title: t(`activity.action.${action}`),
+    title:
+      action === "entry.void" && details.kind === "payment"
+        ? t("activity.paymentVoided")
+        : t(`activity.action.${action}`),
     amount: details.amount === undefined ? undefined : format.money(details.amount),
     lines: [
       particulars.filter(Boolean).join(" · "),

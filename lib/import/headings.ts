@@ -5,6 +5,8 @@ import { CURRENCY_WORDS } from "./numbers";
 import { readRatePeriod } from "./words";
 
 const SMALL_WORDS = new Set([..."of the and de del la las el y do da dos das e r us".split(" "), ...CURRENCY_WORDS]);
+/** Only a currency or a date's pattern is dropped from brackets: "Fecha (último pago)" is no start date. */
+const HINT = /[([](?:[A-Z]{3}|[A-Z]s?\/?\.?|[dmyaDMYA]+(?:[/.-][dmyaDMYA]+){2})[)\]]/g;
 const SPELLINGS: [RegExp, string][] = [
   [/^(#|n|no|nr|nro|num|numero|cant|cantidad|qtd|qtde|quantidade)$/, "number"],
   [/^installment/, "instalment"],
@@ -52,7 +54,7 @@ function lookUp(heading: string): Match | undefined {
 export function matchHeading(cell: Cell): Match | undefined {
   const heading = String(cell);
   if (heading.length > 100) return undefined;
-  const match = lookUp(heading) ?? lookUp(heading.replace(/[([].*?[)\]]/g, " "));
+  const match = lookUp(heading) ?? lookUp(heading.replace(HINT, " "));
   if (match) return match;
   const [first, ...others] = heading.split("/").map(lookUp);
   return others.every((other) => other?.field === first?.field) ? first : undefined;

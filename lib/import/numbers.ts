@@ -44,10 +44,9 @@ export function readAmount(cell: Cell, mark: DecimalMark): Cents | undefined {
 }
 
 export function readCount(cell: Cell): number | undefined {
-  const count = /^(\d{1,9})(?:[.,]0{1,2})? ?(?:x|cuotas?|parcelas?|install?ments?|pagos?|payments?|vezes)?$/.exec(
-    plain(cell),
-  );
-  return count ? Number(count[1]) : undefined;
+  const text = plain(cell).replace(/ ?(?:x|cuotas?|parcelas?|install?ments?|pagos?|payments?|vezes)$/, "");
+  const [hundredths, ...others] = DECIMAL_MARKS.flatMap((mark) => scaled(text, mark, 2) ?? []);
+  return hundredths % 100 === 0 && others.every((other) => other === hundredths) ? hundredths / 100 : undefined;
 }
 
 /** A percentage and whatever follows it, such as "monthly". No rate has thousands, so either mark is the decimal one. */

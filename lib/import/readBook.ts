@@ -1,5 +1,5 @@
 import { mapInTurns, type Progress } from "@/lib/documents/progress";
-import { tidy, type Cell } from "./cells";
+import { isBlank, tidy, type Cell } from "./cells";
 import { DATE_ORDERS, readDay } from "./dates";
 import {
   AMOUNT_FIELDS,
@@ -60,6 +60,21 @@ export function hasLoans(columns: Columns): boolean {
   );
 }
 
+function readRow(row: TableRow, layout: Layout, ask: Ask): BookRow | RowProblem[] {
+  const cells = new RowCells(row, layout);
+  const withLoans = hasLoans(layout.columns);
+  const filled = FIELDS.filter((field) => field !== "notes" && cells.has(field));
+  // A separator inside a cell with no quotes moves every later cell along.
+  if (row.cells.slice(layout.headings.length).some(tidy)) cells.fail("name", "extraCells");
+  // Among loans, a lone text is more often a section title or a footnote than a client.
+  if (withLoans && filled.length === 1 && cells.has("name")) cells.fail("name", "nameOnly");
+  if (filled.length === 0 || cells.problems.length > 0) return cells.problems;
+
+  const client = readClient(cells);
+  const loan = withLoans && LOAN_FIELDS.some((field) => filled.includes(field)) ? readLoan(cells, ask) : undefined;
+  return cells.problems.length > 0 ? cells.problems : { number: row.number, client, loan };
+}
+
 export async function readBook(
   table: Table,
   columns: Columns,
@@ -94,6 +109,9 @@ export async function readBook(
   }
   const layout: Layout = {
     headings: table.headings,
+    ratesMayBeFractions: cellsOf(columns.rate).every(
+      (cell) => isBlank(cell) || /^(0?([.,]\d+)?|1([.,]0+)?)$/.test(tidy(cell)),
+    ),
     columns,
     amounts: byField(AMOUNT_FIELDS, "decimalMark", (cells) =>
       columnReaders(cells, DECIMAL_MARKS, readAmount, answers.decimalMark),
@@ -103,9 +121,7 @@ export async function readBook(
     ),
   };
 
-  const withLoans = hasLoans(columns);
-  const mayBeFraction = cellsOf(columns.rate).every((cell) => /^(0?([.,]\d+)?|1)$/.test(tidy(cell)));
-  if (withLoans && !hasAny(columns, PROGRESS_FIELDS)) {
+  if (hasLoans(columns) && !hasAny(columns, PROGRESS_FIELDS)) {
     // What was paid may be under a heading that is not known, and every loan would then come in overdue.
     const used = new Set(Object.values(columns));
     const figures = table.headings.filter(
@@ -117,22 +133,9 @@ export async function readBook(
     if (figures.length > 0) askAt()("progress", figures.join(", "));
   }
 
-  function readRow(row: TableRow): void {
-    const cells = new RowCells(row, layout);
-    const hasLoan = withLoans && LOAN_FIELDS.some((field) => cells.has(field));
-    // A separator inside a cell with no quotes moves every later cell along.
-    if (row.cells.slice(table.headings.length).some(tidy)) cells.fail("name", "extraCells");
-    // Among loans, a lone text is more often a section title or a footnote than a client.
-    else if (withLoans && !FIELDS.some((field) => field !== "name" && cells.has(field)))
-      cells.fail("name", cells.has("name") ? "nameOnly" : "empty");
-    else {
-      const client = readClient(cells);
-      const loan = hasLoan ? readLoan(cells, askAt(row.number), mayBeFraction) : undefined;
-      if (cells.problems.length === 0) reading.rows.push({ number: row.number, client, loan });
-    }
-    reading.problems.push(...cells.problems);
-  }
-  await mapInTurns(table.rows, readRow, progress);
+  const results = (await mapInTurns(table.rows, (row) => readRow(row, layout, askAt(row.number)), progress)).flat();
+  reading.rows = results.filter((result) => "client" in result);
+  reading.problems = results.filter((result) => "cause" in result);
   reading.questions = (Object.keys(QUESTIONS) as Topic[]).flatMap((topic) => raised.get(topic) ?? []);
   return reading;
 }

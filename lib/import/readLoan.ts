@@ -25,11 +25,11 @@ export interface LoanRow {
   balance?: { amount: Cents; is: Answers["balanceIs"] };
 }
 
-function readRate(cells: RowCells, ask: Ask, mayBeFraction: boolean): LoanRow["rate"] {
+function readRate(cells: RowCells, ask: Ask): LoanRow["rate"] {
   const rate = cells.read("rate", readPercent, "notRate");
   if (!rate) return undefined;
   const example = tidy(cells.cell("rate") ?? "");
-  const isFraction = mayBeFraction && rate.pct !== "0" && ask("rateScale", example) === "fraction";
+  const isFraction = cells.layout.ratesMayBeFractions && rate.pct !== "0" && ask("rateScale", example) === "fraction";
   const pct = isFraction ? readPercent(Number(example.replace(",", ".")) * 100)?.pct : rate.pct;
   const ownBasis = readRateBasis(rate.rest);
   if (!pct || !percentSchema.safeParse(pct).success || (rate.rest && !ownBasis)) return cells.fail("rate", "notRate");
@@ -46,7 +46,6 @@ function readRate(cells: RowCells, ask: Ask, mayBeFraction: boolean): LoanRow["r
 function readInterest(
   cells: RowCells,
   ask: Ask,
-  mayBeFraction: boolean,
 ): Pick<LoanRow, "total" | "interest" | "instalment" | "rate" | "method"> {
   const sums = {
     total: cells.amount("total"),
@@ -61,7 +60,7 @@ function readInterest(
     if (hasSum) cells.fail("method", "needsRate");
     else cells.fail(INTEREST_FIELDS.find((field) => cells.layout.columns[field] !== undefined) ?? "rate", "empty");
   }
-  const rate = readRate(cells, ask, mayBeFraction);
+  const rate = readRate(cells, ask);
   if (rate && rate.basis !== "loan") return { ...sums, rate, method: method ?? ask("method") };
   if (rate && method && method !== "flat") cells.fail("method", "needsRate");
   return { ...sums, rate, method: "flat" };
@@ -79,11 +78,10 @@ function readInstalmentCount(cell: Cell): number | undefined {
   return count >= 1 && count <= MAX_INSTALMENTS ? count : undefined;
 }
 
-/** `mayBeFraction` says that the whole rate column could be 0.2 for 20%. */
-export function readLoan(cells: RowCells, ask: Ask, mayBeFraction: boolean): LoanRow | undefined {
+export function readLoan(cells: RowCells, ask: Ask): LoanRow | undefined {
   const principal = cells.amount("principal") ?? cells.fail("principal", "empty");
   if (principal === 0) cells.fail("principal", "zero");
-  const interest = readInterest(cells, ask, mayBeFraction);
+  const interest = readInterest(cells, ask);
   const { total, instalment } = interest;
   const count =
     cells.read("count", readInstalmentCount, "notCount") ??

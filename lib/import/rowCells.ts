@@ -11,6 +11,8 @@ type DateField = (typeof DATE_FIELDS)[number];
 export interface Layout {
   headings: readonly string[];
   columns: Columns;
+  /** No rate is above 1 or has a percent sign, so 0.2 could stand for 20%. */
+  ratesMayBeFractions: boolean;
   amounts: Record<AmountField, ColumnReader<Cents>>;
   days: Record<DateField, ColumnReader<Day>>;
 }

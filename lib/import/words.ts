@@ -27,7 +27,7 @@ export const readRhythm = reader<Rhythm>({
 });
 
 export const readMethod = reader<Method>({
-  flat: "flat rate, fixed, simple, simple interest, fijo, fija, plano, interés simple, interés fijo, fixo, simples, juros simples, juros fixos",
+  flat: "flat rate, fixed, simple, simple interest, fijo, fija, plano, interés simple, interés fijo, fixo, fixos, simples, juros simples, juros fixos",
   declining: `declining balance, reducing, reducing balance, on the balance, sobre saldo, sobre saldos, sobre el saldo,
     saldos insolutos, decreciente, alemán, SAC, sobre o saldo, saldo devedor, decrescente`,
   compound: `compound interest, amortised, amortized, annuity, bank, compuesto, interés compuesto, francés, bancario,

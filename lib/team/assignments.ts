@@ -1,3 +1,4 @@
+import { chunked } from "@/lib/store/chunked";
 import type { Draft } from "@/shared/changes";
 import { MAX_CLIENTS_PER_CHANGE } from "@/shared/changes/clients";
 import { seesArea } from "@/shared/permissions";
@@ -42,14 +43,10 @@ export function placedBy({ areaId, collectorId }: Assignment, client: Placing): 
 }
 
 export function assignmentDrafts(ids: readonly Id[], assignment: Assignment): Draft[] {
-  const drafts: Draft[] = [];
-  for (let from = 0; from < ids.length; from += MAX_CLIENTS_PER_CHANGE) {
-    drafts.push({
-      name: "clients.assign",
-      body: { ids: ids.slice(from, from + MAX_CLIENTS_PER_CHANGE), ...assignment },
-    });
-  }
-  return drafts;
+  return chunked(ids, MAX_CLIENTS_PER_CHANGE).map((some) => ({
+    name: "clients.assign",
+    body: { ids: some, ...assignment },
+  }));
 }
 
 /** Makes the chosen collectors, and no others of `collectors`, work the area. */

@@ -118,8 +118,8 @@ export const activity = {
       confirm: { en: "Cash received", es: "Caja recibida", pt: "Caixa recebido" },
     },
   },
+  paymentVoided: { en: "Payment voided", es: "Pago anulado", pt: "Pagamento estornado" },
   kind: {
-    payment: { en: "Payment", es: "Pago", pt: "Pagamento" },
     refund: { en: "Refund", es: "Devolución", pt: "Devolução" },
     opening: { en: "Already paid", es: "Ya pagado", pt: "Já pago" },
     renewal: { en: "Renewal", es: "Renovación", pt: "Renovação" },
@@ -141,6 +141,7 @@ export const activity = {
     capitalOut: { en: "Money taken out", es: "Retiro", pt: "Retirada" },
     accepted: { en: "Accepted", es: "Aceptado", pt: "Aceita" },
     dismissed: { en: "Dismissed", es: "Descartado", pt: "Descartada" },
+    payment: { en: "Payment", es: "Pago", pt: "Pagamento" },
   },
   field: {
     name: { en: "Name", es: "Nombre", pt: "Nome" },

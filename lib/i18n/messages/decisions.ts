@@ -116,9 +116,7 @@ export const decisions = {
     },
   },
   close: {
-    expected: { en: "Expected", es: "Esperado", pt: "Esperado" },
     counted: { en: "Counted", es: "Contado", pt: "Contado" },
-    difference: { en: "Difference", es: "Diferencia", pt: "Diferença" },
     open: { en: "Check and confirm", es: "Revisar y confirmar", pt: "Conferir e confirmar" },
   },
 } satisfies Messages;
