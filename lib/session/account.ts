@@ -89,7 +89,8 @@ export class Account {
 
   async dropTokens(): Promise<void> {
     this.tokens = undefined;
-    await this.keychain.remove(TOKENS);
+    // Tokens that stay behind are never read again, since no user goes with them.
+    await this.keychain.remove(TOKENS).catch(() => {});
   }
 
   close(): Promise<void> {

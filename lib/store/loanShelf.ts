@@ -50,13 +50,16 @@ export class LoanShelf {
     this.changedClients.clear();
     if (ids.length === 0) return;
 
+    // A payment on an open loan passes both of these without reading the archive.
     if (ids.some((id) => !this.live.get(id))) await this.archive.load();
     const difference = new TotalsDifference();
     const today = this.today();
-    (await this.folders.read(ids)).forEach((folder, index) => {
-      const id = ids[index];
-      this.file(id, this.replay(id, befores.get(id) ?? folder, folder, difference), today);
-    });
+    const folders = await this.folders.read(ids);
+    const cards = ids.map((id, index) =>
+      this.replay(id, befores.get(id) ?? folders[index], folders[index], difference),
+    );
+    if (cards.some((card) => card && !isLive(card, today))) await this.archive.load();
+    ids.forEach((id, index) => this.file(id, cards[index], today));
     await this.totals.apply(difference);
   }
 

@@ -23,7 +23,7 @@ export type Interceptor = (
 ) => Promise<AxiosResponse>;
 
 interface Options extends Partial<DeviceParts> {
-  /** With real timers it syncs by itself, as the app does. Otherwise only when `sync()` is called. */
+  /** With real timers it syncs by itself, as the app does. Otherwise only on `sync()` or `tick()`. */
   live?: boolean;
   now?: () => number;
 }
@@ -37,6 +37,8 @@ export class TestDevice {
   clockAheadMs = 0;
   position?: Position;
   intercept?: Interceptor;
+  /** The timers that are set, unless the device is live. */
+  readonly timers = new Set<{ ms: number; run: () => unknown }>();
   private readonly networkListeners = new Set<() => void>();
 
   constructor(
@@ -65,6 +67,12 @@ export class TestDevice {
 
   sync() {
     return this.state.syncNow();
+  }
+
+  /** Fires the timers that are set for up to `ms`, and waits for their work. */
+  async tick(ms = Infinity) {
+    const due = [...this.timers].filter((timer) => timer.ms <= ms);
+    await Promise.all(due.map((timer) => this.timers.delete(timer) && timer.run()));
   }
 
   setOnline(online: boolean) {
@@ -107,17 +115,23 @@ export class TestDevice {
     const { live, now = Date.now, ...given } = this.options;
     const deliver = this.backend.adapter ?? axios.getAdapter("http");
     const adapter: AxiosAdapter = async (request) => {
-      if (!this.online) throw new Error("No signal");
+      if (!this.online || !this.disk.poweredOn) throw new Error("No signal");
+      if (!live && request.params?.wait) request.params.wait = 0;
       return this.intercept ? this.intercept(request, () => deliver(request)) : deliver(request);
     };
     const onChange = (listener: () => void) => {
       this.networkListeners.add(listener);
       return () => this.networkListeners.delete(listener);
     };
+    const after = (ms: number, run: () => unknown) => {
+      const timer = { ms, run };
+      this.timers.add(timer);
+      return () => this.timers.delete(timer);
+    };
     return createSession({
       ...this.disk.powerOn(),
       http: axios.create({ baseURL: this.backend.url, adapter, proxy: false, maxRedirects: 0 }),
-      clock: { now: () => now() + this.clockAheadMs, after: live ? systemClock.after : () => () => {} },
+      clock: { now: () => now() + this.clockAheadMs, after: live ? systemClock.after : after },
       network: { onChange },
       locator: { follow: () => () => {}, lastKnown: () => this.position },
       lock: { take: async () => true },
