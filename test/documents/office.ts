@@ -1,4 +1,3 @@
-import { encode } from "@cantoo/pdf-lib/upng";
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { documentContext } from "@/lib/documents/context";
@@ -8,6 +7,7 @@ import { isWithin } from "@/shared/days";
 import { digestLoan, previewPayment, replayFile, summaryOf } from "@/shared/digest";
 import { dueDatesOf, NO_HOLIDAYS } from "@/shared/lending";
 import { NEW_BUSINESS } from "@/shared/records";
+import { ringPicture } from "@/test/support/documents";
 
 const font = (family, file) =>
   readFileSync(
@@ -17,16 +17,6 @@ const fonts = {
   regular: [font("outfit", "Outfit_400Regular"), font("noto-sans", "NotoSans_400Regular")],
   bold: [font("outfit", "Outfit_700Bold"), font("noto-sans", "NotoSans_700Bold")],
 };
-
-/** A black ring on a clear ground. */
-export function ringPicture(width, height) {
-  const pixels = new Uint8Array(width * height * 4);
-  for (let at = 0; at < width * height; at++) {
-    const radius = Math.hypot((at % width) / width - 0.5, Math.floor(at / width) / height - 0.5);
-    if (radius > 0.35 && radius < 0.48) pixels[at * 4 + 3] = 255;
-  }
-  return { type: "image/png", bytes: new Uint8Array(encode([pixels.buffer], width, height, 0)) };
-}
 
 export const MARCH = { from: "2026-03-01", to: "2026-03-31" };
 /** Ten daily instalments of 110.00, from 2 March. */

@@ -86,7 +86,7 @@ export class Page {
   flush(): void {
     const { context } = this.sheet.doc;
     const content = `q 1 0 0 1 0 ${this.sheet.getHeight()} cm\n${this.operators.join("\n")}\nQ\n`;
-    const packed = zlibSync(strToU8(content, true), { level: 1 });
+    const packed = zlibSync(strToU8(content), { level: 1 });
     this.sheet.node.addContentStream(context.register(context.stream(packed, { Filter: "FlateDecode" })));
     this.operators = [];
     this.state = {};

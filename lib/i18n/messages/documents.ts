@@ -48,11 +48,11 @@ export const documents = {
     lent: { en: "Loan made", es: "Préstamo otorgado", pt: "Empréstimo concedido" },
     payment: { en: "Payment", es: "Pago", pt: "Pagamento" },
     refund: { en: "Refund", es: "Devolución", pt: "Devolução" },
-    opening: { en: "Already paid", es: "Pagado antes", pt: "Já pago" },
+    opening: { en: "Already paid", es: "Ya pagado", pt: "Já pago" },
     renewal: { en: "Renewal", es: "Renovación", pt: "Renovação" },
     writeOff: { en: "Write-off", es: "Castigo", pt: "Baixa por perda" },
     discount: { en: "Discount", es: "Descuento", pt: "Desconto" },
-    waiver: { en: "Charges waived", es: "Mora condonada", pt: "Encargos dispensados" },
+    waiver: { en: "Charges waived", es: "Cargos perdonados", pt: "Encargos perdoados" },
     cancellation: { en: "Cancellation", es: "Cancelación", pt: "Cancelamento" },
   },
   receipt: {
