@@ -68,7 +68,7 @@ export function readSettings(env: Environment): Settings {
     ...readDatabaseSettings(env),
     smtpUrl: read(env, "SMTP_URL", z.url({ protocol: /^smtps?$/, hostname: /./ }), "an smtp:// or smtps:// address"),
     mailFrom: read(env, "MAIL_FROM", sender, "an e-mail address, alone or as Name <address>"),
-    port: read(env, "PORT", wholeNumber.pipe(z.number().max(65_535)).default(5000), "a port number"),
+    port: read(env, "PORT", wholeNumber.pipe(z.number().max(65_535)).default(4300), "a port number"),
     host: env.HOST || undefined,
     trustProxy: read(
       env,
