@@ -1,15 +1,14 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, InfoRow, Section } from "@/components/ui";
+import { InfoRow, Section } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { can } from "@/shared/permissions";
 import type { Client } from "@/shared/records";
-import { PinSheet } from "./PinSheet";
+import { PinButton } from "./PinButton";
 
 export function ClientParticulars({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
   const { me, areas, members } = useBook(({ me, areas, members }) => ({ me, areas, members }));
-  const [pinning, setPinning] = useState(false);
   const { lat, lng } = client;
 
   const rows = [
@@ -28,16 +27,7 @@ export function ClientParticulars({ client }: { client: Client }): ReactElement 
   return (
     <Section title={t("clients.details")} icon="person-outline">
       {rows.map(([label, value]) => (value ? <InfoRow key={label} label={label} value={value} /> : null))}
-      {can(me, "collect") && (
-        <Button
-          small
-          variant="secondary"
-          icon="location-outline"
-          label={t("clients.pin.action")}
-          onPress={() => setPinning(true)}
-        />
-      )}
-      {pinning && <PinSheet client={client} onClose={() => setPinning(false)} />}
+      {can(me, "collect") && <PinButton client={client} />}
     </Section>
   );
 }

@@ -2,17 +2,18 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SignaturePad } from "@/components/media/SignaturePad";
-import { Button, ErrorNotice, Notice, Sheet } from "@/components/ui";
+import { Button, Column, ErrorNotice, Notice, Sheet } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { useQuickPay } from "@/hooks/useQuickPay";
-import { isTyped } from "@/lib/pay/choice";
+import { isTyped, mainOffers } from "@/lib/pay/choice";
 import { effectText, refusalText } from "@/lib/pay/wording";
 import type { LoanFile } from "@/shared/records";
-import { AmountChoice } from "./AmountChoice";
 import { EffectLine } from "./EffectLine";
 import { MoreOptions } from "./MoreOptions";
+import { OfferTiles } from "./OfferTiles";
 import { Standing } from "./Standing";
+import { TypedAmount } from "./TypedAmount";
 
 const EXAMPLE_CENTS = 125_075;
 
@@ -84,10 +85,16 @@ export function PaymentSheet({ file, onClose }: { file: LoanFile; onClose(): voi
         </>
       }
     >
-      <Standing state={state} loanId={loan.id} />
-      <AmountChoice pay={pay} error={refused} />
-      <MoreOptions pay={pay} loan={loan} onRenew={renew} />
+      {/* What is being typed or signed goes first, where neither the keyboard nor the footer can cover it. */}
+      {typing && <TypedAmount pay={pay} error={refused} />}
       {form.signing && <SignaturePad onChange={(signature) => pay.change({ signature })} />}
+      {!typing && !form.signing && <Standing state={state} loanId={loan.id} />}
+      <Column>
+        <OfferTiles offers={mainOffers(state)} pay={pay} />
+        <OfferTiles offers={["other"]} pay={pay} />
+      </Column>
+      {/* The key folds the options away when the pad opens, which brings the pad into view. */}
+      <MoreOptions key={String(form.signing)} pay={pay} loan={loan} onRenew={renew} />
     </Sheet>
   );
 }

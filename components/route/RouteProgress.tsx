@@ -21,10 +21,9 @@ export const RouteProgress = memo(function RouteProgress({ stops }: { stops: rea
 
   return (
     <Card>
-      <Row between wrap>
-        <Column gap={0}>
-          <Text variant="label">{t("route.collectedToday")}</Text>
-          <Text variant="figure">{format.money(total.collected)}</Text>
+      <Row gap={0}>
+        <Column gap={0} grow>
+          <Text variant="heading">{t("route.collected", { amount: format.money(total.collected) })}</Text>
           <Text variant="small">{t("route.ofExpected", { amount: format.money(total.expected) })}</Text>
         </Column>
         {hasAreas && (

@@ -1,12 +1,12 @@
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PinSheet } from "@/components/clients/PinSheet";
 import { QuickPaySheet } from "@/components/pay/QuickPaySheet";
 import { Screen } from "@/components/ui";
 import { NoPaymentSheet } from "@/components/visits/NoPaymentSheet";
 import { useDayRoute } from "@/hooks/useDayRoute";
 import { useFormat } from "@/hooks/useFormat";
 import type { Stop } from "@/lib/route";
+import { AboutClientSheet } from "./AboutClientSheet";
 import { RouteStops } from "./RouteStops";
 import type { StopAction } from "./StopCard";
 
@@ -23,7 +23,7 @@ export function RouteScreen(): ReactElement {
       <RouteStops route={route} onAction={act} />
       <QuickPaySheet loanId={open?.action === "pay" ? open.stop.id : null} onClose={close} />
       {open?.action === "noPayment" && <NoPaymentSheet stop={open.stop} onClose={close} />}
-      {open?.action === "pin" && <PinSheet client={open.stop.client} onClose={close} />}
+      {open?.action === "more" && <AboutClientSheet client={open.stop.client} onClose={close} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import {
 import { space } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
 import type { DayRoute } from "@/hooks/useDayRoute";
-import { useSyncStatus } from "@/hooks/useSyncStatus";
+import { useSession } from "@/hooks/useSession";
 import type { Stop } from "@/lib/route";
 import { clientMatcher } from "@/lib/search";
 import { can } from "@/shared/permissions";
@@ -36,8 +36,8 @@ interface RouteStopsProps {
 export const RouteStops = memo(function RouteStops({ route, onAction }: RouteStopsProps) {
   const { t } = useTranslation();
   const { stops, numbers, areaId, collectorId } = route;
-  const seesEveryRoute = useBook((book) => can(book.me, "readAll"));
-  const { syncNow } = useSyncStatus();
+  const hasChoice = useBook(({ me, areas, members }) => areas.length > 1 || (can(me, "readAll") && members.length > 1));
+  const syncNow = useSession((session) => session.syncNow);
   const tab: RouteTab = useLocalSearchParams().tab === "done" ? "done" : "toVisit";
   const [onMap, setOnMap] = useState(false);
   const [query, setQuery] = useState("");
@@ -51,11 +51,9 @@ export const RouteStops = memo(function RouteStops({ route, onAction }: RouteSto
   }, [stops, searched]);
   const showsMap = onMap && stops.length > 0;
 
-  const filters = (
+  const filters = (hasChoice || areaId !== undefined) && (
     <FilterBar>
-      {seesEveryRoute && (
-        <CollectorFilter value={collectorId} onChange={(id) => router.setParams({ collectorId: id })} />
-      )}
+      <CollectorFilter value={collectorId} onChange={(id) => router.setParams({ collectorId: id })} />
       <AreaFilter value={areaId} onChange={(id) => router.setParams({ areaId: id })} />
     </FilterBar>
   );
@@ -126,5 +124,5 @@ export const RouteStops = memo(function RouteStops({ route, onAction }: RouteSto
 });
 
 const styles = StyleSheet.create({
-  mapPage: { flex: 1, gap: space.md, padding: space.lg },
+  mapPage: { flex: 1, gap: space.md, padding: space.lg, paddingTop: space.sm },
 });

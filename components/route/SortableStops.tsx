@@ -98,7 +98,7 @@ function OrderRow({ stop, index, total, onMove, onPlace }: Moves & { stop: Stop;
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, padding: space.lg },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   row: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CallButton } from "@/components/clients/ContactButtons";
+import { StyleSheet } from "react-native";
 import { PendingMark } from "@/components/clients/PendingMark";
 import { Button, Card, Column, IconButton, Pill, Row, Text, toast } from "@/components/ui";
 import { promiseText } from "@/components/visits/promiseText";
@@ -14,7 +14,7 @@ import type { Stop } from "@/lib/route";
 import { paymentsOf } from "@/shared/digest";
 import { StopNumber } from "./StopNumber";
 
-export type StopAction = "pay" | "noPayment" | "pin";
+export type StopAction = "pay" | "noPayment" | "more";
 
 interface StopCardProps {
   stop: Stop;
@@ -29,49 +29,54 @@ export const StopCard = memo(function StopCard({ stop, number, onAction }: StopC
   const { client, loan, standing } = stop;
   const { amountDue, collected, daysLate, dueCount, promise, visited } = standing;
   const paid = collected > 0;
+  const asked = format.money(amountDue || (promise?.amount ?? 0));
 
   return (
     <Card
       white
-      accessibilityLabel={t("route.stop.collect", { name: client.name, amount: format.money(amountDue) })}
+      accessibilityLabel={t("route.stop.collect", { name: client.name, amount: asked })}
       onPress={() => onAction("pay", stop)}
       actions={<StopActions stop={stop} onAction={onAction} />}
     >
-      <Row gap={space.md}>
+      <Row gap={10} align="flex-start">
         <StopNumber stop={stop} number={number} />
-        <Column gap={0} grow>
-          <Text variant="strong" numberOfLines={2}>
-            {client.name}
-          </Text>
-          {client.addressText ? (
-            <Text variant="small" numberOfLines={2}>
-              {client.addressText}
+        <Column gap={space.xs} grow>
+          <Row wrap align="flex-start" style={styles.line}>
+            <Column gap={0} style={styles.who}>
+              <Text variant="strong">{client.name}</Text>
+              {client.addressText ? (
+                <Text variant="small" numberOfLines={2}>
+                  {client.addressText}
+                </Text>
+              ) : null}
+            </Column>
+            {paid ? (
+              <Text variant="title" tone="success">
+                {t("route.stop.paid", { amount: format.money(collected) })}
+              </Text>
+            ) : (
+              <Text variant="heading">{asked}</Text>
+            )}
+          </Row>
+          <Row wrap style={styles.line}>
+            <Text variant="small" style={styles.loan}>
+              {t("route.stop.loan", {
+                amount: format.money(loan.principal),
+                paid: standing.paidCount,
+                all: standing.count,
+              })}
             </Text>
-          ) : null}
+            {paid && amountDue > 0 && (
+              <Pill tone="danger" label={t("route.stop.stillDue", { amount: format.money(amountDue) })} />
+            )}
+            {!paid && daysLate > 0 && <Pill tone="danger" label={t("route.stop.late", { count: daysLate })} />}
+            {!paid && dueCount > 1 && <Pill tone="muted" label={t("route.stop.instalments", { count: dueCount })} />}
+            {!paid && visited && <Pill tone="warning" label={t(`visits.outcome.${visited}`)} />}
+            {promise && <Pill tone="promise" icon="calendar" label={promiseText(promise, today, t, format)} />}
+            <PendingMark id={loan.id} />
+          </Row>
         </Column>
       </Row>
-      <Column gap={2}>
-        <Row wrap>
-          <Text variant="heading" tone={paid ? "success" : "ink"}>
-            {paid ? t("route.stop.paid", { amount: format.money(collected) }) : format.money(amountDue)}
-          </Text>
-          {paid && amountDue > 0 && (
-            <Pill tone="danger" label={t("route.stop.stillDue", { amount: format.money(amountDue) })} />
-          )}
-          {!paid && daysLate > 0 && <Pill tone="danger" label={t("route.stop.late", { count: daysLate })} />}
-          {!paid && dueCount > 1 && <Pill tone="muted" label={t("route.stop.instalments", { count: dueCount })} />}
-          {!paid && visited && <Pill tone="warning" label={t(`visits.outcome.${visited}`)} />}
-          {promise && <Pill tone="promise" icon="calendar" label={promiseText(promise, today, t, format)} />}
-          <PendingMark id={loan.id} />
-        </Row>
-        <Text variant="small">
-          {t("route.stop.loan", {
-            amount: format.money(loan.principal),
-            paid: standing.paidCount,
-            all: standing.count,
-          })}
-        </Text>
-      </Column>
     </Card>
   );
 });
@@ -79,8 +84,7 @@ export const StopCard = memo(function StopCard({ stop, number, onAction }: StopC
 function StopActions({ stop, onAction }: StopCardProps): ReactElement {
   const { t } = useTranslation();
   const store = useBookStore();
-  const { client } = stop;
-  const { name } = client;
+  const { name } = stop.client;
 
   async function openReceipt(): Promise<void> {
     try {
@@ -94,12 +98,21 @@ function StopActions({ stop, onAction }: StopCardProps): ReactElement {
 
   return (
     <>
+      {!stop.loan.closed && (
+        <Button
+          small
+          grow
+          variant={stop.done ? "secondary" : "primary"}
+          label={t("route.stop.pay")}
+          accessibilityLabel={`${t("route.stop.pay")}: ${name}`}
+          onPress={() => onAction("pay", stop)}
+        />
+      )}
       {stop.standing.collected > 0 ? (
         <Button
           small
           grow
           variant="secondary"
-          icon="receipt-outline"
           label={t("route.stop.receipt")}
           accessibilityLabel={t("route.stop.receiptOf", { name })}
           onPress={openReceipt}
@@ -109,25 +122,22 @@ function StopActions({ stop, onAction }: StopCardProps): ReactElement {
           small
           grow
           variant="secondary"
-          icon="close-circle-outline"
           label={t("visits.noPayment")}
           accessibilityLabel={t("visits.noPaymentFrom", { name })}
           onPress={() => onAction("noPayment", stop)}
         />
       )}
-      {client.lat === undefined && (
-        <IconButton
-          icon="location-outline"
-          label={t("clients.pin.actionFor", { name })}
-          onPress={() => onAction("pin", stop)}
-        />
-      )}
-      <CallButton client={client} />
       <IconButton
-        icon="person-outline"
-        label={t("route.stop.openClient", { name })}
-        onPress={() => router.push(`/clients/${client.id}`)}
+        icon="ellipsis-horizontal"
+        label={t("route.stop.more", { name })}
+        onPress={() => onAction("more", stop)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { columnGap: 6, rowGap: space.xs },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  loan: { width: "100%" },
+});

@@ -141,7 +141,8 @@ test("the route is reordered, pinned and paid from the map, offline", async ({ s
     await press(page, "Done");
   });
 
-  await press(page, "Pin the position of Dani");
+  await press(page, "More for Dani");
+  await tap(page, "Pin position");
   await tap(page, "Pin here");
   await press(page, "Show map");
   await expect(page.getByRole("button", { name: /^Stop / })).toHaveText(["1", "2+1", "4"]);

@@ -103,7 +103,6 @@ export const clients = {
   dueNow: { en: "Due now", es: "Por cobrar", pt: "A cobrar" },
   paidSoFar: { en: "Has paid", es: "Ha pagado", pt: "Já pagou" },
   call: { en: "Call", es: "Llamar", pt: "Ligar" },
-  callName: { en: "Call {{name}}", es: "Llamar a {{name}}", pt: "Ligar para {{name}}" },
   message: { en: "Message", es: "Mensaje", pt: "Mensagem" },
   greeting: {
     en: "Hello {{name}}, this is {{business}}.",
@@ -159,11 +158,6 @@ export const clients = {
     position: { en: "Position", es: "Ubicación", pt: "Localização" },
     none: { en: "Not pinned", es: "Sin marcar", pt: "Não marcada" },
     action: { en: "Pin position", es: "Marcar ubicación", pt: "Marcar localização" },
-    actionFor: {
-      en: "Pin the position of {{name}}",
-      es: "Marcar la ubicación de {{name}}",
-      pt: "Marcar a localização de {{name}}",
-    },
     explain: {
       en: "Stand where you meet {{name}}. This spot becomes their point on the route map.",
       es: "Ubícate donde ves a {{name}}. Este lugar será su punto en el mapa de la ruta.",

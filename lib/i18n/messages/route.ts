@@ -30,8 +30,11 @@ export const route = {
     stillDue: { en: "{{amount}} still due", es: "Faltan {{amount}}", pt: "Faltam {{amount}}" },
     receipt: { en: "Receipt", es: "Recibo", pt: "Recibo" },
     receiptOf: { en: "Receipt of {{name}}", es: "Recibo de {{name}}", pt: "Recibo de {{name}}" },
-    openClient: { en: "Open the page of {{name}}", es: "Abrir la ficha de {{name}}", pt: "Abrir a ficha de {{name}}" },
+    openClient: { en: "Open the client's page", es: "Abrir la ficha del cliente", pt: "Abrir a ficha do cliente" },
+    pay: { en: "Collect", es: "Cobrar", pt: "Cobrar" },
+    more: { en: "More for {{name}}", es: "Más sobre {{name}}", pt: "Mais sobre {{name}}" },
   },
+  collected: { en: "{{amount}} collected", es: "{{amount}} cobrados", pt: "{{amount}} cobrados" },
   empty: {
     title: { en: "Nothing to collect today", es: "Hoy no hay nada que cobrar", pt: "Nada a cobrar hoje" },
     next: {

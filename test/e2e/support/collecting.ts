@@ -20,7 +20,7 @@ export async function tap(page: Page, name: string) {
     .click();
 }
 
-export const amountField = (page: Page) => page.getByRole("dialog").getByRole("textbox");
+export const amountField = (page: Page) => page.getByRole("dialog").getByRole("textbox").first();
 
 /** Checks the line on what the money will do, confirms, and comes back from the receipt. */
 export async function confirmThat(page: Page, effect: string) {

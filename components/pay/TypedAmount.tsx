@@ -1,31 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Chips, Column, MoneyField } from "@/components/ui";
+import { Chips, MoneyField } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { QuickPay } from "@/hooks/useQuickPay";
-import { asksAboutSurplus, isTyped, mainOffers, SURPLUSES } from "@/lib/pay/choice";
-import { OfferTiles } from "./OfferTiles";
+import { asksAboutSurplus, SURPLUSES } from "@/lib/pay/choice";
 
-export function AmountChoice({ pay, error }: { pay: QuickPay; error?: string }): ReactElement {
+export function TypedAmount({ pay, error }: { pay: QuickPay; error?: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { form, choice, state, change } = pay;
 
   return (
     <>
-      <Column>
-        <OfferTiles offers={mainOffers(state)} pay={pay} />
-        <OfferTiles offers={["other"]} pay={pay} />
-      </Column>
-      {isTyped(form.offer) && (
-        <MoneyField
-          label={t("terms.amount")}
-          value={form.amountText}
-          onChangeText={(amountText) => change({ amountText })}
-          error={error}
-          autoFocus
-        />
-      )}
+      <MoneyField
+        label={t("terms.amount")}
+        value={form.amountText}
+        onChangeText={(amountText) => change({ amountText })}
+        error={error}
+        autoFocus
+      />
       {asksAboutSurplus(choice, state) && (
         <Chips
           label={t("pay.surplus.label", { amount: format.money((choice.typedAmount ?? 0) - state.amountDue) })}
