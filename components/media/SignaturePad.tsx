@@ -1,3 +1,4 @@
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -5,6 +6,7 @@ import { Button, Column, Row, Text } from "@/components/ui";
 import { colors, radius, space } from "@/constants/theme";
 import { scaledPicture } from "@/lib/device/image";
 import type { Picture } from "@/lib/store/types";
+import { MAX_PICTURE_BYTES } from "@/shared/protocol";
 import { SignatureCanvas } from "./SignatureCanvas";
 
 const SIGNATURE_SIDE = 480;
@@ -18,6 +20,9 @@ export function SignaturePad({ onChange }: { onChange(picture: Picture | null): 
 
   async function keep(drawing: string): Promise<void> {
     latest.current = drawing;
+    // Handed over at once as well, in case Confirm is tapped before the smaller copy is ready.
+    const bytes = fromBase64(drawing.split(",")[1]);
+    if (bytes.length <= MAX_PICTURE_BYTES) onChange({ type: "image/png", bytes });
     const picture = await scaledPicture(drawing, SIGNATURE_SIDE).catch(() => null);
     // Another stroke, or Clear, may have come while this one was being scaled.
     if (latest.current !== drawing) return;

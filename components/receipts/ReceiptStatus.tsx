@@ -16,7 +16,7 @@ export function ReceiptStatus({ entry }: Pick<Receipt, "entry">): ReactElement {
 
   return (
     <>
-      <Row gap={space.sm} wrap style={styles.pills}>
+      <Row gap={space.sm} wrap role="status" style={styles.pills}>
         {!entry.voidedAt && <Pill tone="success" icon="checkmark-circle" label={t("common.saved")} />}
         {unsent ? (
           <Pill tone="warning" icon="cloud-upload-outline" label={t("common.pendingSync")} />

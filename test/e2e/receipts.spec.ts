@@ -38,7 +38,7 @@ test("a receipt signed offline is handed over, reaches the Owner, and says when 
   await tap(page, "Confirm");
 
   await expect(receiptOn(page)).toContainText("₲1,010.00");
-  await expect(page.getByRole("main").getByText("pending sync", { exact: true })).toBeVisible();
+  await expect(page.getByRole("status").getByText("pending sync", { exact: true })).toBeVisible();
   const signature = await pictureOn(page, "Client's signature");
   await expectAccessible(page);
   const pdf = await downloadFrom(button(page, "PDF"));

@@ -78,7 +78,7 @@ test("a large logo is scaled down, a small one is not, and backing out gives non
   expect(await pickLogo()).toBeUndefined();
 });
 
-test("each stroke hands over the signature, scaled down, and Clear takes it back", async () => {
+test("each stroke hands over the signature at once and then scaled down, and Clear takes it back", async () => {
   const onChange = jest.fn();
   const post = (data) => act(async () => fireEvent(screen.getByTestId("page"), "message", { nativeEvent: { data } }));
   Object.assign(mockImage, { width: 960, height: 480 });
@@ -86,8 +86,8 @@ test("each stroke hands over the signature, scaled down, and Clear takes it back
 
   await post("END");
   expect(mockInjected.at(-1)).toContain("readSignature()");
-  await post("data:image/png;base64,AAAA");
-  expect(textOf(onChange.mock.lastCall[0])).toBe("png 480x240");
+  await post(`data:image/png;base64,${btoa("as drawn")}`);
+  expect(onChange.mock.calls.map(([picture]) => textOf(picture))).toEqual(["as drawn", "png 480x240"]);
   expect(screen.getByText("Signature taken")).toBeOnTheScreen();
 
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Clear" })));

@@ -1,8 +1,7 @@
 import { moneyFacts, type DocumentContext } from "@/lib/documents/context";
 import type { Column } from "@/lib/documents/report";
 import { present, type Fact } from "@/lib/documents/slip";
-import type { Totals } from "@/shared/digest";
-import type { CollectionSummary } from "./collections";
+import type { CollectionSummary, Sums } from "./collections";
 import { sumOf, summedColumns } from "./frame";
 import { splitColumns } from "./history";
 
@@ -53,7 +52,7 @@ export function summaryLists(
   ];
 }
 
-type NamedTotals = Totals & { name: string };
+type NamedTotals = Sums & { name: string };
 
 export interface TotalsTable {
   title: string;

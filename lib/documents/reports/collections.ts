@@ -22,11 +22,14 @@ export interface Selection extends BookFilter {
   range: DayRange;
 }
 
+/** Reports are of what happened, not of what was scheduled. */
+export type Sums = Omit<Totals, "scheduled">;
+
 export interface CollectionSummary {
-  totals: Totals;
+  totals: Sums;
   balance: BalanceMovement;
-  byDay: (Totals & { day: Day })[];
-  byCollector: (Totals & { member: Member })[];
+  byDay: (Sums & { day: Day })[];
+  byCollector: (Sums & { member: Member })[];
 }
 
 export type ClientLine = HistoryLine & { client?: Client };
