@@ -39,12 +39,15 @@ export const statusTones = {
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { tile: 10, field: 14, card: 16, sheet: 24, round: 999 } as const;
 
+// Outfit lacks signs such as ₡ and ₲, which a browser would otherwise take from a serif face.
+const FALLBACK = process.env.EXPO_OS === "web" ? ", sans-serif" : "";
+
 /** One family per weight: Android ignores `fontWeight` on a loaded font. */
 export const fonts = {
-  regular: "Outfit_400Regular",
-  semibold: "Outfit_600SemiBold",
-  heavy: "Outfit_800ExtraBold",
-  black: "Outfit_900Black",
+  regular: `Outfit_400Regular${FALLBACK}`,
+  semibold: `Outfit_600SemiBold${FALLBACK}`,
+  heavy: `Outfit_800ExtraBold${FALLBACK}`,
+  black: `Outfit_900Black${FALLBACK}`,
 } as const;
 
 export const TOUCH = 44;

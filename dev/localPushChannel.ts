@@ -1,6 +1,7 @@
+import { showNotification } from "@/lib/device/notifications";
 import type { PushChannel, PushMessage } from "@/lib/services";
 
-/** Delivers messages on this device. The app's handler puts each in the inbox and raises a local notification. */
+/** Raises a local notification, and hands the message to the app, which files it in the inbox. */
 export function createLocalPushChannel(): PushChannel & { send(title: string, body: string): void } {
   const handlers = new Set<(message: PushMessage) => void>();
   let registered = false;
@@ -13,7 +14,9 @@ export function createLocalPushChannel(): PushChannel & { send(title: string, bo
       return () => handlers.delete(handler);
     },
     send(title, body) {
-      if (registered) handlers.forEach((handler) => handler({ id: `local-${Date.now()}`, title, body }));
+      if (!registered) return;
+      void showNotification(title, body);
+      handlers.forEach((handler) => handler({ id: `local-${Date.now()}`, title, body }));
     },
   };
 }

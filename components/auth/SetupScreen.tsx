@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { LogoPicker } from "@/components/media/LogoPicker";
 import { CurrencyField } from "@/components/settings/CurrencyField";
+import { DeleteSheet } from "@/components/settings/DeleteSheet";
 import { Banner } from "@/components/shell/Banners";
 import { Button, Chips, ErrorNotice, FormField, Notice, Screen, Section, Text } from "@/components/ui";
 import { LANGUAGE_OPTIONS } from "@/constants/languages";
@@ -20,10 +21,11 @@ const setupSchema = newBusinessSchema.pick({ name: true, ownerName: true, curren
 export function SetupScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const language = useLanguage();
-  const { me, ended, createBusiness, signOut } = useSession();
+  const { me, ended, createBusiness, signOut, deleteAccount } = useSession();
   const { attempt, error } = useAttempt();
   const [{ currencySymbol, timeZone }] = useState(deviceLocale);
   const [logo, setLogo] = useState<Picture | null>(null);
+  const [deleting, setDeleting] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(setupSchema),
     defaultValues: { name: "", ownerName: "", currencySymbol },
@@ -80,6 +82,10 @@ export function SetupScreen(): ReactElement {
       <Text variant="small" align="center">
         {t("auth.setup.joining", { email: me?.user.email })}
       </Text>
+      <Button small variant="ghost" label={t("settings.delete.account.title")} onPress={() => setDeleting(true)} />
+      {deleting && me && (
+        <DeleteSheet what="account" name={me.user.email} onDelete={deleteAccount} onClose={() => setDeleting(false)} />
+      )}
     </Screen>
   );
 }

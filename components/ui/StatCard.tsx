@@ -5,7 +5,7 @@ import { useWide } from "@/hooks/useWide";
 import { Card } from "./Card";
 import { Icon, IconTile, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
-import { Text } from "./Text";
+import { FIGURE_SPACING, Text } from "./Text";
 import { textWidth } from "./textWidth";
 
 const FRAME_WIDTH = 34;
@@ -29,10 +29,11 @@ interface StatCardProps {
 
 /** The figure shrinks to fit half a phone's width. When that would be too small, the card widens instead. */
 export function StatCard({ label, value, icon, tone = "ink", hint, onPress }: StatCardProps): ReactElement {
-  const usualWidth = useWide() ? 220 : 156;
+  const usualWidth = useWide() ? 290 : 159;
   const widthPerPoint = textWidth(value, useWindowDimensions().fontScale);
-  const fontSize = Math.max(17, Math.min(30, Math.floor((usualWidth - FRAME_WIDTH) / widthPerPoint)));
-  const flexBasis = Math.max(usualWidth, fontSize * widthPerPoint + FRAME_WIDTH);
+  const fixedWidth = FRAME_WIDTH + value.length * FIGURE_SPACING;
+  const fontSize = Math.max(15, Math.min(30, Math.floor((usualWidth - fixedWidth) / widthPerPoint)));
+  const flexBasis = Math.max(usualWidth, fontSize * widthPerPoint + fixedWidth);
 
   return (
     <Card edge={tone} onPress={onPress} style={[styles.card, { flexBasis }]}>

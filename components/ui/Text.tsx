@@ -8,9 +8,11 @@ export interface TextProps extends NativeTextProps {
   align?: "left" | "center" | "right";
 }
 
+export const FIGURE_SPACING = -0.6;
+
 /** A figure has no place to break, so a long one is set smaller. */
-export function figureSize(length: number): number {
-  return length <= 10 ? 30 : length <= 14 ? 24 : 20;
+function figureSize(length: number): number {
+  return length <= 14 ? 30 : length <= 18 ? 24 : 20;
 }
 
 export function Text({ variant = "body", tone, align, style, ...props }: TextProps): ReactElement {
@@ -27,5 +29,5 @@ const styles = StyleSheet.create({
   label: { fontFamily: fonts.semibold, fontSize: 12, letterSpacing: 0.5, textTransform: "uppercase", flexShrink: 1 },
   title: { fontFamily: fonts.heavy, fontSize: 16, letterSpacing: -0.2, flexShrink: 1 },
   heading: { fontFamily: fonts.heavy, fontSize: 20, letterSpacing: -0.4, flexShrink: 1 },
-  figure: { fontFamily: fonts.black, fontSize: 30, letterSpacing: -0.6, flexShrink: 1 },
+  figure: { fontFamily: fonts.black, fontSize: 30, letterSpacing: FIGURE_SPACING, flexShrink: 1 },
 });

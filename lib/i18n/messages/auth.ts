@@ -4,9 +4,9 @@ export const auth = {
   strapline: { en: "Loans and collections", es: "Préstamos y cobros", pt: "Empréstimos e cobranças" },
   welcome: { en: "Welcome", es: "Te damos la bienvenida", pt: "Boas-vindas" },
   intro: {
-    en: "New or returning, all you need is your e-mail. We send you a code.",
-    es: "Tengas cuenta o no, solo necesitas tu correo. Te enviamos un código.",
-    pt: "Com ou sem conta, basta o seu e-mail. Nós enviamos um código.",
+    en: "New or returning, you need no password. We e-mail you a code.",
+    es: "Tengas cuenta o no, no necesitas contraseña. Te enviamos un código por correo.",
+    pt: "Com ou sem conta, você não precisa de senha. Enviamos um código por e-mail.",
   },
   signIn: { en: "Sign in", es: "Iniciar sesión", pt: "Entrar" },
   cancelled: { en: "Sign-in was cancelled.", es: "Se canceló el inicio de sesión.", pt: "A entrada foi cancelada." },
