@@ -18,16 +18,16 @@ export class ClosedBooks {
     private readonly connection: Connection,
   ) {}
 
-  async wipe(book: KeptBook, resendCash: boolean = false): Promise<void> {
+  private async wipe(book: KeptBook): Promise<void> {
     await this.account.noteBook({ ...book, holds: "wiping" });
-    const anyLeft = await wipeBook(this.parts, vaultNameOf(book), resendCash);
+    const anyLeft = await wipeBook(this.parts, vaultNameOf(book), Boolean(book.resendCash));
     await (anyLeft ? this.account.noteBook({ ...book, holds: "queue" }) : this.account.forgetBook(book));
   }
 
   /** One that fails stays marked. It is tried again at the next start, and before it is opened. */
-  async finishWipes(resendCash: boolean): Promise<void> {
+  async finishWipes(): Promise<void> {
     for (const book of this.account.remembered.books) {
-      if (book.holds === "wiping") await this.wipe(book, resendCash).catch(() => {});
+      if (book.holds === "wiping") await this.wipe(book).catch(() => {});
     }
   }
 
@@ -40,7 +40,7 @@ export class ClosedBooks {
 
   async beforeOpening(book: KeptBook): Promise<void> {
     const known = this.account.bookNamed(vaultNameOf(book));
-    if (known?.holds === "wiping") await this.wipe(known, true);
+    if (known?.holds === "wiping") await this.wipe(known);
     await this.account.noteBook(book);
     this.settled.delete(vaultNameOf(book));
   }
@@ -48,12 +48,13 @@ export class ClosedBooks {
   /** Sends the book's queue. If its member has lost the job it is then wiped, whether or not that worked. */
   async settle(book: KeptBook, isMember: boolean, signal: AbortSignal): Promise<void> {
     const name = vaultNameOf(book);
-    const mustGo = !isMember && book.holds !== "queue";
+    if (book.holds === "wiping") return this.wipe(book);
+    const mustGo = !isMember && book.holds === "book";
     if (this.settled.has(name) && !mustGo) return;
 
     const failure = await this.sendQueue(book, signal).catch((error: unknown) => error);
     if (signal.aborted) return;
-    if (mustGo || (!failure && book.holds !== "book")) await this.wipe(book, Boolean(failure));
+    if (mustGo || (!failure && book.holds === "queue")) await this.wipe({ ...book, resendCash: Boolean(failure) });
     if (isApiError(failure, "membershipEnded")) await this.awaitReturn(name);
     else if (failure) throw failure;
     else this.settled.add(name);

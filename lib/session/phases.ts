@@ -73,7 +73,7 @@ export class Phases {
     this.stored = { account, closedBooks: new ClosedBooks(this.parts, account, this.connection) };
     const { me, config } = account.remembered;
     this.session.setState({ config: configFor(this.parts.appVersion, config) });
-    await this.closedBooks.finishWipes(true);
+    await this.closedBooks.finishWipes();
     if (me && account.tokens) await this.enter(me);
     else this.session.setState({ phase: "signedOut", me: undefined });
   }
@@ -117,7 +117,7 @@ export class Phases {
       books: books.map((book) => (wiped(book) ? { ...book, holds: "wiping" } : book)),
     });
     await this.closeBook({ phase: "signedOut", me: undefined, ended });
-    await this.closedBooks.finishWipes(false);
+    await this.closedBooks.finishWipes();
     await this.account.dropTokens();
   }
 

@@ -23,7 +23,9 @@ export class MemoryServer {
   }
 
   readonly adapter: AxiosAdapter = async (config) => {
-    const aborted = new Promise<never>((_, reject) => config.signal?.addEventListener("abort", reject));
+    const aborted = new Promise<never>(
+      (_, reject) => config.params?.wait && config.signal?.addEventListener("abort", reject),
+    );
     const answer = await Promise.race([this.answer(config), aborted]);
     const reply = (status: number, data: unknown, type = "application/json") => {
       return { status, statusText: "", data, headers: { "content-type": type }, config };

@@ -4,6 +4,7 @@ import { openDevice, type TestDevice } from "@/test/support/device";
 import { paymentDraft, TINY_PICTURE } from "@/test/support/deviceDrafts";
 import { MemoryServer } from "@/test/support/memoryServer";
 import { change, newId, startTestServer } from "@/test/support/server";
+import { openTeam } from "@/test/support/team";
 
 const real = await startTestServer();
 afterAll(() => real.stop());
@@ -12,12 +13,12 @@ const backends = {
   async "the in-memory server"() {
     const server = new MemoryServer();
     const setMaintenance = async (on: boolean) => (server.config.maintenance = on);
-    return { server, people: [server.owner, server.collector], setMaintenance };
+    return { server, people: server, setMaintenance };
   },
   async "the real server"() {
     const owner = await real.newBusiness();
     const setMaintenance = (on: boolean) => real.admin("maintenance", on ? "on" : "off");
-    return { server: real, people: [owner, await real.addMember(owner)], setMaintenance };
+    return { server: real, people: { owner, collector: await real.addMember(owner) }, setMaintenance };
   },
 };
 
@@ -30,22 +31,13 @@ async function pagesSince(device: TestDevice, since?: string) {
 }
 
 describe.each(Object.keys(backends))("%s", (name) => {
-  /** The collector works the North, where Inés has a loan with one payment of theirs. Bruno is in the South. */
   async function business() {
     const { server, people, setMaintenance } = await backends[name]();
-    const [owner, collector] = [await openDevice(server, people[0]), await openDevice(server, people[1])];
-    const north = await owner.save("area.save", { id: newId(), name: "North" });
-    const south = await owner.save("area.save", { id: newId(), name: "South" });
-    await owner.save("member.edit", { id: collector.book.me.id, patch: { areaIds: [north] } });
-    const ines = await owner.addClient("Inés", { areaId: north });
-    const bruno = await owner.addClient("Bruno", { areaId: south });
-    const [loan, brunosLoan] = [await owner.addLoan(ines), await owner.addLoan(bruno)];
-    await owner.sync();
-    await collector.sync();
-    const payment = await collector.pay(loan);
-    await collector.sync();
-    await owner.sync();
-    return { server, owner, collector, north, south, ines, bruno, loan, brunosLoan, payment, setMaintenance };
+    const team = await openTeam(server, people);
+    const payment = await team.collector.pay(team.loan);
+    await team.collector.sync();
+    await team.owner.sync();
+    return { ...team, server, payment, setMaintenance };
   }
 
   test("a change sent twice is applied once, and a pull of its counter brings it", async () => {
