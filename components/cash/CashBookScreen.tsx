@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
+  Card,
   Column,
   EmptyState,
   ErrorState,
@@ -70,14 +71,16 @@ function PeriodsCash(): ReactElement {
     const outcome = difference === 0 ? t("cash.close.exact") : `${label} ${value}`;
     const state = close.confirmed ? t("cash.state.confirmed") : t("cash.state.closed");
     return (
-      <ListRow
-        title={nameOf(members, close.memberId)}
-        subtitle={[format.shortDay(close.day), state, outcome].join(" · ")}
-        icon={difference === 0 ? "checkmark-circle" : "alert-circle"}
-        tone={tone}
-        value={format.money(handedIn(close))}
-        onPress={isOwner ? () => openCashDay(close) : undefined}
-      />
+      <Card white>
+        <ListRow
+          title={nameOf(members, close.memberId)}
+          subtitle={[format.shortDay(close.day), state, outcome].join(" · ")}
+          icon={difference === 0 ? "checkmark-circle" : "alert-circle"}
+          tone={tone}
+          value={format.money(handedIn(close))}
+          onPress={isOwner ? () => openCashDay(close) : undefined}
+        />
+      </Card>
     );
   }
 

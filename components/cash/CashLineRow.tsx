@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton, ListRow, Pill, type IconName } from "@/components/ui";
+import { Card, IconButton, ListRow, Pill, type IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
@@ -60,14 +60,16 @@ export function CashLineRow({ line, when, onVoid }: Props): ReactElement {
   );
 
   return (
-    <ListRow
-      title={subject || what}
-      subtitle={details.filter(Boolean).join(" · ")}
-      icon={line.tender === "transfer" ? "swap-horizontal" : icon}
-      tone={voided ? "muted" : tone}
-      value={signed(sign * line.amount, format)}
-      trailing={voided ? <Pill label={t("cash.lines.voided")} tone="danger" /> : voidButton}
-      onPress={loanId && !line.held ? () => router.push(`/loans/${loanId}`) : undefined}
-    />
+    <Card white>
+      <ListRow
+        title={subject || what}
+        subtitle={details.filter(Boolean).join(" · ")}
+        icon={line.tender === "transfer" ? "swap-horizontal" : icon}
+        tone={voided ? "muted" : tone}
+        value={signed(sign * line.amount, format)}
+        trailing={voided ? <Pill label={t("cash.lines.voided")} tone="danger" /> : voidButton}
+        onPress={loanId && !line.held ? () => router.push(`/loans/${loanId}`) : undefined}
+      />
+    </Card>
   );
 }

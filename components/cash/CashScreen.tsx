@@ -42,7 +42,11 @@ function DaysCash(): ReactElement {
   const picker = <DayPicker day={day} today={today} onChange={(picked) => router.setParams({ day: picked })} />;
 
   return (
-    <Screen title={t("cash.title")} back={params.memberId ? "/cash" : undefined} scroll={false}>
+    <Screen
+      title={t("cash.title")}
+      back={memberId && memberId === params.memberId ? "/cash" : undefined}
+      scroll={false}
+    >
       {!data && (error ? <ErrorState onRetry={refetch} /> : <LoadingState />)}
       {data && memberId && <MemberDay {...data} memberId={memberId} picker={picker} />}
       {data && !memberId && <TeamDay {...data} picker={picker} />}

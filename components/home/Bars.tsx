@@ -48,23 +48,25 @@ const Plot = memo(function Plot({
   if (!charts || width <= 0) return null;
   const slot = width / bars.length;
   const barWidth = Math.min(slot * 0.72, WIDEST_BAR);
+  // Given to the axis, since a browser would apply the library's `initialSpacing` twice.
+  const indent = (slot - barWidth) / 2;
   const top = axisTop(Math.max(...bars.map((bar) => bar.amount)));
   const { color } = tones[tone];
   return (
     <charts.BarChart
       data={bars.map((bar, index) => ({ value: bar.amount, frontColor: index === chosen ? color : color + FADED }))}
-      width={width}
+      width={width - indent}
       height={HEIGHT}
       maxValue={top}
       noOfSections={2}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
+      initialSpacing={0}
       endSpacing={0}
       barBorderTopLeftRadius={3}
       barBorderTopRightRadius={3}
       yAxisLabelTexts={[0, top / 2, top].map(format.compact)}
-      yAxisLabelWidth={AXIS_WIDTH}
+      yAxisLabelWidth={AXIS_WIDTH + indent}
       yAxisTextStyle={styles.axis}
       yAxisThickness={0}
       xAxisColor={colors.border}

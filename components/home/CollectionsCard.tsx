@@ -5,7 +5,6 @@ import { useFormat } from "@/hooks/useFormat";
 import type { PeriodFigures } from "@/lib/dashboard/period";
 import { weekdayOf } from "@/shared/days";
 import { Bars } from "./Bars";
-import { FigureLine } from "./FigureLink";
 import { openFigure, type FigureScope } from "./figureLinks";
 
 export function CollectionsCard({ period, scope }: { period: PeriodFigures; scope: FigureScope }): ReactElement {
@@ -37,9 +36,6 @@ export function CollectionsCard({ period, scope }: { period: PeriodFigures; scop
         />
       ) : (
         <Text tone="muted">{t("home.noPayments")}</Text>
-      )}
-      {totals.byTransfer > 0 && (
-        <FigureLine figure="byTransfer" scope={scope} value={format.money(totals.byTransfer)} />
       )}
     </Section>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Avatar, Column, ProgressBar, Row, Section, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -12,9 +13,9 @@ export function CollectorsCard({ results, scope }: { results: CollectorResult[];
   const format = useFormat();
   return (
     <Section title={t("home.collectors")} icon="people" tone="promise">
-      <Column gap={space.xl}>
+      <Row wrap align="flex-start" gap={space.xl}>
         {results.map(({ member: { id, name }, collected, scheduled }) => (
-          <Column key={id} role="group" aria-label={name}>
+          <Column key={id} role="group" aria-label={name} style={styles.result}>
             <Row>
               <Avatar name={name} />
               <Column grow gap={space.xs}>
@@ -35,7 +36,11 @@ export function CollectorsCard({ results, scope }: { results: CollectorResult[];
             </Row>
           </Column>
         ))}
-      </Column>
+      </Row>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
+});

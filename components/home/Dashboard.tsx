@@ -27,19 +27,18 @@ export const Dashboard = memo(function Dashboard({ snapshot, ...filter }: BookFi
       <TodayCard book={book} loans={loans} figures={figures} scope={scope} />
       <Stats figures={figures} period={period} scope={scope} withBalances={readsAll} />
       <Columns>
-        <>
-          <CollectionsCard period={period} scope={scope} />
-          {readsAll && <SplitCard totals={period.totals} scope={scope} />}
-          {readsAll && hasTeam && <BalanceCard balance={period.balance} scope={scope} />}
-        </>
-        <>
-          <ArrearsCard figures={figures} scope={scope} />
-          {readsAll && !hasTeam && <BalanceCard balance={period.balance} scope={scope} />}
-          {readsAll && hasTeam && period.collectors.length > 0 && (
-            <CollectorsCard results={period.collectors} scope={scope} />
-          )}
-        </>
+        <CollectionsCard period={period} scope={scope} />
+        <ArrearsCard figures={figures} scope={scope} />
       </Columns>
+      {readsAll && (
+        <Columns>
+          <SplitCard totals={period.totals} scope={scope} />
+          <BalanceCard balance={period.balance} scope={scope} />
+        </Columns>
+      )}
+      {readsAll && hasTeam && period.collectors.length > 0 && (
+        <CollectorsCard results={period.collectors} scope={scope} />
+      )}
     </>
   );
 });

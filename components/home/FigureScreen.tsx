@@ -2,7 +2,7 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { Avatar, Card, EmptyState, ErrorState, List, ListRow, LoadingState, Screen, Text } from "@/components/ui";
+import { Card, EmptyState, ErrorState, List, ListRow, LoadingState, Screen, Text } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useBookQuery } from "@/hooks/useBookQuery";
 import { useFormat } from "@/hooks/useFormat";
@@ -86,7 +86,6 @@ function Share({ row: { id, loanId, clientName, amount, about } }: { row: Figure
   return (
     <Card white>
       <ListRow
-        leading={<Avatar name={clientName} />}
         title={clientName}
         subtitle={details().filter(Boolean).join(" · ")}
         value={format.money(amount)}

@@ -38,6 +38,9 @@ export function SplitCard({ totals, scope }: { totals: Totals; scope: FigureScop
           </Column>
         </Row>
       )}
+      {totals.byTransfer > 0 && (
+        <FigureLine figure="byTransfer" scope={scope} value={format.money(totals.byTransfer)} />
+      )}
       {totals.renewedIncome > 0 && (
         <FigureLine figure="renewedIncome" scope={scope} value={format.money(totals.renewedIncome)} />
       )}

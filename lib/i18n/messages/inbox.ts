@@ -41,9 +41,9 @@ export const inbox = {
     later: { en: "on {{day}}", es: "el {{day}}", pt: "em {{day}}" },
   },
   reminder: {
-    en: "Instalment {{seq}} is due {{when}}",
-    es: "La cuota {{seq}} vence {{when}}",
-    pt: "A parcela {{seq}} vence {{when}}",
+    en: "No. {{seq}}, due {{when}}",
+    es: "N.º {{seq}}, vence {{when}}",
+    pt: "Nº {{seq}}, vence {{when}}",
   },
   digest_one: {
     en: "{{count}} instalment is due {{when}}.",
