@@ -40,7 +40,8 @@ export class ClosedBooks {
 
   async beforeOpening(book: KeptBook): Promise<void> {
     const known = this.account.bookNamed(vaultNameOf(book));
-    if (known?.holds === "wiping") await this.wipe(known);
+    // Someone who deleted their account and was invited again is a new member, with a new scope.
+    if (known && (known.holds === "wiping" || known.memberId !== book.memberId)) await this.wipe(known);
     await this.account.noteBook(book);
     this.settled.delete(vaultNameOf(book));
   }

@@ -7,6 +7,7 @@ import type { Picture } from "./types";
 
 export interface UnsentPicture {
   key: Id;
+  changeId: Id;
   /** For a signature, the loan that was paid. */
   loanId?: Id;
 }
@@ -18,9 +19,9 @@ interface StoredPicture {
 
 const PREFIX = "picture/";
 
-export function pictureOf({ name, body }: Change): UnsentPicture | undefined {
-  if (name === "payment.take" && body.signatureKey) return { key: body.signatureKey, loanId: body.loanId };
-  if (name === "business.edit" && body.patch.logoKey) return { key: body.patch.logoKey };
+export function pictureOf({ id: changeId, name, body }: Change): UnsentPicture | undefined {
+  if (name === "payment.take" && body.signatureKey) return { key: body.signatureKey, changeId, loanId: body.loanId };
+  if (name === "business.edit" && body.patch.logoKey) return { key: body.patch.logoKey, changeId };
   return undefined;
 }
 

@@ -39,7 +39,6 @@ export class SyncEngine {
   private registered = false;
   private epochChecked = false;
   private caughtUp = false;
-  private polling = false;
   /** Someone is waiting for these, so they must not turn into long polls. */
   private awaitedPulls = 0;
   private pushing = false;
@@ -64,15 +63,14 @@ export class SyncEngine {
 
   sendSoon(): void {
     this.lanes.push.soon();
-    this.lanes.pictures.soon();
   }
 
   /** Cuts short any pause, and a long poll, which may have died unnoticed while the app was away. */
   wake(): void {
     this.caughtUp = false;
-    this.sendSoon();
-    if (this.polling) this.lanes.pull.restart();
-    else this.lanes.pull.soon();
+    this.lanes.push.soon();
+    this.lanes.pictures.soon();
+    this.lanes.pull.restart();
   }
 
   /** Requests that were under way on the old network would only time out. */
@@ -83,8 +81,7 @@ export class SyncEngine {
 
   async syncNow(): Promise<void> {
     await this.lanes.push.run();
-    this.awaitedPulls += 1;
-    if (this.polling) this.lanes.pull.restart();
+    if (this.awaitedPulls++ === 0) this.lanes.pull.restart();
     await this.lanes.pull.run();
     this.awaitedPulls -= 1;
     await this.lanes.pictures.run();
@@ -99,7 +96,6 @@ export class SyncEngine {
     // A restore ends every session, so it can only have happened before this engine started.
     if (!this.epochChecked && replica.marks.value.epoch) await checkEpoch(replica, api, signal);
     this.epochChecked = true;
-    if (replica.marks.value.resending) this.lanes.pictures.soon();
     try {
       this.pushing = replica.outbox.queue.size > 0;
       this.report();
@@ -107,6 +103,7 @@ export class SyncEngine {
     } finally {
       this.pushing = false;
     }
+    if (replica.outbox.pictures.unsent.size > 0) this.lanes.pictures.soon();
     if (isApiError(this.lanes.pull.error, "offline") && replica.outbox.queue.size > 0) this.lanes.pull.soon();
     return replica.outbox.unsent().length > 0 ? WAITING_RETRY_MS : undefined;
   }
@@ -135,7 +132,8 @@ export class SyncEngine {
     if (!this.registered) await registerDevice(replica, api, identity, signal);
     this.registered = true;
 
-    let page = await this.firstPage(signal);
+    const wait = this.caughtUp && this.awaitedPulls === 0 ? MAX_PULL_WAIT_SECONDS : 0;
+    let page = await this.fetchPage(marks.value.cursor, signal, wait).finally(() => (this.caughtUp = false));
     if ((marks.value.epoch ?? page.epoch) !== page.epoch || marks.value.resending) {
       await this.resendFirst();
       page = await this.fetchPage(marks.value.cursor, signal);
@@ -152,21 +150,8 @@ export class SyncEngine {
     }
     await this.store(page);
     this.caughtUp = true;
-    if (isApiError(this.lanes.push.error ?? this.lanes.pictures.error, "offline")) this.sendSoon();
+    for (const lane of [this.lanes.push, this.lanes.pictures]) if (isApiError(lane.error, "offline")) lane.soon();
     return BETWEEN_POLLS_MS;
-  }
-
-  private async firstPage(signal: AbortSignal): Promise<PullPage> {
-    this.polling = this.caughtUp && this.awaitedPulls === 0;
-    try {
-      return await this.fetchPage(
-        this.parts.replica.marks.value.cursor,
-        signal,
-        this.polling ? MAX_PULL_WAIT_SECONDS : 0,
-      );
-    } finally {
-      this.polling = this.caughtUp = false;
-    }
   }
 
   private async fetchPage(since: string | undefined, signal: AbortSignal, wait = 0): Promise<PullPage> {

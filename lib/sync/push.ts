@@ -51,9 +51,12 @@ export async function pushChanges(replica: Replica, api: Api, signal: AbortSigna
   if (replica.marks.value.resending) await replica.transact(() => replica.marks.update({ resending: false }));
 }
 
+/** A picture goes after its change has been answered, so that it never takes a weak signal from a payment. */
 export async function pushPictures(replica: Replica, api: Api, signal: AbortSignal): Promise<void> {
-  const { pictures } = replica.outbox;
+  const { pictures, queue } = replica.outbox;
   for (const unsent of await replica.view(async () => pictures.unsent.all())) {
+    const queued = queue.get(unsent.changeId);
+    if (queued && queued.acceptedAt === undefined) continue;
     const picture = await replica.view(() => pictures.find(unsent.key));
     try {
       if (picture) await api.uploadPicture(unsent.key, picture, signal);
