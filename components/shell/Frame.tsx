@@ -1,10 +1,10 @@
 import { CommonActions, type NavigationAction } from "expo-router/react-navigation";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ReminderScheduler } from "@/components/inbox/ReminderScheduler";
 import { PremiumRenewal } from "@/components/plan/PremiumRenewal";
-import { Backdrop } from "@/components/ui/Backdrop";
+import { Dialog } from "@/components/ui/Dialog";
 import { SlideIn } from "@/components/ui/SlideIn";
 import { colors, widths } from "@/constants/theme";
 import { FrameContext } from "@/context/FrameContext";
@@ -65,19 +65,11 @@ export function Frame({ routeNames, currentName, dispatch, children }: FrameProp
         <FrameContext value={frame}>{children}</FrameContext>
       </View>
       {menuOpen && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          supportedOrientations={["portrait", "landscape"]}
-          aria-label={t("ui.menu")}
-          onRequestClose={closeMenu}
-        >
-          <Backdrop onPress={closeMenu} />
+        <Dialog label={t("ui.menu")} onClose={closeMenu}>
           <SlideIn from="left" style={styles.drawer}>
             {drawer}
           </SlideIn>
-        </Modal>
+        </Dialog>
       )}
     </View>
   );

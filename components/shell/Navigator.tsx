@@ -5,12 +5,15 @@ import { colors } from "@/constants/theme";
 import { Frame } from "./Frame";
 import { Overlays } from "./Overlays";
 import { RouteGuard } from "./RouteGuard";
+import { Scenes } from "./Scenes";
 
 const stack: ComponentProps<typeof Stack> = {
   screenOptions: { headerShown: false, contentStyle: { backgroundColor: colors.page } },
-  layout: ({ state, navigation, children }) => (
+  layout: ({ state, navigation, descriptors, children }) => (
     <Frame routeNames={state.routeNames} currentName={state.routes[state.index].name} dispatch={navigation.dispatch}>
-      {children}
+      <Scenes state={state} descriptors={descriptors}>
+        {children}
+      </Scenes>
     </Frame>
   ),
   screenLayout: ({ route, children }) => <RouteGuard name={route.name}>{children}</RouteGuard>,

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 import { space, widths } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
 import { usePullToRefresh } from "./usePullToRefresh";
@@ -51,6 +51,7 @@ export function List<Item>({
       keyExtractor={keyOf}
       getItemType={kindOf}
       numColumns={numColumns}
+      CellRendererComponent={Cell}
       renderItem={({ item, index }) => (
         <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
       )}
@@ -65,6 +66,18 @@ export function List<Item>({
       tabIndex={0}
     />
   );
+}
+
+/** A browser reports a row's size a moment late, and FlashList throws if that row has moved or gone since. */
+function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => {
+      report.current = undefined;
+    };
+  });
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
 }
 
 const styles = StyleSheet.create({

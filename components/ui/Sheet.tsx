@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space, widths } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
 import { askToDiscard } from "@/lib/overlays";
-import { Backdrop } from "./Backdrop";
 import { IconButton } from "./Button";
+import { Dialog } from "./Dialog";
 import { AboveKeyboard } from "./Keyboard";
 import { Column, Row } from "./Layout";
-import { OverlayOutlet } from "./OverlayOutlet";
 import { SlideIn } from "./SlideIn";
 import { Text } from "./Text";
 
@@ -36,16 +35,8 @@ function OpenSheet({ onClose, title, subtitle, footer, dirty, scroll = true, chi
   const close = (): void => (dirty ? askToDiscard(onClose) : onClose());
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Dialog label={title} onClose={close}>
       <AboveKeyboard style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xl }]}>
-        <Backdrop onPress={close} />
         <SlideIn
           from="bottom"
           onAccessibilityEscape={close}
@@ -77,13 +68,12 @@ function OpenSheet({ onClose, title, subtitle, footer, dirty, scroll = true, chi
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </SlideIn>
       </AboveKeyboard>
-      <OverlayOutlet />
-    </Modal>
+    </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  stage: { flex: 1, alignItems: "center", justifyContent: "flex-end", pointerEvents: "box-none" },
   centred: { justifyContent: "center" },
   sheet: {
     flexShrink: 1,

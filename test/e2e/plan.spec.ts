@@ -11,7 +11,7 @@ test("acceptance 8: the 21st client of a free business opens the upgrade sheet",
   await expect(page.getByText("Advertisement")).toBeVisible();
 
   await open("Clients");
-  await page.getByRole("button", { name: "New client" }).click();
+  await page.getByRole("button", { name: "Add client" }).click();
   await expect(upgrade).toContainText("The free plan holds 20 clients.");
   await upgrade.getByRole("button", { name: "Restore purchase" }).click();
   await expect(upgrade.getByRole("alert")).toContainText("no Premium purchase");
@@ -19,10 +19,10 @@ test("acceptance 8: the 21st client of a free business opens the upgrade sheet",
   await test.step("buying lifts the limit, and keeps what was typed", async () => {
     await page.goto("/clients/new");
     await page.getByLabel("Name", { exact: true }).fill("Client 21");
-    await page.getByRole("button", { name: "Save", exact: true }).click();
+    await page.getByRole("button", { name: "Save client" }).click();
     await upgrade.getByRole("button", { name: "Get Premium" }).click();
     await expect(upgrade).toBeHidden();
-    await page.getByRole("button", { name: "Save", exact: true }).click();
+    await page.getByRole("button", { name: "Save client" }).click();
     await expect.poll(async () => (await book.records("client")).length).toBe(21);
     await open("Home");
     await expect(page.getByRole("heading", { name: "Home" })).toBeVisible();

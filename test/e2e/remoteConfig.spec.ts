@@ -12,7 +12,7 @@ test("acceptance 11: maintenance blocks saving a client and shows its message", 
   const book = await setUpBook(owner);
   const page = await openDevice(owner);
   const message = page.getByText("Back at noon.");
-  const save = page.getByRole("button", { name: "Save", exact: true });
+  const save = page.getByRole("button", { name: "Save client" });
   await page.getByRole("button", { name: "Add your first client" }).click();
 
   await server.admin("message", "Back at noon.");

@@ -21,7 +21,7 @@ test("moving about keeps the user's place, and asks before dropping typed text",
   await button("Back").click();
   await expect(last).toBeInViewport();
 
-  await button("New client").click();
+  await button("Add client").click();
   await name.fill("Half a na");
   await page.setViewportSize(DESK);
   for (const leave of [

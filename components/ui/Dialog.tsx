@@ -1,0 +1,41 @@
+import { createContext, useContext, useEffect, useReducer, type ReactElement, type ReactNode } from "react";
+import { Modal } from "react-native";
+import { Backdrop } from "./Backdrop";
+import { OverlayOutlet } from "./OverlayOutlet";
+
+const CoverContext = createContext<((change: 1 | -1) => void) | undefined>(undefined);
+
+interface DialogProps {
+  label: string;
+  /** For a touch outside, Escape and Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The layer under a sheet or the drawer. One with another over it is hidden from screen readers. */
+export function Dialog({ label, onClose, children }: DialogProps): ReactElement {
+  const [covers, cover] = useReducer((count: number, change: 1 | -1) => count + change, 0);
+  const coverOuter = useContext(CoverContext);
+  useEffect(() => {
+    coverOuter?.(1);
+    return () => coverOuter?.(-1);
+  }, [coverOuter]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={label}
+      aria-hidden={covers > 0}
+      onRequestClose={onClose}
+    >
+      <CoverContext value={cover}>
+        <Backdrop onPress={onClose} />
+        {children}
+        <OverlayOutlet />
+      </CoverContext>
+    </Modal>
+  );
+}
