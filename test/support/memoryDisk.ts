@@ -6,7 +6,7 @@ import type { Cipher } from "@/lib/store/vault";
 export const MAX_VALUE_LENGTH = 2_000_000;
 const MAX_KEYS_PER_CALL = 999;
 
-function cipherOf(key: Buffer): Cipher {
+export function cipherOf(key: Buffer): Cipher {
   return {
     async seal(text) {
       const iv = randomBytes(12);
