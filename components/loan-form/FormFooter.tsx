@@ -37,7 +37,7 @@ export function FormFooter({ form }: { form: LoanForm }): ReactElement {
           value={format.money(proposed.terms.principal - purpose.balance)}
         />
       )}
-      <Row wrap>
+      <Row align="stretch">
         {copying && (
           <Button
             small

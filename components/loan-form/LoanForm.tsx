@@ -1,5 +1,6 @@
 import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FooterColumn } from "@/components/loans/FooterColumn";
 import { Button, Card, Column, Columns, FormField, MoneyField, Notice, Screen } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -37,13 +38,14 @@ export function LoanForm({ purpose, onLend }: LoanFormProps): ReactElement {
       {onLend && <Button label={t("loanForm.makeLoan")} onPress={onLend} />}
     </>
   );
+  const footer = simulates ? simulatorFooter : <FormFooter form={form} />;
 
   return (
     <Screen
       title={t(TITLES[purpose.kind])}
       subtitle={simulates ? t("loanForm.simulatorHint") : undefined}
       back={!simulates && "/loans"}
-      footer={simulates ? simulatorFooter : <FormFooter form={form} />}
+      footer={footer && <FooterColumn>{footer}</FooterColumn>}
     >
       <Columns>
         <>

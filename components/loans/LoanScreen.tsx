@@ -6,6 +6,7 @@ import { Button, Columns, Row, Screen } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { actionsOn, type LoanAction } from "@/lib/loans/actions";
 import { can } from "@/shared/permissions";
+import { FooterColumn } from "./FooterColumn";
 import { LoanNotices } from "./LoanNotices";
 import { LoanOverview } from "./LoanOverview";
 import { LoanRecords } from "./LoanRecords";
@@ -45,7 +46,7 @@ function LoanDetail(loan: ReplayedLoan): ReactElement {
   );
 
   return (
-    <Screen title={t("terms.loan")} back="/loans" footer={footer}>
+    <Screen title={t("terms.loan")} back="/loans" footer={footer && <FooterColumn>{footer}</FooterColumn>}>
       <Columns>
         <>
           <LoanOverview {...loan} />

@@ -4,27 +4,28 @@ import { StyleSheet } from "react-native";
 import { Table, Text, type TableColumn } from "@/components/ui";
 import { statusTones } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
-import { useToday } from "@/hooks/useToday";
+import { useWide } from "@/hooks/useWide";
 import { unpaidOf, type Instalment, type ScheduledInstalment } from "@/shared/lending";
 
 type Line = ScheduledInstalment | Instalment;
 
-const STATUS_WIDTH = 78;
+const DATE_WIDTH = 96;
+const STACKED_WIDTH = 150;
 
 /** A new loan's schedule or, with each instalment's status under its date, a running loan's. */
 export function ScheduleTable({ instalments }: { instalments: readonly Line[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const year = useToday().slice(0, 4);
+  const wide = useWide();
+  const totalOf = (line: Line): string => format.amount(line.principalDue + line.interestDue);
 
   function dateCell(line: Line): ReactElement | string {
-    const date = line.dueDate.startsWith(year) ? format.shortDay(line.dueDate) : format.numericDay(line.dueDate);
-    if (!("status" in line)) return date;
+    if (!("status" in line)) return format.day(line.dueDate);
     const isPartPaid = line.status !== "paid" && line.paidPrincipal + line.paidInterest > 0;
     return (
       <>
-        <Text style={styles.date}>{date}</Text>
-        <Text variant="strong" tone={statusTones[line.status]} style={styles.status}>
+        <Text style={styles.main}>{format.day(line.dueDate)}</Text>
+        <Text variant="strong" tone={statusTones[line.status]} style={styles.under}>
           {t(`instalmentStatus.${line.status}`)}
           {isPartPaid && `\n${t("loans.detail.left", { amount: format.amount(unpaidOf(line)) })}`}
         </Text>
@@ -32,12 +33,29 @@ export function ScheduleTable({ instalments }: { instalments: readonly Line[] })
     );
   }
 
+  // Three amounts side by side do not fit a phone.
+  const stackedCell = (line: Line): ReactElement => (
+    <>
+      <Text variant="strong" style={styles.main}>
+        {totalOf(line)}
+      </Text>
+      <Text tone="muted" align="right" style={styles.under}>
+        {`${format.amount(line.principalDue)} + ${format.amount(line.interestDue)}`}
+      </Text>
+    </>
+  );
+
+  const amounts: TableColumn<Line>[] = wide
+    ? [
+        { title: t("terms.principal"), align: "right", cell: (line) => format.amount(line.principalDue) },
+        { title: t("terms.interest"), align: "right", cell: (line) => format.amount(line.interestDue) },
+        { title: t("terms.total"), align: "right", cell: totalOf },
+      ]
+    : [{ title: t("loans.detail.parts"), align: "right", cell: stackedCell, width: STACKED_WIDTH }];
   const columns: TableColumn<Line>[] = [
     { title: "#", cell: (line) => String(line.seq) },
-    { title: t("terms.date"), cell: dateCell, width: "status" in instalments[0] ? STATUS_WIDTH : undefined },
-    { title: t("terms.total"), align: "right", cell: (line) => format.amount(line.principalDue + line.interestDue) },
-    { title: t("terms.principal"), align: "right", cell: (line) => format.amount(line.principalDue) },
-    { title: t("terms.interest"), align: "right", cell: (line) => format.amount(line.interestDue) },
+    { title: t("terms.date"), cell: dateCell, width: DATE_WIDTH },
+    ...amounts,
   ];
   return (
     <Table label={t("loans.detail.tab.schedule")} columns={columns} rows={instalments} keyOf={(line) => line.seq} />
@@ -45,6 +63,6 @@ export function ScheduleTable({ instalments }: { instalments: readonly Line[] })
 }
 
 const styles = StyleSheet.create({
-  date: { fontSize: 13 },
-  status: { fontSize: 12 },
+  main: { fontSize: 13 },
+  under: { fontSize: 12 },
 });

@@ -128,6 +128,7 @@ export const loans = {
       es: "Ver {{count}} cuotas pagadas",
       pt: "Ver {{count}} parcelas pagas",
     },
+    parts: { en: "Principal + interest", es: "Capital + interés", pt: "Capital + juros" },
     left: { en: "{{amount}} left", es: "faltan {{amount}}", pt: "faltam {{amount}}" },
     noPayments: { en: "No payments yet", es: "Aún no hay pagos", pt: "Ainda não há pagamentos" },
     noPaymentsHint: {
