@@ -1,21 +1,23 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
-import { ErrorNotice, ListRow, Notice, type IconName } from "@/components/ui";
+import { ActivityIndicator } from "react-native";
+import { Column, ErrorNotice, ListRow, Notice, type IconName } from "@/components/ui";
 import { colors } from "@/constants/theme";
 import { useBookStore } from "@/hooks/useBookStore";
 import { deliverFile } from "@/lib/device/files";
-import { printPdf } from "@/lib/device/print";
+import { printSlip } from "@/lib/device/print";
 import { openChat, shareText } from "@/lib/device/share";
 import { makePdf } from "@/lib/documents/makePdf";
 import type { Report } from "@/lib/documents/report";
-import type { Slip } from "@/lib/documents/slip";
+import { present, type Slip } from "@/lib/documents/slip";
 
 interface Props {
   content: Slip | Report;
   /** The same, as a message. */
   text: string;
   phone?: string;
+  /** For a user who came to print. */
+  paperFirst?: boolean;
 }
 
 interface Way {
@@ -26,13 +28,13 @@ interface Way {
 }
 
 /** Every way to hand a document over that needs no Bluetooth printer. */
-export function ShareWays({ content, text, phone }: Props): ReactElement {
+export function ShareWays({ content, text, phone, paperFirst }: Props): ReactElement {
   const { t } = useTranslation();
   const store = useBookStore();
   const [running, setRunning] = useState<string>();
   const [outcome, setOutcome] = useState<unknown>();
 
-  const ways: Way[] = [
+  const ways = present<Way>([
     {
       icon: "logo-whatsapp",
       title: t("documents.ways.chat"),
@@ -51,13 +53,14 @@ export function ShareWays({ content, text, phone }: Props): ReactElement {
       subtitle: t("documents.ways.pdfHint"),
       go: () => makePdf(content, store).then(deliverFile),
     },
-    {
+    "sections" in content && {
       icon: "wifi-outline",
       title: t("documents.ways.wifi"),
       subtitle: t("documents.ways.wifiHint"),
-      go: () => makePdf(content, store).then(printPdf),
+      go: () => printSlip(content, store),
     },
-  ];
+  ]);
+  if (paperFirst) ways.reverse();
 
   async function take({ title, go }: Way): Promise<void> {
     if (running) return;
@@ -68,7 +71,7 @@ export function ShareWays({ content, text, phone }: Props): ReactElement {
 
   return (
     <>
-      <View>
+      <Column>
         {ways.map((way) => (
           <ListRow
             key={way.icon}
@@ -83,7 +86,7 @@ export function ShareWays({ content, text, phone }: Props): ReactElement {
             onPress={() => void take(way)}
           />
         ))}
-      </View>
+      </Column>
       {outcome === "copied" && <Notice tone="success" message={t("documents.copied")} />}
       <ErrorNotice message={outcome === "failed" ? t("documents.failed") : undefined} />
     </>

@@ -21,7 +21,7 @@ export function SlipActions({ slip, phone }: { slip: Slip; phone?: string }): Re
   const [sharing, setSharing] = useState(false);
   const [printError, setPrintError] = useState<unknown>();
   const [pdfFailed, setPdfFailed] = useState(false);
-  const otherWays = <ShareWays content={slip} text={slipText(slip)} phone={phone} />;
+  const shared = { content: slip, text: slipText(slip), phone };
 
   async function print(newPrinter?: ChosenPrinter): Promise<void> {
     try {
@@ -64,7 +64,7 @@ export function SlipActions({ slip, phone }: { slip: Slip; phone?: string }): Re
         />
       </Row>
       <Sheet visible={sharing} title={t("common.share")} onClose={() => setSharing(false)}>
-        {otherWays}
+        <ShareWays {...shared} />
       </Sheet>
       <Sheet visible={printError !== undefined} title={t("documents.print")} onClose={() => setPrintError(undefined)}>
         <PrinterProblemNotice error={printError} />
@@ -73,7 +73,7 @@ export function SlipActions({ slip, phone }: { slip: Slip; phone?: string }): Re
         )}
         {printer.supported && <PrinterFinder onChoose={print} />}
         <Text variant="label">{t("printer.instead")}</Text>
-        {otherWays}
+        <ShareWays {...shared} paperFirst />
       </Sheet>
     </>
   );

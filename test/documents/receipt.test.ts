@@ -77,18 +77,15 @@ describe("a receipt", () => {
     }
   });
 
-  test.each(["₡", "₲", "₹", "₱", "₦", "€"])(
-    "keeps %s and the largest amount whole in its PDF",
-    async (currencySymbol) => {
-      const office = openOffice({ currencySymbol, language: "es" });
-      const loan = office.lend("Nguyễn", { principal: 99_999_999_999_99, ratePct: "0" });
-      const text = await pdfText(
-        await office.slipPdf(office.receipt(loan, office.pay(loan, 99_999_999_999_99, "2026-03-02"))),
-      );
-      expect(text).toContain(`Monto pagado ${currencySymbol} 99.999.999.999,99`);
-      expect(text).toContain("Nguyễn");
-    },
-  );
+  test.each(["₡", "₲", "₹", "₱₦€"])("keeps %s and the largest amount whole in its PDF", async (currencySymbol) => {
+    const office = openOffice({ currencySymbol, language: "es" });
+    const loan = office.lend("Nguyễn", { principal: 99_999_999_999_99, ratePct: "0" });
+    const text = await pdfText(
+      await office.slipPdf(office.receipt(loan, office.pay(loan, 99_999_999_999_99, "2026-03-02"))),
+    );
+    expect(text).toContain(`Monto pagado ${currencySymbol} 99.999.999.999,99`);
+    expect(text).toContain("Nguyễn");
+  });
 
   test("carries its pictures, and is still made when one is missing or damaged", async () => {
     const office = openOffice({ logoKey: "logo" });

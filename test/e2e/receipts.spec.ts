@@ -103,6 +103,13 @@ test("printing names each problem, offers other ways, and remembers the printer"
   }
   await expectAccessible(page);
   expect(await pdfText((await downloadFrom(sheet.getByRole("button", { name: /^PDF/ }))).bytes)).toContain("$110.00");
+  // The dialog cannot be driven, so the page is printed to a PDF in its place.
+  await page.evaluate(() => void (window.print = () => console.info("print dialog")));
+  await Promise.all([
+    page.waitForEvent("console", (line) => line.text() === "print dialog"),
+    tap(page, "Wi-Fi printer"),
+  ]);
+  expect(await pdfText(await page.pdf())).toMatch(/Amount paid \$110\.00 .*Conceição Muñoz.* Keep this receipt\.$/);
 
   const first = await paperAfter(() => choose("Console printer"));
   expect(first).toContain("Client           Conceição Muñoz");

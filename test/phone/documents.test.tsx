@@ -7,13 +7,15 @@ import { Linking, Share } from "react-native";
 import { SignaturePad } from "@/components/media/SignaturePad";
 import { deliverFile } from "@/lib/device/files";
 import { pickLogo } from "@/lib/device/image";
-import { printPdf } from "@/lib/device/print";
+import { printSlip } from "@/lib/device/print";
 import { openChat } from "@/lib/device/share";
 import "@/lib/i18n";
 
 const mockImage = { width: 0, height: 0 };
 const mockInjected = [];
+const mockPdf = { name: "Receipt-K7Q-0001.pdf", type: "application/pdf", parts: [Uint8Array.of(37, 80, 68, 70)] };
 
+jest.mock("@/lib/documents/makePdf", () => ({ makePdf: async () => mockPdf }));
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -41,7 +43,6 @@ jest.mock("react-native-webview", () => {
 });
 
 const textOf = (picture) => Buffer.from(picture.bytes).toString();
-const PDF = { name: "Receipt-K7Q-0001.pdf", type: "application/pdf", parts: [Uint8Array.of(37, 80, 68, 70)] };
 
 test("a file is written whole, over an older one of its name, and then shared", async () => {
   await deliverFile({ name: "Loans.csv", type: "text/csv", parts: ["older"] });
@@ -55,9 +56,9 @@ test("the print dialog gets the PDF, and closing it is no failure", async () => 
   printAsync
     .mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" })
     .mockRejectedValueOnce({ code: "ERR_PRINTING_JOB_FAILED" });
-  await printPdf(PDF);
-  expect([...(await new File(printAsync.mock.lastCall[0].uri).bytes())]).toEqual([...PDF.parts[0]]);
-  await expect(printPdf(PDF)).rejects.toEqual({ code: "ERR_PRINTING_JOB_FAILED" });
+  await printSlip({}, {});
+  expect([...(await new File(printAsync.mock.lastCall[0].uri).bytes())]).toEqual([...mockPdf.parts[0]]);
+  await expect(printSlip({}, {})).rejects.toEqual({ code: "ERR_PRINTING_JOB_FAILED" });
 });
 
 test("a phone without WhatsApp is offered its other apps", async () => {
