@@ -1,14 +1,16 @@
 import { useMemo, useState } from "react";
-import { proposalOf, type PayChoice, type Proposal } from "@/lib/pay/choice";
+import { useTranslation } from "react-i18next";
+import { isTyped, proposalOf, type PayChoice, type Proposal } from "@/lib/pay/choice";
+import { refusalText } from "@/lib/pay/wording";
 import type { Picture } from "@/lib/store/types";
-import { previewPayment, replayFile, type PaymentPreview } from "@/shared/digest";
+import type { Draft } from "@/shared/changes";
+import { previewPayment, replayFile, type PaymentEffect } from "@/shared/digest";
 import { presentDayOf } from "@/shared/digest/file";
 import type { LoanState } from "@/shared/lending";
 import type { Day, Id } from "@/shared/primitives";
 import type { LoanFile, Tender } from "@/shared/records";
 import { useBookStore } from "./useBookStore";
 import { useFormat } from "./useFormat";
-import { useSave } from "./useSave";
 import { useToday } from "./useToday";
 
 interface PayForm extends Omit<PayChoice, "typedAmount"> {
@@ -30,22 +32,25 @@ export interface QuickPay {
   /** The loan on the payment's day. */
   state: LoanState;
   proposal?: Proposal;
-  preview?: PaymentPreview;
-  /** Confirm was pressed on the form as it stands. */
-  tried: boolean;
-  /** Gives the payment's id once it is stored on the device. */
-  confirm(): Promise<Id | undefined>;
-  error?: string;
+  /** What the proposal would do, when it can be taken. */
+  effect?: PaymentEffect;
+  /** Why it cannot, in the user's language. */
+  refusal?: string;
+  /** The same for as long as the sheet is open, so however often Confirm is pressed there is one payment. */
+  paymentId: Id;
+  /** What to save, or undefined with `refusal` set. */
+  submit(): { draft: Draft; pictures?: Record<Id, Picture> } | undefined;
 }
 
+const EXAMPLE_CENTS = 125_075;
+
 export function useQuickPay(file: LoanFile): QuickPay {
+  const { t } = useTranslation();
   const store = useBookStore();
   const format = useFormat();
   const today = useToday();
-  const { save, error, clearError } = useSave();
   const { loan } = file;
 
-  // One id for as long as the sheet is open, so however often Confirm is pressed there is one payment.
   const [paymentId] = useState(() => store.newId());
   const [tried, setTried] = useState(false);
   const [form, setForm] = useState<PayForm>({
@@ -69,15 +74,24 @@ export function useQuickPay(file: LoanFile): QuickPay {
   );
   const proposal = useMemo(() => proposalOf(choice, state), [choice, state]);
   const preview = useMemo(() => proposal && previewPayment(file, { ...proposal, paidOn }), [file, proposal, paidOn]);
+  const effect = preview?.refusal ? undefined : preview;
 
   function change(part: Partial<PayForm>): void {
     setForm((last) => ({ ...last, ...part }));
     setTried(false);
-    clearError();
   }
 
-  async function confirm(): Promise<Id | undefined> {
-    if (!proposal || !preview || preview.refusal) {
+  /** An amount that is still being typed is not scolded for being empty or unfinished. */
+  function refusal(): string | undefined {
+    if (!proposal || !preview?.refusal || (preview.refusal === "nothing" && !tried)) return undefined;
+    const unreadable = isTyped(offer) && form.amountText !== "" && typedAmount === undefined;
+    return unreadable
+      ? t("invalid.amount", { example: format.amount(EXAMPLE_CENTS) })
+      : refusalText(preview, proposal.allocation, t, format);
+  }
+
+  function submit(): ReturnType<QuickPay["submit"]> {
+    if (!proposal || !effect) {
       setTried(true);
       return undefined;
     }
@@ -90,11 +104,11 @@ export function useQuickPay(file: LoanFile): QuickPay {
       paidOn,
       tender,
       collectorId,
-      receipt: preview.receipt,
+      receipt: effect.receipt,
     };
     const pictures = signature ? { [signatureKey]: signature } : undefined;
-    return (await save({ id: paymentId, name: "payment.take", body }, pictures)) && paymentId;
+    return { draft: { id: paymentId, name: "payment.take", body }, pictures };
   }
 
-  return { form, change, choice, presentDay, state, proposal, preview, tried, confirm, error };
+  return { form, change, choice, presentDay, state, proposal, effect, refusal: refusal(), paymentId, submit };
 }

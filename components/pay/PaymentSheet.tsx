@@ -1,36 +1,31 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { SignaturePad } from "@/components/media/SignaturePad";
-import { Button, Column, ErrorNotice, Notice, Sheet } from "@/components/ui";
+import { Column, Notice, Sheet } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { useQuickPay } from "@/hooks/useQuickPay";
 import { isTyped, mainOffers } from "@/lib/pay/choice";
-import { effectText, refusalText } from "@/lib/pay/wording";
 import type { LoanFile } from "@/shared/records";
-import { EffectLine } from "./EffectLine";
+import { Confirmation } from "./Confirmation";
 import { MoreOptions } from "./MoreOptions";
 import { OfferTiles } from "./OfferTiles";
 import { Standing } from "./Standing";
 import { TypedAmount } from "./TypedAmount";
 
-const EXAMPLE_CENTS = 125_075;
-
-export function PaymentSheet({ file, onClose }: { file: LoanFile; onClose(): void }): ReactElement {
+export const PaymentSheet = memo(function PaymentSheet({ file, onClose }: { file: LoanFile; onClose(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { loan } = file;
   const clientName = useBook((book) => book.clients.get(loan.clientId)?.name);
   const pay = useQuickPay(file);
-  const { form, choice, state, proposal, preview } = pay;
+  const { form, state } = pay;
   const typing = isTyped(form.offer);
 
-  async function confirm(): Promise<void> {
-    const paymentId = await pay.confirm();
-    if (!paymentId) return;
+  function openReceipt(): void {
     onClose();
-    router.push(`/receipts/${loan.id}/${paymentId}`);
+    router.push(`/receipts/${loan.id}/${pay.paymentId}`);
   }
 
   function renew(): void {
@@ -38,17 +33,6 @@ export function PaymentSheet({ file, onClose }: { file: LoanFile; onClose(): voi
     router.push({ pathname: "/loans/new", params: { renews: loan.id } });
   }
 
-  /** An amount that is still being typed is not scolded for being empty or unfinished. */
-  function refusal(): string | undefined {
-    if (!proposal || !preview?.refusal || (preview.refusal === "nothing" && !pay.tried)) return undefined;
-    const unreadable = typing && form.amountText !== "" && choice.typedAmount === undefined;
-    return unreadable
-      ? t("invalid.amount", { example: format.amount(EXAMPLE_CENTS) })
-      : refusalText(preview, proposal.allocation, t, format);
-  }
-
-  const refused = refusal();
-  const problem = pay.error ?? (refused && typing ? t("pay.checkAmount") : refused);
   const heading = {
     title: clientName ?? t("pay.title"),
     subtitle: t("pay.loan", { amount: format.money(loan.terms.principal), day: format.day(loan.terms.startDate) }),
@@ -67,26 +51,10 @@ export function PaymentSheet({ file, onClose }: { file: LoanFile; onClose(): voi
       {...heading}
       dirty={(typing && form.amountText !== "") || form.signature !== null}
       onClose={onClose}
-      footer={
-        <>
-          {problem ? (
-            <ErrorNotice message={problem} />
-          ) : (
-            <EffectLine
-              effect={preview && !preview.refusal ? effectText(preview, t, format) : undefined}
-              prompt={typing ? t("pay.typeAmount") : t("pay.choose")}
-            />
-          )}
-          <Button
-            label={proposal?.amount ? t("pay.confirm", { amount: format.money(proposal.amount) }) : t("common.confirm")}
-            disabled={!proposal}
-            onPress={confirm}
-          />
-        </>
-      }
+      footer={<Confirmation pay={pay} onSaved={openReceipt} />}
     >
       {/* What is being typed or signed goes first, where neither the keyboard nor the footer can cover it. */}
-      {typing && <TypedAmount pay={pay} error={refused} />}
+      {typing && <TypedAmount pay={pay} />}
       {form.signing && <SignaturePad onChange={(signature) => pay.change({ signature })} />}
       {!typing && !form.signing && <Standing state={state} loanId={loan.id} />}
       <Column>
@@ -97,4 +65,4 @@ export function PaymentSheet({ file, onClose }: { file: LoanFile; onClose(): voi
       <MoreOptions key={String(form.signing)} pay={pay} loan={loan} onRenew={renew} />
     </Sheet>
   );
-}
+});

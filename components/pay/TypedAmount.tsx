@@ -5,7 +5,7 @@ import { useFormat } from "@/hooks/useFormat";
 import type { QuickPay } from "@/hooks/useQuickPay";
 import { asksAboutSurplus, SURPLUSES } from "@/lib/pay/choice";
 
-export function TypedAmount({ pay, error }: { pay: QuickPay; error?: string }): ReactElement {
+export function TypedAmount({ pay }: { pay: QuickPay }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { form, choice, state, change } = pay;
@@ -16,7 +16,7 @@ export function TypedAmount({ pay, error }: { pay: QuickPay; error?: string }): 
         label={t("terms.amount")}
         value={form.amountText}
         onChangeText={(amountText) => change({ amountText })}
-        error={error}
+        error={pay.refusal}
         autoFocus
       />
       {asksAboutSurplus(choice, state) && (

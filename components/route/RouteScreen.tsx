@@ -14,9 +14,10 @@ export function RouteScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState<{ action: StopAction; stop: Stop }>();
-  const route = useDayRoute(open?.action === "pay");
+  // A closing sheet hands the focus back to the card that opened it, which must not have been recycled meanwhile.
+  const route = useDayRoute(open !== undefined);
   const act = useCallback((action: StopAction, stop: Stop) => setOpen({ action, stop }), []);
-  const close = (): void => setOpen(undefined);
+  const close = useCallback(() => setOpen(undefined), []);
 
   return (
     <Screen title={t("route.title")} subtitle={format.longDay(route.today)} scroll={false}>

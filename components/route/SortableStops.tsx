@@ -37,6 +37,7 @@ export function SortableStops({ stops, start, children, ...moves }: SortableStop
           rowGap={space.sm}
           customHandle
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           enableActiveItemSnap={false}
           overDrag="vertical"

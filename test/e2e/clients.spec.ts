@@ -105,7 +105,7 @@ test("a client's page shows how they pay, and gives a viewer no control that wri
   await expect(row("Promises broken")).toContainText("1 of 2");
   await expect(shownText(page, /^(Kept|Broken)$/)).toHaveText(["Broken", "Kept"]);
   await expect(button(page, /TEST-\d+/)).toHaveCount(2);
-  await expect(button(page, /Statement/)).toBeVisible();
+  await expect(button(page, "Export statement")).toBeVisible();
   await expect(button(page, /^(Pay|New loan|Edit client|Delete client|Pin position)$/)).toHaveCount(0);
   await expectAccessible(page);
 

@@ -39,7 +39,7 @@ test("a bad amount or a refused write saves nothing and keeps what was typed, an
   });
   await amountField(page).fill("60");
   await tap(page, "Confirm");
-  await expect(sheet.getByRole("alert")).toContainText(/not saved|nothing was saved/i);
+  await expect(sheet.getByRole("alert")).toContainText("could not store the change");
   await expect(amountField(page)).toHaveValue("60");
   await expect(page).toHaveURL("/route");
 

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ErrorNotice } from "@/components/ui";
+import { useFormat } from "@/hooks/useFormat";
+import type { QuickPay } from "@/hooks/useQuickPay";
+import { useSave } from "@/hooks/useSave";
+import { isTyped } from "@/lib/pay/choice";
+import { effectText } from "@/lib/pay/wording";
+import { EffectLine } from "./EffectLine";
+
+/** Saving lives here, apart from the form, so that the whole sheet is not drawn again on the way to the receipt. */
+export function Confirmation({ pay, onSaved }: { pay: QuickPay; onSaved(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { save, error } = useSave();
+  const { proposal, effect, refusal } = pay;
+  const typing = isTyped(pay.form.offer);
+
+  async function confirm(): Promise<void> {
+    const payment = pay.submit();
+    if (payment && (await save(payment.draft, payment.pictures))) onSaved();
+  }
+
+  return (
+    <>
+      <ErrorNotice message={error} />
+      {refusal ? (
+        <ErrorNotice message={typing ? t("pay.checkAmount") : refusal} />
+      ) : (
+        <EffectLine
+          effect={effect && effectText(effect, t, format)}
+          prompt={typing ? t("pay.typeAmount") : t("pay.choose")}
+        />
+      )}
+      <Button
+        label={proposal && effect ? t("pay.confirm", { amount: format.money(proposal.amount) }) : t("common.confirm")}
+        disabled={!proposal}
+        onPress={confirm}
+      />
+    </>
+  );
+}
