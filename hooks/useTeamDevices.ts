@@ -1,9 +1,11 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { isWorking } from "@/shared/permissions";
 import type { TeamDevice } from "@/shared/protocol";
 import { useApi } from "./useApi";
+import { useBook } from "./useBook";
 
-const REFRESH_MS = 30_000;
+const REFRESH_MS = 15_000;
 
 function latestFirst(devices: TeamDevice[]): TeamDevice[] {
   return [...devices].sort((one, other) => (other.lastSyncAt ?? "").localeCompare(one.lastSyncAt ?? ""));
@@ -13,7 +15,8 @@ function latestFirst(devices: TeamDevice[]): TeamDevice[] {
 export function useTeamDevices(): UseQueryResult<TeamDevice[]> {
   const api = useApi();
   return useQuery({
-    queryKey: ["devices"],
+    queryKey: ["devices", useBook((book) => book.members.filter(isWorking).length)],
+    placeholderData: keepPreviousData,
     queryFn: () => api.devices(),
     select: latestFirst,
     enabled: useIsFocused(),

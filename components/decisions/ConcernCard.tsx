@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PaymentRow } from "@/components/loans/PaymentRow";
-import { Button, Column, Divider, ErrorNotice, Text } from "@/components/ui";
+import { Button, Divider, ErrorNotice, ListRow, Text } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { useLoanFile } from "@/hooks/useLoanFile";
@@ -29,15 +29,10 @@ export function ConcernCard({ loan, concern, onDecide }: Props): ReactElement {
   const amount = concern.kind === "credit" ? format.money(concern.amount) : undefined;
   const entryIds = paymentIdsOf(concern);
 
+  const disputed = concern.kind === "voidRequest" ? payments[0] : undefined;
+
   const actions = (
     <>
-      <Button
-        small
-        grow
-        variant="secondary"
-        label={t("decisions.openLoan")}
-        onPress={() => router.push(`/loans/${loan.id}`)}
-      />
       {amount ? (
         <Button
           small
@@ -49,9 +44,13 @@ export function ConcernCard({ loan, concern, onDecide }: Props): ReactElement {
       ) : (
         <DecideButton
           key={entryIds.join()}
+          secondary={concern.kind === "voidRequest"}
           label={concern.kind === "duplicate" ? t("decisions.keepAll") : t("decisions.keep")}
           drafts={entryIds.map((entryId) => ({ name: "payment.keep", body: { loanId: loan.id, entryId } }))}
         />
+      )}
+      {disputed && (
+        <Button small grow label={t("decisions.voidPayment")} onPress={() => onDecide({ void: disputed })} />
       )}
     </>
   );
@@ -62,10 +61,13 @@ export function ConcernCard({ loan, concern, onDecide }: Props): ReactElement {
       tone={amount ? "info" : "danger"}
       actions={actions}
     >
-      <Column gap={2}>
-        <Text variant="title">{clientName}</Text>
-        <Text>{t(`decisions.why.${concern.kind}`, { amount, reason: payments[0]?.voidRequest?.reason ?? "…" })}</Text>
-      </Column>
+      <ListRow
+        title={clientName ?? ""}
+        subtitle={t("decisions.openLoan")}
+        onPress={() => router.push(`/loans/${loan.id}`)}
+      />
+      <Text>{t(`decisions.why.${concern.kind}`, { amount, reason: disputed?.voidRequest?.reason ?? "…" })}</Text>
+
       <Divider />
       <ErrorNotice message={error ? errorText(error, t) : undefined} />
       {payments.map((payment) => (
@@ -73,13 +75,15 @@ export function ConcernCard({ loan, concern, onDecide }: Props): ReactElement {
           key={payment.id}
           payment={payment}
           action={
-            <Button
-              small
-              variant="secondary"
-              label={t("decisions.void")}
-              accessibilityLabel={t("decisions.voidReceipt", { number: receiptNumberOf(payment) })}
-              onPress={() => onDecide({ void: payment })}
-            />
+            !disputed && (
+              <Button
+                small
+                variant="secondary"
+                label={t("decisions.void")}
+                accessibilityLabel={t("decisions.voidReceipt", { number: receiptNumberOf(payment) })}
+                onPress={() => onDecide({ void: payment })}
+              />
+            )
           }
         />
       ))}

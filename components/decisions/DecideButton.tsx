@@ -5,8 +5,14 @@ import { Button, ErrorNotice, toast } from "@/components/ui";
 import { useSave } from "@/hooks/useSave";
 import type { Draft } from "@/shared/changes";
 
+interface Props {
+  label: string;
+  drafts: Draft[];
+  secondary?: boolean;
+}
+
 /** A decision that needs no second question. Its failure shows on a line of its own in the row of actions. */
-export function DecideButton({ label, drafts }: { label: string; drafts: Draft[] }): ReactElement {
+export function DecideButton({ label, drafts, secondary }: Props): ReactElement {
   const { t } = useTranslation();
   const { save, error } = useSave();
   return (
@@ -14,7 +20,7 @@ export function DecideButton({ label, drafts }: { label: string; drafts: Draft[]
       <Button
         small
         grow
-        icon="checkmark"
+        variant={secondary ? "secondary" : "primary"}
         label={label}
         onPress={async () => (await save(drafts)) && toast(t("common.saved"))}
       />

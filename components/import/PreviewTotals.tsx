@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { InfoRow, Section, Text } from "@/components/ui";
+import { InfoRow, Notice, Section, Text } from "@/components/ui";
+import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import type { ImportReading } from "@/hooks/useImportReading";
 import { totalsOf, type PreviewRow } from "@/lib/import/preview";
@@ -16,6 +17,8 @@ export function PreviewTotals({
   const { t } = useTranslation();
   const format = useFormat();
   const totals = useMemo(() => totalsOf(rows), [rows]);
+  const neverRests = useBook((book) => book.calendar.restWeekdays.length === 0);
+  const doubtful = neverRests && rows.some(({ loan }) => loan?.terms.frequency === "daily" && loan.overdue > 0);
   const unused = table.headings.filter((heading, column) => heading && !Object.values(columns).includes(column));
   return (
     <Section title={t("importer.preview.totals")} icon="calculator-outline">
@@ -34,6 +37,7 @@ export function PreviewTotals({
           />
         </>
       )}
+      {doubtful && <Notice tone="warning" message={t("importer.preview.noDaysOff")} />}
       {table.totalRows.length > 0 && (
         <Text variant="small">{t("importer.preview.totalRows", { rows: listed(table.totalRows) })}</Text>
       )}

@@ -43,6 +43,16 @@ export function StartStep({ onFile }: { onFile(file: ChosenFile): void }): React
   return (
     <Screen title={t("importer.title")} subtitle={t("importer.step", { step: 1 })} footer={footer}>
       <PlanRoom />
+      <Column gap={4}>
+        <Text variant="title" role="heading" aria-level={2}>
+          {t("importer.start.daysOff")}
+        </Text>
+        <Text tone="muted">{t("importer.start.daysOffHint")}</Text>
+      </Column>
+      <Columns>
+        <RestDays />
+        <Holidays showPast />
+      </Columns>
       <Section title={t("importer.start.title")}>
         <ListRow
           icon="grid-outline"
@@ -58,16 +68,6 @@ export function StartStep({ onFile }: { onFile(file: ChosenFile): void }): React
           onPress={() => router.push("/loans/new")}
         />
       </Section>
-      <Column gap={4}>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t("importer.start.daysOff")}
-        </Text>
-        <Text tone="muted">{t("importer.start.daysOffHint")}</Text>
-      </Column>
-      <Columns>
-        <RestDays />
-        <Holidays showPast />
-      </Columns>
       <PastImports />
     </Screen>
   );

@@ -44,7 +44,7 @@ export function RouteList({ onAssign, onInvite }: Props): ReactElement {
         renderItem={(route) => <RouteCard {...route} onHandOver={() => setHandingOver(route.member)} />}
         header={
           <>
-            {unrouted.length > 0 && (
+            {routes.length > 0 && unrouted.length > 0 && (
               <Notice
                 tone="warning"
                 title={t("team.unrouted", { count: unrouted.length })}

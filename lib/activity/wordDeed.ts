@@ -12,6 +12,9 @@ export interface DeedText {
   lines: string[];
 }
 
+/** A void or a decision of these kinds has a title of its own. */
+const TITLED_KINDS = ["payment", "accepted", "dismissed"] as const;
+
 function wordKind(kind: string, { t }: Wording): string | undefined {
   const role = ROLES.find((name) => name === kind);
   if (role) return t(`role.${role}`);
@@ -27,8 +30,10 @@ function wordCount({ action }: Deed, count: number, { t }: Wording): string {
 export function wordDeed(deed: Deed, wording: Wording, timeZone: string): DeedText {
   const { t, format } = wording;
   const { action, details } = deed;
+  const decides = action === "entry.void" || action === "held.decide";
+  const outcome = TITLED_KINDS.find((kind) => kind === details.kind);
   const particulars = [
-    details.kind && details.kind !== "payment" && wordKind(details.kind, wording),
+    details.kind && !outcome && wordKind(details.kind, wording),
     details.receipt && t("activity.receipt", { number: details.receipt }),
     details.count && wordCount(deed, details.count, wording),
   ];
@@ -40,10 +45,7 @@ export function wordDeed(deed: Deed, wording: Wording, timeZone: string): DeedTe
     else if (details.day !== dayOf(deed.at, timeZone)) particulars.push(t("activity.forDay", { day }));
   }
   return {
-    title:
-      action === "entry.void" && details.kind === "payment"
-        ? t("activity.paymentVoided")
-        : t(`activity.action.${action}`),
+    title: decides && outcome ? t(`activity.outcome.${outcome}`) : t(`activity.action.${action}`),
     amount: details.amount === undefined ? undefined : format.money(details.amount),
     lines: [
       particulars.filter(Boolean).join(" · "),

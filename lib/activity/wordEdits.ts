@@ -68,6 +68,7 @@ export function wordEdits(changed: Record<string, [unknown, unknown]>, wording: 
   return fields.map((name) => {
     const field = t(`activity.field.${name}`);
     const [before, after] = changed[name].map((value) => wordValue(name, value ?? null, wording));
+    if (typeof changed[name][1] === "boolean") return `${field}: ${after}`;
     if (before && after) return t("activity.changed", { field, before, after });
     if (before) return t("activity.cleared", { field, before });
     return after ? `${field}: ${after}` : t("activity.replaced", { field });

@@ -2,7 +2,7 @@ import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import Papa from "papaparse";
 import type { Cell } from "./cells";
 import { FileError, MAX_COLUMNS } from "./fileError";
-import { findHeading, HEADING_WITHIN, MAX_FILLED_ROWS } from "./table";
+import { findHeading, HEADING_WITHIN, LAST_ROW, MAX_FILLED_ROWS } from "./table";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 
@@ -25,15 +25,19 @@ export function readCsv(bytes: Uint8Array): Cell[][] {
   const delimiter = delimiterOf(text);
   // A quote only opens a cell when nothing comes before it, and people type a space after the separator.
   const spaceBeforeQuote = new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, "g");
+  // A spreadsheet that was formatted to its last row saves a million empty ones.
+  let end = text.length;
+  while (end > 0 && ` \n${delimiter}`.includes(text[end - 1])) end--;
   const rows: Cell[][] = [];
   let filled = 0;
-  Papa.parse<string[]>(text.trimEnd().replace(spaceBeforeQuote, "$1$2"), {
+  Papa.parse<string[]>(text.slice(0, end).replace(spaceBeforeQuote, "$1$2"), {
     delimiter,
     newline: "\n",
     step: ({ data, errors }) => {
       if (errors.length > 0) throw new FileError("brokenQuotes", rows.length + 1);
       if (data.slice(MAX_COLUMNS).some(Boolean)) throw new FileError("tooManyColumns");
-      if (data.some(Boolean) && ++filled > MAX_FILLED_ROWS) throw new FileError("tooManyRows");
+      if (data.some(Boolean)) filled++;
+      if (filled > MAX_FILLED_ROWS || rows.length > LAST_ROW) throw new FileError("tooManyRows");
       rows.push(data.slice(0, MAX_COLUMNS));
     },
   });

@@ -25,12 +25,11 @@ function marksOf({ name, idNumber = "", phone = "", addressText = "" }: Details)
   };
 }
 
-const TELLING_MARKS = ["idNumber", "phone", "address"] as const;
-
 /** Namesakes are told apart by the strongest mark that both have. */
 function couldBeOne(one: Marks, other: Marks): boolean {
-  const mark = TELLING_MARKS.find((name) => one[name] && other[name]);
-  return !mark || one[mark] === other[mark];
+  if (one.idNumber && other.idNumber) return one.idNumber === other.idNumber;
+  if (one.phone && other.phone) return one.phone === other.phone;
+  return !one.address || !other.address || one.address === other.address;
 }
 
 /** Finds who a row is about, among the book's clients and the rows before it. */
@@ -68,7 +67,7 @@ export class People {
     if (namesakes.length === 0) return this.add({ id, ...marks });
 
     const [person] = namesakes;
-    for (const mark of TELLING_MARKS) person[mark] ||= marks[mark];
+    for (const mark of ["idNumber", "phone", "address"] as const) person[mark] ||= marks[mark];
     if (person.idNumber) this.byIdNumber.set(person.idNumber, person);
     return person;
   }

@@ -3,7 +3,7 @@ import type { BookStore } from "@/lib/store/types";
 import type { LoanSummary } from "@/shared/digest/types";
 import { replayLoan, type Calendar, type LoanEvent } from "@/shared/lending";
 import type { Cents, Day, Id } from "@/shared/primitives";
-import { clientDetailsSchema, type Client } from "@/shared/records";
+import { clientDetailsSchema, type Client, type LoanFile } from "@/shared/records";
 import { derivedId } from "@/shared/rules/derivedId";
 import { loanOf, type ImportedLoan } from "./loanOf";
 import { People } from "./people";
@@ -19,12 +19,21 @@ export interface Destination {
   clients: ReadonlyMap<Id, Client>;
   /** Closed ones too. */
   loans: readonly Pick<LoanSummary, "id" | "clientId" | "principal" | "startDate" | "frequency" | "closed">[];
+  /** The loans that a deleted client took out of sight. They are still stored, so they cannot be added again. */
+  hiddenLoans?(clientId: Id): Promise<LoanFile[]> | undefined;
 }
 
 export async function destinationOf(store: BookStore): Promise<Destination> {
   const loans = await store.allLoans();
   const { business, calendar, clients } = store.book();
-  return { businessId: business.id, today: store.today(), calendar, clients, loans };
+  return {
+    businessId: business.id,
+    today: store.today(),
+    calendar,
+    clients,
+    loans,
+    hiddenLoans: (clientId) => (store.client(clientId)?.deletedAt ? store.loanFilesOf(clientId) : undefined),
+  };
 }
 
 export interface PreviewRow {
@@ -51,9 +60,10 @@ function countUp(counts: Map<string, number>, key: string, step = 1): number {
 }
 
 /** A loan is already there if it has the row's id, or was typed in by hand with the same client, amount and start. */
-function markKnownLoans(rows: PreviewRow[], { loans }: Destination): void {
+async function markKnownLoans(rows: PreviewRow[], { loans, hiddenLoans }: Destination): Promise<void> {
+  const hidden = await Promise.all(rows.flatMap((row) => hiddenLoans?.(row.client.id) ?? []));
   const inFile = new Set(rows.map((row) => row.loan?.id));
-  const inBook = new Set(loans.map((loan) => loan.id));
+  const inBook = new Set([...loans, ...hidden.flat().map((file) => file.loan)].map((loan) => loan.id));
   const unclaimed = new Map<string, number>();
   for (const loan of loans) if (!inFile.has(loan.id)) countUp(unclaimed, likenessOf(loan.clientId, loan));
   for (const row of rows) {
@@ -108,7 +118,10 @@ export async function previewOf(
 
   const results = await mapInTurns(reading.rows, previewRow, progress);
   const rows = results.filter((result) => "client" in result);
-  markKnownLoans(rows, destination);
+  await markKnownLoans(rows, destination);
+  // A client who was deleted since an earlier import comes back only with something new.
+  const withNews = new Set(rows.filter((row) => row.isNew).map((row) => row.client));
+  for (const client of clientsOfFile.values()) client.isNew &&= withNews.has(client);
   const problems = [...reading.problems, ...results.filter((result) => "cause" in result)];
   return { rows, problems: problems.sort((one, other) => one.row - other.row) };
 }

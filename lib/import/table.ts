@@ -9,6 +9,11 @@ export const HEADING_WITHIN = 50;
 /** Lets a reader give up early, leaving room for titles and totals. */
 export const MAX_FILLED_ROWS = MAX_ROWS + 1000;
 
+/** Readers make every row up to the last filled one, so a stray cell far below costs as much as a full sheet. */
+export const LAST_ROW = 5 * MAX_FILLED_ROWS;
+/** Far past any field's limit, so a cell that is cut here is still refused, and sooner. */
+const LONGEST_CELL = 20_000;
+
 const TOTAL = /^(?:(?:grand|gran|sub) ?)?(?:totals?|totales|totais|sum|sumas?|soma)\b/;
 const UNIT = new RegExp(
   `^(?:[^\\p{L}\\p{N}]*|[a-z]{1,2}\\$|[([][^\\d]*[)\\]]|${CURRENCY_WORDS.join("|")}|\`{3}\\w*)$`,
@@ -78,7 +83,9 @@ export function tableOf(sheet: Sheet): Table {
   const rows: TableRow[] = [];
   const totalRows: number[] = [];
   for (let number = index + 2; number <= sheet.rows.length; number++) {
-    const cells = sheet.rows[number - 1];
+    const cells = sheet.rows[number - 1].map((cell) =>
+      typeof cell === "string" ? cell.trim().slice(0, LONGEST_CELL) : cell,
+    );
     const saysNothing = cells.every(
       (cell, column) => cell === "" || tidy(cell) === headings[column] || UNIT.test(plain(cell)),
     );

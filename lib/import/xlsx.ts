@@ -2,13 +2,11 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readWorkbook from "read-excel-file/universal";
 import { columnLetter, type Cell, type Sheet } from "./cells";
 import { FileError, MAX_COLUMNS, MAX_UNPACKED_BYTES } from "./fileError";
-import { MAX_FILLED_ROWS } from "./table";
+import { LAST_ROW, MAX_FILLED_ROWS } from "./table";
 
 const BUILT_IN_FORMATS: Record<string, string> = { 9: "0%", 10: "0.00%" };
 const FILLED_CELL = /<c ([^<>]*[^<>/])>(.*?)<\/c>/gs;
 const LAST_COLUMN = columnLetter(MAX_COLUMNS - 1).padStart(3);
-/** The reader makes every row up to the last filled one, so a stray cell far below costs as much as a full sheet. */
-const LAST_ROW = 5 * MAX_FILLED_ROWS;
 
 function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   let size = 0;

@@ -77,3 +77,17 @@ test("two devices that import one file offline leave one copy", async () => {
   for (const device of [...devices, ...devices]) await device.sync();
   for (const device of devices) expect([...sizeOf(device), owedOn(device)]).toEqual([ROWS, ROWS, 2, 1, ROWS * 90_00]);
 });
+
+test("a client who repaid and was deleted stays deleted, and holds up no new row", async () => {
+  const server = new MemoryServer();
+  const device = await openDevice(server, server.owner);
+  const file = lines(
+    "Name,Principal,Total,Instalments,Frequency,Start date,Paid",
+    "Ana,100,120,4,weekly,2020-01-06,120",
+  );
+  const [{ client }] = await bringIn(device, file);
+  await device.save("client.delete", { id: client.id });
+  await bringIn(device, lines(file, "Bea,100,120,4,weekly,2020-01-06,0"));
+  expect([...device.book.clients.values()]).toMatchObject([{ name: "Bea" }]);
+  expect(device.book.imports).toMatchObject(Array(2).fill({ clientCount: 1, loanCount: 1 }));
+});

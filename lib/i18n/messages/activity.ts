@@ -118,7 +118,6 @@ export const activity = {
       confirm: { en: "Cash received", es: "Caja recibida", pt: "Caixa recebido" },
     },
   },
-  paymentVoided: { en: "Payment voided", es: "Pago anulado", pt: "Pagamento estornado" },
   kind: {
     refund: { en: "Refund", es: "Devolución", pt: "Devolução" },
     opening: { en: "Already paid", es: "Ya pagado", pt: "Já pago" },
@@ -139,8 +138,6 @@ export const activity = {
     expense: { en: "Expense", es: "Gasto", pt: "Despesa" },
     capitalIn: { en: "Money put in", es: "Aporte", pt: "Aporte" },
     capitalOut: { en: "Money taken out", es: "Retiro", pt: "Retirada" },
-    accepted: { en: "Accepted", es: "Aceptado", pt: "Aceita" },
-    dismissed: { en: "Dismissed", es: "Descartado", pt: "Descartada" },
     payment: { en: "Payment", es: "Pago", pt: "Pagamento" },
   },
   field: {
@@ -185,4 +182,9 @@ export const activity = {
     alreadyPaid: { en: "Already paid", es: "Ya pagado", pt: "Já pago" },
   },
   otherArea: { en: "another area", es: "otra zona", pt: "outra área" },
+  outcome: {
+    payment: { en: "Payment voided", es: "Pago anulado", pt: "Pagamento estornado" },
+    accepted: { en: "Held change accepted", es: "Cambio retenido aceptado", pt: "Alteração retida aceita" },
+    dismissed: { en: "Held change dismissed", es: "Cambio retenido descartado", pt: "Alteração retida descartada" },
+  },
 } satisfies Messages;

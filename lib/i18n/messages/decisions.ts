@@ -119,4 +119,5 @@ export const decisions = {
     counted: { en: "Counted", es: "Contado", pt: "Contado" },
     open: { en: "Check and confirm", es: "Revisar y confirmar", pt: "Conferir e confirmar" },
   },
+  voidPayment: { en: "Void payment", es: "Anular pago", pt: "Estornar pagamento" },
 } satisfies Messages;

@@ -319,7 +319,7 @@ export const importer = {
     upgrade: { en: "See Premium", es: "Ver Premium", pt: "Ver o Premium" },
   },
   start: {
-    title: { en: "Bring in your loan book", es: "Trae tu cartera", pt: "Traga a sua carteira" },
+    title: { en: "Then, your loan book", es: "Después, tu cartera", pt: "Depois, a sua carteira" },
     file: {
       en: "From a CSV or Excel file",
       es: "Desde un archivo CSV o de Excel",
@@ -480,6 +480,11 @@ export const importer = {
     knownClient: { en: "Existing client", es: "Cliente existente", pt: "Cliente existente" },
     import_one: { en: "Import {{number}} row", es: "Importar {{number}} fila", pt: "Importar {{number}} linha" },
     import_other: { en: "Import {{number}} rows", es: "Importar {{number}} filas", pt: "Importar {{number}} linhas" },
+    noDaysOff: {
+      en: "Daily loans show arrears, and no rest day is marked. If you do not collect every day, go back and mark your days off first.",
+      es: "Hay préstamos diarios en mora y ningún día de descanso marcado. Si no cobras todos los días, vuelve y márcalos primero.",
+      pt: "Há empréstimos diários em atraso e nenhum dia de folga marcado. Se você não cobra todos os dias, volte e marque-os primeiro.",
+    },
   },
   saving: {
     title: { en: "Importing", es: "Importando", pt: "Importando" },

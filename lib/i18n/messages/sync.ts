@@ -14,11 +14,7 @@ export const sync = {
     storageFull: { en: "This device is full", es: "El dispositivo está lleno", pt: "O aparelho está cheio" },
   },
   hint: {
-    synced: {
-      en: "Everything saved here is also on the server.",
-      es: "Todo lo guardado aquí está también en el servidor.",
-      pt: "Tudo o que foi salvo aqui também está no servidor.",
-    },
+    synced: { en: "Nothing is waiting to be sent.", es: "No hay nada por enviar.", pt: "Não há nada a enviar." },
     syncing: {
       en: "You can keep working meanwhile.",
       es: "Puedes seguir trabajando mientras tanto.",
