@@ -1,8 +1,11 @@
 import type { Cents, Day, Id, Instant } from "@/shared/primitives";
 import type { Tender, Voidable } from "./loan";
 
-/** A float moves cash from the business's box to a member; capital is what the Owner puts in or takes out. */
-export const CASH_ENTRY_KINDS = ["float", "expense", "capitalIn", "capitalOut"] as const;
+/**
+ * A float moves cash from the business's box to a member. An expense is paid from a member's cash and an overhead from
+ * the box. Capital is what the Owner puts in or takes out.
+ */
+export const CASH_ENTRY_KINDS = ["float", "expense", "overhead", "capitalIn", "capitalOut"] as const;
 export type CashEntryKind = (typeof CASH_ENTRY_KINDS)[number];
 
 export const EXPENSE_CATEGORIES = ["fuel", "food", "phone", "wages", "repairs", "other"] as const;
