@@ -1,5 +1,7 @@
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
+import { SessionContext } from "@/context/SessionContext";
 import { deliverFile } from "@/lib/device/files";
 import type { OutputFile } from "@/lib/documents/file";
 import { makePdf } from "@/lib/documents/makePdf";
@@ -26,15 +28,19 @@ interface Job {
 // Kept outside any screen: the user can go on working during a long export, and come back to its progress.
 const useJobs = create<Record<string, Job | undefined>>(() => ({}));
 
-export function useExport(name: string): Export {
+export function useExport(subject: string): Export {
   const { t } = useTranslation();
   const store = useBookStore();
+  const session = useContext(SessionContext);
+  const name = `${store.book().me.id} ${subject}`;
   const job = useJobs((jobs) => jobs[name]);
 
   async function run(make: MakeFile): Promise<void> {
     if (useJobs.getState()[name]) return;
     const stop = new AbortController();
     const report: Progress = (share) => {
+      // Whoever holds the device after a sign-out must not be handed the file.
+      if (session?.getState().store !== store) stop.abort();
       if (stop.signal.aborted) throw new Error("The export was cancelled");
       const percent = Math.floor(share * 100);
       if (percent !== useJobs.getState()[name]?.percent) useJobs.setState({ [name]: { percent, stop } });

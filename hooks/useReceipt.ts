@@ -1,6 +1,8 @@
 import { receiptSlip } from "@/lib/documents/receipt";
 import type { Slip } from "@/lib/documents/slip";
 import { hasVoucher, voucherSlip } from "@/lib/documents/voucher";
+import { cashLineOf } from "@/shared/cashLines";
+import { can } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Payment, Refund, Settlement } from "@/shared/records";
 import { useBookQuery, type BookQuery } from "./useBookQuery";
@@ -10,6 +12,8 @@ export interface Receipt {
   entry: Payment | Refund | Settlement;
   slip: Slip;
   phone?: string;
+  /** A collector can read any receipt of their clients, but prints and shares only their own. */
+  mayExport: boolean;
 }
 
 /** The slip for one entry of a loan. `data` stays undefined when this device does not hold the entry. */
@@ -28,5 +32,7 @@ export function useReceipt(loanId: Id, entryId: Id): BookQuery<Receipt> {
   const account = { client: context.clients.get(loan.clientId), terms: loan.terms };
   const slip =
     entry.kind === "payment" ? receiptSlip(context, account, entry) : voucherSlip(context, account, entry, opened);
-  return { ...query, data: { entry, slip, phone: account.client?.phone } };
+  const hands = cashLineOf(entry)?.memberId ?? opened?.handedOver?.memberId;
+  const mayExport = can(context.me, "readAll") || hands === context.me.id;
+  return { ...query, data: { entry, slip, mayExport, phone: account.client?.phone } };
 }

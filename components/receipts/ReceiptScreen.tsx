@@ -46,7 +46,7 @@ export function ReceiptScreen(): ReactElement {
 
   const footer = (
     <Column gap={space.sm}>
-      {receipt && <SlipActions slip={receipt.slip} phone={receipt.phone} />}
+      {receipt?.mayExport && <SlipActions slip={receipt.slip} phone={receipt.phone} />}
       <Button label={t("common.done")} onPress={goBack} />
     </Column>
   );

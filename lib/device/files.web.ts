@@ -8,7 +8,14 @@ export async function deliverFile({ name, type, parts }: OutputFile): Promise<vo
   link.href = URL.createObjectURL(new Blob(parts as BlobPart[], { type }));
   link.download = name;
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_STARTS_WITHIN_MS);
+  setTimeout(() => discardFile(link.href), DOWNLOAD_STARTS_WITHIN_MS);
+}
+
+/** A browser leaves the app no copies to discard: what was downloaded is the user's. */
+export function discardOutgoingFiles(): void {}
+
+export function discardFile(uri: string): void {
+  URL.revokeObjectURL(uri);
 }
 
 export async function readBytes(uri: string): Promise<Uint8Array> {

@@ -1,7 +1,7 @@
-import { fromBase64 } from "@exodus/bytes/base64.js";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import type { Picture } from "@/lib/store/types";
+import { discardFile, readBytes } from "./files";
 
 /** At four bytes a pixel, a logo this size is within the server's limit even if it does not compress at all. */
 const LOGO_SIDE = 320;
@@ -14,8 +14,11 @@ export async function scaledPicture(uri: string, side: number): Promise<Picture>
   const scaled = (length: number): number => Math.max(1, Math.round(length * scale));
   if (scale < 1) editing.resize({ width: scaled(width), height: scaled(height) });
   const image = await editing.renderAsync();
-  const { base64 = "" } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
-  return { type: "image/png", bytes: fromBase64(base64) };
+  const saved = await image.saveAsync({ format: SaveFormat.PNG });
+  const bytes = await readBytes(saved.uri);
+  // A signature must not stay behind in the cache, which is not encrypted.
+  discardFile(saved.uri);
+  return { type: "image/png", bytes };
 }
 
 /** Undefined when the user chooses nothing. Fails on a file that is not an image. */

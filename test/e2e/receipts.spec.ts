@@ -68,6 +68,10 @@ test("a receipt signed offline is handed over, reaches the Owner, and says when 
   await expect(receiptOn(page)).toContainText("Voided");
   await button(page, "Done").click();
   await expect(stopCards(page)).toBeVisible();
+
+  await page.goto(`/receipts/${loanId}/${await book.pay(loanId, 10_00)}`);
+  await expect(receiptOn(page)).toContainText("₲10.00");
+  await expect(button(page, "PDF"), "a collector exports only their own receipts").toBeHidden();
 });
 
 test("printing names each problem, offers other ways, and remembers the printer", async ({ server, openDevice }) => {

@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Linking, Share } from "react-native";
 import { SignaturePad } from "@/components/media/SignaturePad";
-import { deliverFile } from "@/lib/device/files";
+import { deliverFile, discardOutgoingFiles } from "@/lib/device/files";
 import { pickLogo } from "@/lib/device/image";
 import { printSlip } from "@/lib/device/print";
 import { openChat } from "@/lib/device/share";
@@ -17,6 +17,7 @@ const mockPdf = { name: "Receipt-K7Q-0001.pdf", type: "application/pdf", parts: 
 
 jest.mock("@/lib/documents/makePdf", () => ({ makePdf: async () => mockPdf }));
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -26,7 +27,7 @@ jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: {
     manipulate() {
       let size = mockImage;
-      const saveAsync = async ({ format }) => ({ base64: btoa(`${format} ${size.width}x${size.height}`) });
+      const saveAsync = async ({ format }) => mockSave(`${format} ${size.width}x${size.height}`);
       return { resize: (next) => (size = next), renderAsync: async () => ({ ...size, saveAsync }) };
     },
   },
@@ -42,14 +43,21 @@ jest.mock("react-native-webview", () => {
   };
 });
 
+const savedImage = () => new File(Paths.cache, "scaled.png");
+function mockSave(text) {
+  savedImage().write(text);
+  return savedImage();
+}
 const textOf = (picture) => Buffer.from(picture.bytes).toString();
 
-test("a file is written whole, over an older one of its name, and then shared", async () => {
+test("a file is written whole, over an older one of its name, shared, and can be discarded", async () => {
   await deliverFile({ name: "Loans.csv", type: "text/csv", parts: ["older"] });
   await deliverFile({ name: "Loans.csv", type: "text/csv", parts: ["client\r\n", "João\r\n"] });
   const [uri, options] = shareAsync.mock.lastCall;
   expect(options).toMatchObject({ mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
   expect(await new File(uri).text()).toBe("client\r\nJoão\r\n");
+  discardOutgoingFiles();
+  expect(new File(uri).exists).toBe(false);
 });
 
 test("the print dialog gets the PDF, and closing it is no failure", async () => {
@@ -89,6 +97,7 @@ test("each stroke hands over the signature at once and then scaled down, and Cle
   expect(mockInjected.at(-1)).toContain("readSignature()");
   await post(`data:image/png;base64,${btoa("as drawn")}`);
   expect(onChange.mock.calls.map(([picture]) => textOf(picture))).toEqual(["as drawn", "png 480x240"]);
+  expect(savedImage().exists).toBe(false);
   expect(screen.getByText("Signature taken")).toBeOnTheScreen();
 
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Clear" })));

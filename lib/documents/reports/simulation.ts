@@ -77,8 +77,9 @@ export function simulationText(context: DocumentContext, simulation: Simulation)
     business: business.name,
     title: joined([t("reports.simulation.title"), clientName]),
     sections: [
-      totalFacts(context, simulation),
       conditionFacts(context, simulation),
+      // The conditions have already named the principal.
+      totalFacts(context, simulation).slice(1),
       ...runs.map((run) => run.map(line)),
     ],
     footer: t("reports.simulation.note"),

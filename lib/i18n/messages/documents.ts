@@ -85,7 +85,7 @@ export const documents = {
     handedOver: { en: "Handed to the client", es: "Entregado al cliente", pt: "Entregue ao cliente" },
   },
   screen: {
-    synced: { en: "Backed up", es: "Con respaldo", pt: "Com backup" },
+    synced: { en: "Backed up", es: "Respaldado", pt: "Backup feito" },
     voided: {
       en: "This was voided and counts in no total. Reason given: {{reason}}",
       es: "Se anuló y no cuenta en ningún total. Motivo: {{reason}}",
