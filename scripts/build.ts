@@ -1,26 +1,27 @@
 import { cp, rm } from "node:fs/promises";
+import path from "node:path";
 import { build } from "esbuild";
 import { exportWeb } from "./exportApp";
 
-async function buildServer(): Promise<void> {
+async function buildServer(folder: string): Promise<void> {
+  await rm(folder, { recursive: true, force: true });
   await build({
     entryPoints: ["server/index.ts"],
-    outfile: "dist/server/index.js",
+    outdir: folder,
     bundle: true,
     platform: "node",
     target: "node20",
     format: "cjs",
     packages: "external",
   });
-  await cp("server/storage/migrations", "dist/server/migrations", { recursive: true });
+  await cp("server/storage/migrations", path.join(folder, "migrations"), { recursive: true });
 }
 
-async function main(): Promise<void> {
-  await rm("dist", { recursive: true, force: true });
+async function main(folder = "dist"): Promise<void> {
   console.log("Building the server and the web app. The first build takes a few minutes.");
-  await buildServer();
-  await exportWeb(".", "dist/web");
-  console.log("Built dist/server and dist/web. Run them with `npm start`.");
+  await buildServer(path.join(folder, "server"));
+  await exportWeb(".", path.join(folder, "web"));
+  console.log(`Built into ${folder}.`);
 }
 
-void main();
+void main(process.argv[2]);
