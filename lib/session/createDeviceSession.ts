@@ -2,6 +2,7 @@ import axios from "axios";
 import { getRandomValues } from "expo-crypto";
 import { modelName, osName } from "expo-device";
 import { ciphers } from "@/lib/device/cipher";
+import { discardOutgoingFiles } from "@/lib/device/files";
 import { keychain } from "@/lib/device/keychain";
 import { locator } from "@/lib/device/location";
 import { network } from "@/lib/device/network";
@@ -13,7 +14,7 @@ import type { Session } from "./types";
 
 /** The session on this phone or browser. An empty `serverUrl` is the address that the web app was loaded from. */
 export function createDeviceSession({ serverUrl, appVersion }: { serverUrl: string; appVersion: string }): Session {
-  return createSession({
+  const session = createSession({
     openStorage,
     ciphers,
     keychain,
@@ -26,4 +27,9 @@ export function createDeviceSession({ serverUrl, appVersion }: { serverUrl: stri
     label: [modelName, osName].filter(Boolean).join(", ").slice(0, 80),
     appVersion,
   });
+  // Documents that were shared lie unencrypted in the phone's cache, so they go when their book is closed.
+  session.subscribe(({ store }, before) => {
+    if (before.store && !store) discardOutgoingFiles();
+  });
+  return session;
 }

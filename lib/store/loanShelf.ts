@@ -5,7 +5,8 @@ import type { Database } from "./database";
 import { Folders, isFile, type Folder } from "./folders";
 import { isLive, spanOf, type LoanCard } from "./loanCard";
 import { Table } from "./table";
-import { groupOf, TotalsDifference, type TotalsShelf } from "./totalsShelf";
+import { groupOf, TotalsDifference } from "./totalsDifference";
+import type { TotalsShelf } from "./totalsShelf";
 
 /** Loan folders, and the caches worked out from them: a card for each loan, and its share of the day totals. */
 export class LoanShelf {

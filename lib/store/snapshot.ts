@@ -1,24 +1,26 @@
-import { shallow } from "zustand/vanilla/shallow";
 import type { LoanSummary } from "@/shared/digest";
 import type { Id } from "@/shared/primitives";
 import type { Client } from "@/shared/records";
 import type { Replica } from "./replica";
 import type { Book } from "./types";
 
-/** Works a value out again only when its source has changed. */
-function following<Value>(source: { version: number }, derive: (previous?: Value) => Value): () => Value {
-  let last: { version: number; value: Value } | undefined;
+type Source = { version: number } | (() => unknown);
+
+/** Works a value out again only when the table or the value that it comes from has changed. */
+function following<Value>(source: Source, derive: (previous?: Value) => Value): () => Value {
+  let last: { from: unknown; value: Value } | undefined;
   return () => {
-    if (last?.version !== source.version) last = { version: source.version, value: derive(last?.value) };
+    const from = "version" in source ? source.version : source();
+    if (!last || last.from !== from) last = { from, value: derive(last?.value) };
     return last.value;
   };
 }
 
-/** The same, and the value keeps its identity when the change was to something else. */
-function followingStably<Value>(source: { version: number }, derive: () => Value): () => Value {
-  return following<Value>(source, (previous) => {
-    const value = derive();
-    return previous && shallow(previous, value) ? previous : value;
+/** The same for a list, which keeps its identity when the change was to something else. */
+function followingList<Item>(source: Source, derive: () => Item[]): () => Item[] {
+  return following<Item[]>(source, (previous) => {
+    const items = derive();
+    return previous?.length === items.length && items.every((item, at) => item === previous[at]) ? previous : items;
   });
 }
 
@@ -30,20 +32,21 @@ export function snapshotsOf(replica: Replica): () => Book {
   const { shelves, outbox } = replica;
   const { small, clients: clientRows, loans: loanShelf, cash } = shelves;
 
-  const members = followingStably(small, () => shelves.all("member").sort(byName));
-  const areas = followingStably(small, () => shelves.all("area").filter(standing).sort(byName));
-  const holidays = followingStably(small, () =>
+  const members = followingList(small, () => shelves.all("member").sort(byName));
+  const areas = followingList(small, () => shelves.all("area").filter(standing).sort(byName));
+  const holidays = followingList(small, () =>
     shelves
       .all("holiday")
       .filter(standing)
       .sort((a, b) => (a.date < b.date ? -1 : 1)),
   );
-  const holidayDays = followingStably(small, () => holidays().map(({ date }) => date));
-  const restWeekdays = followingStably(small, () => replica.business().restWeekdays);
-  const calendar = followingStably(small, () => ({ holidays: holidayDays(), restWeekdays: restWeekdays() }));
-  const held = followingStably(small, () => shelves.all("held").filter(({ status }) => status === "waiting"));
-  const notices = followingStably(small, () => shelves.all("notice"));
-  const imports = followingStably(small, () => shelves.all("import"));
+  const holidayDays = followingList(small, () => holidays().map(({ date }) => date));
+  const restWeekdays = followingList(small, () => replica.business().restWeekdays);
+  const daysOff = followingList(small, () => [holidayDays(), restWeekdays()]);
+  const calendar = following(daysOff, () => ({ holidays: holidayDays(), restWeekdays: restWeekdays() }));
+  const held = followingList(small, () => shelves.all("held").filter(({ status }) => status === "waiting"));
+  const notices = followingList(small, () => shelves.all("notice"));
+  const imports = followingList(small, () => shelves.all("import"));
   const unconfirmedCloses = following(cash.unconfirmed, () => cash.unconfirmed.all());
 
   const clients = following(clientRows, () => {
@@ -57,9 +60,13 @@ export function snapshotsOf(replica: Replica): () => Book {
     return byId;
   });
 
-  const queued = following(outbox.queue, () => outbox.unsent());
-  const unsent = followingStably(outbox.queue, () => queued().map(({ change }) => change));
-  const unsentIds = followingStably(outbox.queue, () => new Set(queued().flatMap(({ ids }) => ids)));
+  const queued = followingList(outbox.queue, () => outbox.unsent());
+  const unsent = following(queued, () => queued().map(({ change }) => change));
+  const unsentIds = following(queued, () => {
+    const all = new Set<Id>();
+    for (const { ids } of queued()) for (const id of ids) all.add(id);
+    return all;
+  });
   const rejected = following(outbox.rejected, () => outbox.rejected.all());
 
   return () => ({

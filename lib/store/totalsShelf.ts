@@ -1,13 +1,14 @@
-import { addTotals, isEmptyTotal, type DayTotal, type Totals } from "@/shared/digest";
+import { addTotals, isEmptyTotal, type DayTotal } from "@/shared/digest";
 import type { Day, DayRange } from "@/shared/primitives";
-import type { Client } from "@/shared/records";
 import type { Database } from "./database";
+import { getOrMake, idsOfGroup, type Sums, type TotalsDifference } from "./totalsDifference";
 
-type Sums = Partial<Totals>;
-/** The sums of each period within a longer one, by area, collector and whose hands the money passed through. */
+/** For one group of clients, the sums of each period within a longer one, by whose hands the money passed through. */
 type Page = Record<string, Record<string, Sums>>;
+type PageName = [group: string, period: string];
 
 const PREFIX = "totals/";
+const GROUPS_KEY = `${PREFIX}groups`;
 /** A period is the start of a day's text. One page holds the years, one each year's months, one each month's days. */
 const LEVELS = [
   { page: 0, period: 4 },
@@ -15,57 +16,13 @@ const LEVELS = [
   { page: 7, period: 10 },
 ];
 
-export function groupOf(client: Client | undefined): string {
-  return `${client?.areaId ?? ""}|${client?.collectorId ?? ""}|`;
-}
-
-function rowsOf(page: Page, wanted: (period: string) => boolean): DayTotal[] {
-  return Object.keys(page)
-    .filter(wanted)
-    .sort()
-    .flatMap((period) =>
-      Object.entries(page[period]).flatMap(([group, sums]) => {
-        const [areaId, collectorId, takenBy] = group.split("|").map((id) => id || undefined);
-        const row: DayTotal = { day: `${period}-01-01`.slice(0, 10), areaId, collectorId, takenBy };
-        return isEmptyTotal(sums) ? [] : [addTotals(row, sums)];
-      }),
-    );
-}
-
-/** What some loans' new shares differ by from their old ones. */
-export class TotalsDifference {
-  private readonly byGroup = new Map<string, Map<string, Map<Day, Sums>>>();
-
-  add(share: readonly DayTotal[], group: string, sign: 1 | -1): void {
-    const byHands = getOrMake(this.byGroup, group, () => new Map());
-    for (const row of share) {
-      const byDay = getOrMake(byHands, row.takenBy ?? "", () => new Map<Day, Sums>());
-      const sums = getOrMake(byDay, row.day, (): Sums => ({}));
-      addTotals(sums, row, sign);
-    }
-  }
-
-  cells(): { day: Day; group: string; sums: Sums }[] {
-    const cells = [];
-    for (const [clients, byHands] of this.byGroup) {
-      for (const [takenBy, byDay] of byHands) {
-        const group = clients + takenBy;
-        for (const [day, sums] of byDay) if (!isEmptyTotal(sums)) cells.push({ day, group, sums });
-      }
-    }
-    return cells;
-  }
-}
-
-function getOrMake<Value>(map: Map<string, Value>, key: string, make: () => Value): Value {
-  let value = map.get(key);
-  if (value === undefined) map.set(key, (value = make()));
-  return value;
-}
+const keyOf = ([group, period]: PageName) => `${PREFIX}${group}/${period}`;
+const pagesAbove = (group: string, day: Day) => LEVELS.map(({ page }): PageName => [group, day.slice(0, page)]);
 
 /** The day totals that Home reads. While they are being built up they are only in memory, to be written once. */
 export class TotalsShelf {
   private readonly pages = new Map<string, Page>();
+  private groups?: Set<string>;
 
   constructor(
     private readonly db: Database,
@@ -73,58 +30,85 @@ export class TotalsShelf {
   ) {}
 
   async apply(difference: TotalsDifference): Promise<void> {
-    const cells = difference.cells();
-    const months = new Set(cells.map(({ day }) => day.slice(0, 7)));
-    const names = [...new Set([...months].flatMap((month) => LEVELS.map(({ page }) => month.slice(0, page))))];
-    await this.load(names);
+    const months = difference.byMonth();
+    const names = months.flatMap(({ group, month }) => pagesAbove(group, month));
+    const [groups] = await Promise.all([this.loadGroups(), this.load(names)]);
     const add = (sign: number) => {
-      for (const { day, group, sums } of cells) {
-        for (const { page, period } of LEVELS) {
-          const groups = (this.page(day.slice(0, page))[day.slice(0, period)] ??= {});
-          addTotals((groups[group] ??= {}), sums, sign);
-        }
+      for (const { group, month, cells } of months) {
+        pagesAbove(group, month).forEach((name, level) => {
+          const page = this.page(name);
+          for (const { day, takenBy, sums } of cells) {
+            const byHands = (page[day.slice(0, LEVELS[level].period)] ??= {});
+            addTotals((byHands[takenBy] ??= {}), sums, sign);
+          }
+        });
       }
     };
     add(1);
     this.db.onUndo(() => add(-1));
-    if (this.areStored()) this.write(names);
+    for (const name of names) this.writeIfStored(keyOf(name), () => this.page(name));
+
+    for (const { group } of months.filter((each) => !groups.has(each.group))) {
+      groups.add(group);
+      this.db.onUndo(() => groups.delete(group));
+      this.writeIfStored(GROUPS_KEY, () => [...groups]);
+    }
   }
 
   async replaceStored(): Promise<void> {
+    const groups = await this.loadGroups();
     for (const key of await this.db.vault.keys(PREFIX)) this.db.remove(key);
-    this.write([...this.pages.keys()]);
+    for (const [key, page] of this.pages) this.db.write(key, () => page);
+    this.db.write(GROUPS_KEY, () => [...groups]);
   }
 
   async days({ from, to }: DayRange): Promise<DayTotal[]> {
     const overlaps = (period: string) => period >= from.slice(0, period.length) && period <= to.slice(0, period.length);
-    const periodsIn = async (names: string[]) => {
+    const below = async (names: PageName[]) => {
       await this.load(names);
-      return names.flatMap((name) => Object.keys(this.page(name)).filter(overlaps)).sort();
+      return names.flatMap((name) => this.periods(name, overlaps).map((period): PageName => [name[0], period]));
     };
-    const months = await periodsIn(await periodsIn([""]));
+    const months = await below(await below([...(await this.loadGroups())].map((group) => [group, ""])));
     await this.load(months);
-    return months.flatMap((month) => rowsOf(this.page(month), overlaps));
+    return months.flatMap((name) => this.rows(name, overlaps));
   }
 
   async before(day: Day): Promise<DayTotal[]> {
-    await this.load(LEVELS.map(({ page }) => day.slice(0, page)));
-    return LEVELS.flatMap((level) =>
-      rowsOf(this.page(day.slice(0, level.page)), (period) => period < day.slice(0, level.period)),
+    const names = [...(await this.loadGroups())].flatMap((group) => pagesAbove(group, day));
+    await this.load(names);
+    return names.flatMap((name) => this.rows(name, (period) => period < day.slice(0, period.length)));
+  }
+
+  private periods(name: PageName, wanted: (period: string) => boolean): string[] {
+    return Object.keys(this.page(name)).filter(wanted).sort();
+  }
+
+  private rows(name: PageName, wanted: (period: string) => boolean): DayTotal[] {
+    const [page, client] = [this.page(name), idsOfGroup(name[0])];
+    return this.periods(name, wanted).flatMap((period) =>
+      Object.entries(page[period]).flatMap(([takenBy, sums]) => {
+        const row: DayTotal = { day: `${period}-01-01`.slice(0, 10), ...client, takenBy: takenBy || undefined };
+        return isEmptyTotal(sums) ? [] : [addTotals(row, sums)];
+      }),
     );
   }
 
-  private page(name: string): Page {
-    return getOrMake(this.pages, name, () => ({}));
+  private page(name: PageName): Page {
+    return getOrMake(this.pages, keyOf(name), () => ({}));
   }
 
-  private async load(names: string[]): Promise<void> {
+  private async loadGroups(): Promise<Set<string>> {
+    return (this.groups ??= new Set(this.areStored() ? (await this.db.read<string[]>([GROUPS_KEY]))[0] : []));
+  }
+
+  private async load(names: PageName[]): Promise<void> {
     if (!this.areStored()) return;
-    const missing = names.filter((name) => !this.pages.has(name));
-    const stored = await this.db.read<Page>(missing.map((name) => PREFIX + name));
-    missing.forEach((name, index) => this.pages.set(name, stored[index] ?? {}));
+    const missing = [...new Set(names.map(keyOf))].filter((key) => !this.pages.has(key));
+    const stored = await this.db.read<Page>(missing);
+    missing.forEach((key, index) => this.pages.set(key, stored[index] ?? {}));
   }
 
-  private write(names: string[]): void {
-    for (const name of names) this.db.write(PREFIX + name, () => this.page(name));
+  private writeIfStored(key: string, value: () => unknown): void {
+    if (this.areStored()) this.db.write(key, value);
   }
 }

@@ -103,7 +103,7 @@ export interface BookStore {
     visit: (files: LoanFile[], done: number, total: number) => void | Promise<void>,
   ): Promise<void>;
   dayTotals(range: DayRange): Promise<DayTotal[]>;
-  /** Rows that add up to everything before the day. A row may stand for a whole month, and then bears its first day. */
+  /** Rows that add up to everything before the day. A row may stand for a month or a year, and then bears its first day. */
   totalsBefore(day: Day): Promise<DayTotal[]>;
   /** Reads loan files, so it is for a day or a few. */
   cashLines(range: DayRange): Promise<CashRecords["lines"]>;

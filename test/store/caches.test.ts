@@ -70,7 +70,8 @@ test("caches that another version of the engine made are rebuilt, also if the ap
     ["marks", { ...marks, digestVersion: 0 }],
     ["live/0", outdated(live)],
     ["archive/0", outdated(archive)],
-    ["totals/", { 2001: { "||": { lent: 1 } } }],
+    ["totals/groups", ["|"]],
+    ["totals/|/", { 2001: { "": { lent: 1 } } }],
   ]);
 
   for (let start = 0; start < 2; start++) {
