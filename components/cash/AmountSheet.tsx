@@ -30,8 +30,9 @@ export function AmountSheet(props: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { save, error } = useSave();
+  const unreadable = t("invalid.amount", { example: format.amount(1250_75) });
   const schema = z.object({
-    amount: z.string().transform(format.readAmount).pipe(rule),
+    amount: z.string().min(1).transform(format.readAmount).pipe(z.number(unreadable)).pipe(rule),
     note: z
       .string()
       .transform((note) => note.trim() || undefined)

@@ -35,7 +35,7 @@ import { openCashDay } from "./dayLinks";
 import { VoidEntrySheet } from "./VoidEntrySheet";
 
 const TABS = ["entries", "closes"] as const;
-const OWNERS_ENTRIES = ["capitalIn", "capitalOut", "expense"] as const;
+const OWNERS_ENTRIES = ["capitalIn", "capitalOut", "overhead"] as const;
 
 export function CashBookScreen(): ReactElement {
   const { t } = useTranslation();

@@ -24,8 +24,10 @@ export function CashEntrySheet({ kind, memberId, day: shownDay, onClose }: Props
     name: nameOf(book.members, memberId),
     backDates: can(book.me, "manage"),
   }));
-  const [day, setDay] = useState(shownDay);
-  const [category, setCategory] = useState<ExpenseCategory | undefined>(kind === "expense" ? "other" : undefined);
+  const [chosenDay, setDay] = useState(shownDay);
+  const day = backDates ? chosenDay : today;
+  const isSpent = kind === "expense" || kind === "overhead";
+  const [category, setCategory] = useState<ExpenseCategory | undefined>(isSpent ? "other" : undefined);
 
   return (
     <AmountSheet

@@ -17,6 +17,7 @@ const LOOKS: Record<CashLineKind, { icon: IconName; tone: Tone; sign: number }> 
   lent: { icon: "document-text", tone: "ink", sign: -1 },
   refund: { icon: "return-up-back", tone: "warning", sign: -1 },
   expense: { icon: "receipt", tone: "warning", sign: -1 },
+  overhead: { icon: "business", tone: "warning", sign: -1 },
   capitalOut: { icon: "arrow-up", tone: "ink", sign: -1 },
 };
 

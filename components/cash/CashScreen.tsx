@@ -44,6 +44,7 @@ function DaysCash(): ReactElement {
   return (
     <Screen
       title={t("cash.title")}
+      subtitle={format.longDay(day)}
       back={memberId && memberId === params.memberId ? "/cash" : undefined}
       scroll={false}
     >

@@ -42,7 +42,8 @@ function CountCheck({ expected, counted }: { expected: Cents; counted?: Cents })
 export function CloseDaySheet({ cashDay, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const isOwner = useBook((book) => can(book.me, "manage"));
-  const { expected } = cashDay.sums;
+  const { expected, lent, refund, expense } = cashDay.sums;
+  const paidOut = lent + refund + expense > 0;
   return (
     <AmountSheet
       title={t("cash.close.action")}
@@ -61,7 +62,7 @@ export function CloseDaySheet({ cashDay, onClose }: Props): ReactElement {
       {(counted) => (
         <>
           <CountCheck expected={expected} counted={counted} />
-          {expected < 0 && <Notice tone="warning" message={t("cash.close.belowZero")} />}
+          {paidOut && (counted ?? 0) > expected && <Notice message={t("cash.close.fromTheBox")} />}
           <Text variant="small" tone="muted">
             {t("cash.close.final")}
           </Text>

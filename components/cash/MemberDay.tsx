@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SlipView } from "@/components/receipts/SlipView";
@@ -41,14 +42,20 @@ export function MemberDay({ records, memberId, day, picker }: Props): ReactEleme
   const state = stateOf(cashDay);
   const isOwner = can(book.me, "manage");
   const closeSheet = () => setSheet(undefined);
-  const opens = (name: SheetName) => ({ grow: true, onPress: () => setSheet(name) });
+  const opens = (name: SheetName) => ({
+    grow: true,
+    onPress() {
+      // With no day named the screen follows today, and a count typed across midnight would close the new day.
+      if (name === "close" || name === "confirm") router.setParams({ day });
+      setSheet(name);
+    },
+  });
 
   const header = (
     <Column gap={space.lg}>
       {picker}
       <TopCard
         title={nameOf(book.members, memberId)}
-        subtitle={format.longDay(day)}
         status={{ label: t(`cash.state.${state}`), tone: STATE_TONES[state] }}
         amounts={headlineRows(cashDay, { t, format })}
       >

@@ -94,7 +94,7 @@ export function Bars({ label, bars, ticks, tone, initial }: Props): ReactElement
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width - AXIS_WIDTH)}
         onTouch={(x) => setTouched(Math.floor(((x - AXIS_WIDTH) / width) * bars.length))}
       >
-        <Plot bars={useDeferredValue(bars)} tone={tone} chosen={useDeferredValue(chosen)} width={width} />
+        <Plot bars={bars} tone={tone} chosen={useDeferredValue(chosen)} width={width} />
       </PlotSurface>
       <Row aria-hidden between gap={0} style={styles.ticks}>
         {ticks.map((tick, index) => (

@@ -52,6 +52,7 @@ export function MessageRow({ message, read, onRead }: Props): ReactElement {
         <IconTile icon={icon} tone={tone} />
         <Column grow gap={space.xs}>
           <Text variant="strong">{title}</Text>
+          {notice?.amount !== undefined && <Text variant="title">{format.money(notice.amount)}</Text>}
           <Text tone="muted">{body}</Text>
           <Row between>
             <Text variant="small">{format.dateTime(message.at)}</Text>

@@ -37,7 +37,13 @@ interface Sources {
 }
 
 /** A float only changes hands inside the business. */
-const BUSINESS_SIGN: Record<CashLineKind, number> = { ...BAG_SIGN, float: 0, capitalIn: 1, capitalOut: -1 };
+const BUSINESS_SIGN: Record<CashLineKind, number> = {
+  ...BAG_SIGN,
+  float: 0,
+  overhead: -1,
+  capitalIn: 1,
+  capitalOut: -1,
+};
 
 const sum = (amounts: Cents[]): Cents => amounts.reduce((total, amount) => total + amount, 0);
 
@@ -63,7 +69,7 @@ function addUp(sources: Sources, closes: CountedClose[], range: DayRange): Pick<
   const totals = sumTotals(sources.totals, range);
   const entries = sources.entries.filter(counts);
   const entered = (kind: CashEntryKind) => sum(entries.map((entry) => (entry.kind === kind ? entry.amount : 0)));
-  const spent = 0 - entered("expense");
+  const spent = 0 - entered("expense") - entered("overhead");
   const miscounted = sum(closes.filter(counts).map(({ difference }) => difference));
   return {
     flows: {

@@ -76,7 +76,7 @@ export function adjustmentRows({ closed }: CashDay, clients: Book["clients"], { 
   return (closed?.adjustments ?? []).map(({ cause, line, effect }) => {
     const what = [
       t(`cash.kind.${line.kind}`),
-      line.tender === "transfer" && t("cash.lines.transfer"),
+      line.tender === "transfer" && `${t("cash.lines.transfer")} ${format.money(line.amount)}`,
       line.clientId && clients.get(line.clientId)?.name,
     ];
     const label = t(`cash.adjustment.${cause}`, { what: what.filter(Boolean).join(" · ") });

@@ -3,13 +3,14 @@ import type { CashLine, CashLineKind } from "@/shared/records";
 
 type Movement = Pick<CashLine, "kind" | "amount" | "tender">;
 
-/** What each kind of line does to the cash in a member's bag. Capital goes straight to or from the business's box. */
+/** What each kind of line does to the cash in a member's bag. The last three use the business's box instead. */
 export const BAG_SIGN = {
   float: 1,
   collected: 1,
   lent: -1,
   refund: -1,
   expense: -1,
+  overhead: 0,
   capitalIn: 0,
   capitalOut: 0,
 } as const satisfies Record<CashLineKind, number>;

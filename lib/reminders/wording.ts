@@ -31,12 +31,12 @@ export function noticeText(
   t: Translate,
   format: Format,
 ): { title: string; body: string } {
-  const { topic, amount, day, reason, byMemberId } = notice;
+  const { topic, day, reason, byMemberId } = notice;
   const title = t(`inbox.notice.${topic}.title`);
   const body = t(`inbox.notice.${topic}.body`, {
     name: members.find((member) => member.id === byMemberId)?.name ?? t("role.owner"),
     day: day ? format.day(day) : "",
     reason: reason ? t(`refusal.${reason}`) : "",
   });
-  return { title: amount === undefined ? title : `${title} · ${format.money(amount)}`, body };
+  return { title, body };
 }

@@ -46,5 +46,8 @@ test("a lender who works alone turns cash on, mends their slips and closes yeste
 
   await openFromMenu(page, "Cash book");
   await filterBy(page, "Period", "Yesterday");
-  await expectToRead(page, "Expenses $0.00 Short or over at closes +$12.50 Profit $12.50");
+  await typeAmount(page, "Add business expense", "5");
+  await sheet.getByLabel("Date").fill(book.day(-1));
+  await submit(page, "Save");
+  await expectToRead(page, "Expenses -$5.00 Short or over at closes +$12.50 Profit $7.50");
 });

@@ -71,7 +71,7 @@ test("a collector is reminded once of their own instalments, and hears of the Ow
 
   await expect(tab("Messages")).toHaveText("Messages1");
   await tab("Messages").click();
-  await expectToRead(page, "Payment voided · $110.00 Olga voided a payment that you took.");
+  await expectToRead(page, "Payment voided $110.00 Olga voided a payment that you took.");
   await button(page, "Payment voided").click();
   await expect(page).toHaveURL(`/loans/${inesLoan}`);
 });

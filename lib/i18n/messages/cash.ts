@@ -46,6 +46,7 @@ export const cash = {
   kind: {
     float: { en: "Float", es: "Base", pt: "Fundo de caixa" },
     expense: { en: "Expense", es: "Gasto", pt: "Despesa" },
+    overhead: { en: "Business expense", es: "Gasto del negocio", pt: "Despesa do negócio" },
     capitalIn: { en: "Money put in", es: "Aporte", pt: "Aporte" },
     capitalOut: { en: "Money taken out", es: "Retiro", pt: "Retirada" },
     collected: { en: "Payment", es: "Pago", pt: "Pagamento" },
@@ -76,6 +77,7 @@ export const cash = {
   add: {
     float: { en: "Add float", es: "Agregar base", pt: "Lançar fundo" },
     expense: { en: "Add expense", es: "Agregar gasto", pt: "Lançar despesa" },
+    overhead: { en: "Add business expense", es: "Agregar gasto del negocio", pt: "Lançar despesa do negócio" },
     capitalIn: { en: "Put money in", es: "Aportar", pt: "Aportar" },
     capitalOut: { en: "Take money out", es: "Retirar", pt: "Retirar" },
     category: { en: "Spent on", es: "Gasto en", pt: "Gasto com" },
@@ -91,6 +93,11 @@ export const cash = {
       en: "Paid out of the day's cash of {{name}}.",
       es: "Sale de la caja del día de {{name}}.",
       pt: "Sai do caixa do dia de {{name}}.",
+    },
+    overhead: {
+      en: "Paid from the business's box or bank, and not from anyone's day.",
+      es: "Sale de la caja o del banco del negocio, no de la caja del día de nadie.",
+      pt: "Sai do caixa ou do banco do negócio, e não do caixa do dia de ninguém.",
     },
     capitalIn: {
       en: "Your own money, added to the business. It is not profit.",
@@ -122,10 +129,10 @@ export const cash = {
       es: "El cierre no se puede cambiar. Lo que llegue después se verá como ajuste.",
       pt: "O fechamento não pode ser alterado. O que vier depois aparece como ajuste.",
     },
-    belowZero: {
-      en: "More went out than came in. If some came from the business's box, add it as a float before closing.",
-      es: "Salió más de lo que entró. Si una parte vino de la caja del negocio, agrégala como base antes de cerrar.",
-      pt: "Saiu mais do que entrou. Se parte veio do caixa do negócio, lance como fundo antes de fechar.",
+    fromTheBox: {
+      en: "If anything lent or spent came from the business's box, add it as a float before closing.",
+      es: "Si algo de lo prestado o gastado salió de la caja del negocio, agrégalo como base antes de cerrar.",
+      pt: "Se algo emprestado ou gasto saiu do caixa do negócio, lance como fundo antes de fechar.",
     },
     slip: { en: "Cash close", es: "Cierre de caja", pt: "Fechamento de caixa" },
     closedAt: { en: "Closed", es: "Cerrada", pt: "Fechado" },

@@ -70,9 +70,9 @@ export const inbox = {
     changeRejected: {
       title: { en: "A change was rejected", es: "Se rechazó un cambio", pt: "Uma alteração foi rejeitada" },
       body: {
-        en: "{{reason}} Open it to see which.",
-        es: "{{reason}} Ábrelo para ver cuál.",
-        pt: "{{reason}} Abra para ver qual.",
+        en: "{{reason}} Tap to see the change.",
+        es: "{{reason}} Toca para ver el cambio.",
+        pt: "{{reason}} Toque para ver a alteração.",
       },
     },
     changeHeld: {
