@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { startTransition, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Table, Text, type TableColumn } from "@/components/ui";
@@ -11,12 +11,27 @@ type Line = ScheduledInstalment | Instalment;
 
 const DATE_WIDTH = 96;
 const STACKED_WIDTH = 150;
+const FIRST_ROWS = 12;
+const PAUSE_MS = 400;
+
+/** A screenful comes at once and the rest after a pause, so that neither typing nor opening waits for a long table. */
+function useRowsInSteps(lines: readonly Line[]): readonly Line[] {
+  // A running loan's rows change by sync, which must not shorten the page under its reader.
+  const version = "status" in lines[0] || lines;
+  const [settled, setSettled] = useState<typeof version>();
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(version)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [version]);
+  return settled === version ? lines : lines.slice(0, FIRST_ROWS);
+}
 
 /** A new loan's schedule or, with each instalment's status under its date, a running loan's. */
 export function ScheduleTable({ instalments }: { instalments: readonly Line[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
+  const rows = useRowsInSteps(instalments);
   const totalOf = (line: Line): string => format.amount(line.principalDue + line.interestDue);
 
   function dateCell(line: Line): ReactElement | string {
@@ -57,9 +72,7 @@ export function ScheduleTable({ instalments }: { instalments: readonly Line[] })
     { title: t("terms.date"), cell: dateCell, width: DATE_WIDTH },
     ...amounts,
   ];
-  return (
-    <Table label={t("loans.detail.tab.schedule")} columns={columns} rows={instalments} keyOf={(line) => line.seq} />
-  );
+  return <Table label={t("loans.detail.tab.schedule")} columns={columns} rows={rows} keyOf={(line) => line.seq} />;
 }
 
 const styles = StyleSheet.create({

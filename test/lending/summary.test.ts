@@ -52,6 +52,13 @@ test("opening + lent − repaid − lost is the outstanding principal", () => {
   });
 });
 
+test("a loan that owes only a late fee stays open", () => {
+  const file = fileOf({ count: 1, lateCharges: { graceDays: 0, fee: { amount: 500 } } }, [
+    payment("2027-02-16", 110_000),
+  ]);
+  expect(standingOf(stored(file), "2027-06-01")).toMatchObject({ status: "active", amountDue: 500, payoff: 500 });
+});
+
 test("a slow clock hides no payment", () => {
   const file = fileOf({}, [payment("2027-02-17", 35_000, { covers: 1 })]);
   const owed = { status: "active", amountDue: 0, balance: 105_000 };
