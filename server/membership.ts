@@ -2,13 +2,16 @@ import { ApiError } from "@/server/http/errors";
 import { insertBusiness } from "@/server/storage/businesses";
 import type { Db } from "@/server/storage/database";
 import { editBook } from "@/server/storage/editBook";
+import type { LockedBook } from "@/server/storage/lockedBook";
 import { isInvited, seatsOf, type Seat } from "@/server/storage/members";
 import { deleteUser, type User } from "@/server/storage/users";
 import { can, isWorking } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Me, Membership, NewBusiness } from "@/shared/protocol";
-import { NEW_BUSINESS, type Member } from "@/shared/records";
+import { NEW_BUSINESS, type AuditEntry, type Member } from "@/shared/records";
 import { derivedId } from "@/shared/rules/derivedId";
+import { patched } from "@/shared/rules/edits";
+import { randomId } from "./secrets";
 
 function membershipOf({ business, member }: Seat): Membership {
   return { businessId: business.id, businessName: business.name, memberId: member.id, role: member.role };
@@ -45,27 +48,45 @@ export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: Ne
   });
 }
 
+/** Logged like the Owner's own deactivation, so that nobody drops off the team unexplained. */
+function leave(book: LockedBook, member: Member, user: User, now: Date): void {
+  const at = now.toISOString();
+  const details = { subject: member.name, changed: patched(member, { active: false }).changed };
+  const entry: AuditEntry = {
+    id: randomId(),
+    action: "member.edit",
+    memberId: member.id,
+    userId: user.id,
+    at,
+    receivedAt: at,
+    entity: "member",
+    entityId: member.id,
+    details,
+  };
+  book.put([{ ...member, active: false }], member.active ? [entry] : []);
+}
+
 /** Either answer is safe to repeat. */
-export async function answerInvitation(db: Db, user: User, businessId: Id, accept: boolean): Promise<void> {
+export async function answerInvitation(db: Db, user: User, businessId: Id, accept: boolean, now: Date): Promise<void> {
   const noInvitation = new ApiError("notFound", "There is no invitation for you from this business.");
   if (!(await seatsOf(db, user)).some(({ business }) => business.id === businessId)) throw noInvitation;
   await editBook(db, businessId, async (book) => {
     const team = await book.members();
     const joined = team.find((member) => member.userId === user.id);
     const invited = team.find((member) => isInvited(member) && member.email === user.email);
-    if (invited && !accept) book.put([{ ...invited, active: false }]);
+    if (invited && !accept) leave(book, invited, user, now);
     else if (invited && !joined) book.put([{ ...invited, userId: user.id }]);
     else if (accept && !joined?.active) throw noInvitation;
   });
 }
 
 /** The member's name stays on what they recorded, since the books are the businesses'. */
-export function deleteAccount(db: Db, user: User): Promise<void> {
+export function deleteAccount(db: Db, user: User, now: Date): Promise<void> {
   return db.transaction(async (tx) => {
     for (const seat of await seatsOf(tx, user)) {
       await editBook(tx, seat.business.id, async (book) => {
         const { userId, email, ...member } = (await book.get("member", seat.member.id)) ?? seat.member;
-        book.put([{ ...member, active: false }]);
+        leave(book, member, user, now);
         if (!(await book.members()).some((other) => isWorking(other) && can(other, "manage")))
           throw new ApiError("lastOwner");
       });

@@ -25,7 +25,9 @@ function logRequests(log: Logger): RequestHandler {
     const began = performance.now();
     response.once("finish", () => {
       const ms = Math.round(performance.now() - began);
-      log.info({ method: request.method, route: request.route?.path, status: response.statusCode, ms }, "request");
+      // Every open phone pulls all day long.
+      const level = request.path === "/sync/pull" && response.statusCode === 200 ? "debug" : "info";
+      log[level]({ method: request.method, route: request.route?.path, status: response.statusCode, ms }, "request");
     });
     next();
   };

@@ -5,8 +5,8 @@ import helmet from "helmet";
 /** The export names scripts and assets after their content. */
 const FINGERPRINTED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
-// Documents and pictures are made on the device and reach the page as blob: and data: addresses. A PDF that is opened
-// for printing inherits this policy, so frames and objects allow blob: too. react-native-web writes styles inline.
+// Documents and pictures are made on the device and reach the page as blob: and data: addresses.
+// react-native-web writes styles inline.
 const directives = {
   defaultSrc: ["'self'"],
   scriptSrc: ["'self'"],
@@ -15,11 +15,11 @@ const directives = {
   fontSrc: ["'self'", "data:"],
   connectSrc: ["'self'", "data:", "blob:"],
   workerSrc: ["'self'", "blob:"],
-  frameSrc: ["blob:"],
-  objectSrc: ["blob:"],
+  frameSrc: ["'none'"],
+  objectSrc: ["'none'"],
   baseUri: ["'none'"],
   formAction: ["'self'"],
-  frameAncestors: ["'self'"],
+  frameAncestors: ["'none'"],
 };
 
 /** Serves the web export, and its one page for every path of the app. */

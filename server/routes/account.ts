@@ -8,12 +8,12 @@ import { idSchema } from "@/shared/primitives";
 import { newBusinessSchema } from "@/shared/protocol";
 
 export function accountRoutes(services: Services): Router {
-  const { db } = services;
+  const { db, clock } = services;
 
   function answering(accept: boolean): RequestHandler {
     return async (request, response) => {
       const user = await admitUser(services, request, { writes: true });
-      await answerInvitation(db, user, parse(idSchema, request.params.businessId, "businessId"), accept);
+      await answerInvitation(db, user, parse(idSchema, request.params.businessId, "businessId"), accept, clock());
       response.json(await meOf(db, user));
     };
   }
@@ -23,7 +23,7 @@ export function accountRoutes(services: Services): Router {
       response.json(await meOf(db, await admitUser(services, request)));
     })
     .delete("/me", async (request, response) => {
-      await deleteAccount(db, await admitUser(services, request, { writes: true }));
+      await deleteAccount(db, await admitUser(services, request, { writes: true }), clock());
       response.sendStatus(204);
     })
     .post("/businesses", async (request, response) => {

@@ -10,22 +10,27 @@ import { findPicture, storePicture, usesOfPicture, type StoredPicture } from "@/
 import { can, seesArea } from "@/shared/permissions";
 import { idSchema, type Id } from "@/shared/primitives";
 
-/** A record arrives before its picture, and nobody but its author may fill the gap. */
+/** A record arrives before its picture, and nobody but its author may fill the gap, whatever their role is by then. */
 async function maySend(db: Db, { businessId, member }: Access, key: Id): Promise<boolean> {
-  const uses = await usesOfPicture(db, businessId, key);
-  const isLogo = uses.some(({ record }) => record.type === "business");
-  if (isLogo) return can(member, "manage");
-  return uses.length === 0 || uses.some(({ record }) => record.type === "entry" && record.createdBy === member.id);
+  const records = (await usesOfPicture(db, businessId, key)).map((use) => use.record);
+  if (records.length === 0) return can(member, "collect");
+  if (records.some((record) => record.type === "business")) return can(member, "manage");
+  return records.some(
+    (record) =>
+      (record.type === "entry" && record.createdBy === member.id) ||
+      (record.type === "held" && record.memberId === member.id),
+  );
 }
 
 /** A signature follows its own payment: naming its key in another does not bring it into sight. */
 async function maySee(db: Db, { businessId, member }: Access, picture: StoredPicture): Promise<boolean> {
   if (can(member, "readAll")) return true;
-  const uses = await usesOfPicture(db, businessId, picture.key);
+  const uses = (await usesOfPicture(db, businessId, picture.key)).filter(({ record }) => record.type !== "held");
   if (uses.length === 0) return picture.memberId === member.id;
   return uses.some(
     ({ record, areaId }) =>
-      record.type === "business" || (record.createdBy === picture.memberId && seesArea(member, areaId)),
+      record.type === "business" ||
+      (record.type === "entry" && record.createdBy === picture.memberId && seesArea(member, areaId)),
   );
 }
 
@@ -35,11 +40,10 @@ export function mediaRoutes(services: Services): Router {
     .post("/media", async (request, response) => {
       const access = await admitMember(services, request, { writes: true, evenIfInactive: true });
       const { businessId, member, userId } = access;
-      // The signature on a former member's held payment must still arrive.
-      if (!can({ ...member, active: true }, "collect")) throw new ApiError("forbidden");
       await requireWithin(services, "picturesByUser", userId);
       const picture = await readPicture(request);
-      if (!(await maySend(db, access, picture.key))) throw new ApiError("forbidden", "This key is another member's.");
+      if (!(await maySend(db, access, picture.key)))
+        throw new ApiError("forbidden", "This picture is not yours to send.");
       await storePicture(db, businessId, { ...picture, memberId: member.id });
       response.json({ key: picture.key });
     })

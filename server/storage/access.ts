@@ -34,7 +34,7 @@ const FIND_CALLER = {
           and (d.session_id <> s.id or d.last_sync_at is null or d.last_sync_at < $2::timestamptz - interval '1 minute')
       ) as "deviceIsStale"
     from sessions s
-    cross join server_state state
+    join server_state state on single
     left join members m on m.user_id = s.user_id and m.business_id = $3
     left join businesses b on b.id = m.business_id
     left join records r on r.id = m.id and r.type = 'member' and r.business_id = m.business_id

@@ -1,4 +1,5 @@
 import type { Id } from "@/shared/primitives";
+import { writeBatch } from "./batchWrite";
 import type { LockedBook } from "./lockedBook";
 import type { RecordCache } from "./recordCache";
 import type { RecordRow } from "./recordRows";
@@ -9,7 +10,7 @@ interface Move {
   toAreaId: Id | null;
 }
 
-export function movedClients(cache: RecordCache): Move[] {
+function movedClients(cache: RecordCache): Move[] {
   return cache.changed.flatMap(({ record, stored }) => {
     if (record.type !== "client" || !stored) return [];
     const toAreaId = record.areaId ?? null;
@@ -18,8 +19,8 @@ export function movedClients(cache: RecordCache): Move[] {
 }
 
 /** Tells the area's collectors, and nobody else, to drop the client. */
-export function departureOf(clientId: Id, areaId: Id, stamp: number): RecordRow {
-  return { type: "departure", id: `${clientId} ${areaId}`, stamp, areaId, body: clientId };
+function departureOf({ id, fromAreaId }: Move, stamp: number): RecordRow {
+  return { type: "departure", id: `${id} ${fromAreaId}`, stamp, areaId: fromAreaId, body: id };
 }
 
 const RESTAMP = `
@@ -41,8 +42,19 @@ const RESTAMP = `
   )
   update businesses set counter = $4::bigint + (select count(*) from under) where id = $1 returning counter`;
 
-/** Stamps the clients' loans and entries anew, so that the new area's phones get the whole history. Returns the counter. */
-export async function restampUnder({ tx, businessId }: LockedBook, moved: Move[], counter: number): Promise<number> {
+/** Stamps anew what is under each client who changed area, so that its new phones get it all. Returns the counter. */
+export async function followMovedClients(
+  { tx, businessId, cache }: LockedBook,
+  counterBefore: number,
+): Promise<number> {
+  const moved = movedClients(cache);
+  if (moved.length === 0) return counterBefore;
+  const departures = moved
+    .filter((move) => move.fromAreaId)
+    .map((move, index) => departureOf(move, counterBefore + index + 1));
+  const counter = counterBefore + departures.length;
+  await writeBatch(tx, businessId, counter, departures, []);
+
   const values = [businessId, moved.map((move) => move.id), moved.map((move) => move.toAreaId), counter];
   const [business] = await tx.rows<{ counter: number }>(RESTAMP, values);
   return business.counter;

@@ -19,7 +19,7 @@ export const PREFETCH = {
     with loans as materialized (select * from records where business_id = $1 and type = 'loan' and id = any($3))
     select ${COLUMNS} from loans
     union all ${SELECT} and type = 'client' and id = any($4::text[] || array(select client_id from loans))
-    union all ${SELECT} and type = 'held' and id = any($2)
+    union all ${ofType("'held'")} and id = any($2)
     union all ${SELECT} and type = 'business' and id = $1
     union all ${ofType("'member'")}
     union all select 'audit', id, null, null, null, null from audit where business_id = $1 and id = any($2)`,

@@ -1,7 +1,6 @@
 import { eq, lte } from "drizzle-orm";
 import { hashOf } from "@/server/secrets";
 import type { Id } from "@/shared/primitives";
-import { wakeWatchers } from "./changeFeed";
 import type { Db } from "./database";
 import { audit, businesses, purchases, records } from "./schema";
 
@@ -17,7 +16,7 @@ export function deleteBusiness(db: Db, id: Id): Promise<void> {
     await tx.orm.delete(businesses).where(eq(businesses.id, id));
     await tx.orm.delete(records).where(eq(records.businessId, id));
     await tx.orm.delete(audit).where(eq(audit.businessId, id));
-    await wakeWatchers(tx, id);
+    await tx.announce(id);
   });
 }
 

@@ -1,9 +1,8 @@
 import { EventEmitter } from "node:events";
 import pg from "pg";
 import type { Id } from "@/shared/primitives";
-import { connectionConfig, type Db } from "./database";
+import { CHANGES_CHANNEL, connectionConfig } from "./database";
 
-export const CHANNEL = "ronda_changes";
 const RECONNECT_MS = 1000;
 
 export interface Watch {
@@ -17,10 +16,6 @@ export interface ChangeFeed {
   watch(businessId: Id, forMs: number): Watch;
   /** Ends every watch. */
   close(): Promise<void>;
-}
-
-export async function wakeWatchers(db: Db, businessId: Id): Promise<void> {
-  await db.rows("select pg_notify($1, $2)", [CHANNEL, businessId]);
 }
 
 export async function openChangeFeed(databaseUrl: string): Promise<ChangeFeed> {
@@ -40,7 +35,7 @@ export async function openChangeFeed(databaseUrl: string): Promise<ChangeFeed> {
       });
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL}`);
+      await client.query(`listen ${CHANGES_CHANNEL}`);
       // Whatever was committed while nobody listened.
       wakeAll();
     } catch {

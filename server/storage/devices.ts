@@ -2,7 +2,6 @@ import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Id } from "@/shared/primitives";
 import type { NewDevice, TeamDevice } from "@/shared/protocol";
 import type { Access } from "./access";
-import { wakeWatchers } from "./changeFeed";
 import type { Db } from "./database";
 import { devices, sessions } from "./schema";
 
@@ -55,6 +54,6 @@ export async function endDeviceSession(db: Db, businessId: Id, id: Id): Promise<
   const [device] = await db.orm.select().from(devices).where(isDevice(businessId, id));
   if (!device) return false;
   await db.orm.update(sessions).set({ ended: true }).where(eq(sessions.id, device.sessionId));
-  await wakeWatchers(db, businessId);
+  await db.announce(businessId);
   return true;
 }

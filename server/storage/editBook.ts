@@ -16,7 +16,7 @@ const LOCK = {
   name: "lock-business",
   text: `
     select counter, epoch, restored_at as "restoredAt"
-    from businesses b, server_state where b.id = $1 for no key update of b`,
+    from businesses b join server_state on single where b.id = $1 for no key update of b`,
 };
 
 /** The one way in which a book is written: lock it, let `edit` read and put, then store it all in the same transaction. */
@@ -32,6 +32,8 @@ export function editBook<Result>(
     const book = new LockedBook(tx, businessId, locked.restoredAt);
     await book.prefetch(named);
     const result = await edit(book);
-    return { result, epoch: locked.epoch, counter: await writeBook(book, locked.counter) };
+    const counter = await writeBook(book, locked.counter);
+    if (counter > locked.counter) await tx.announce(businessId);
+    return { result, counter, epoch: locked.epoch };
   });
 }

@@ -1,7 +1,7 @@
 import { and, eq, gt } from "drizzle-orm";
 import type { Id } from "@/shared/primitives";
 import type { PictureType } from "@/shared/protocol";
-import type { Business, LoanEntry } from "@/shared/records";
+import type { Business, HeldChange, LoanEntry } from "@/shared/records";
 import type { Db } from "./database";
 import { recordFrom } from "./recordRows";
 import { media, records } from "./schema";
@@ -40,18 +40,18 @@ export async function findPicture(db: Db, businessId: Id, key: Id): Promise<Stor
   return row && opened(db, row);
 }
 
-/** The business whose logo the key is, and the payments whose signature it is. */
+/** The business whose logo the key is, and the payments, held or not, whose signature it is. */
 export async function usesOfPicture(
   db: Db,
   businessId: Id,
   key: Id,
-): Promise<{ record: Business | LoanEntry; areaId?: Id }[]> {
+): Promise<{ record: Business | LoanEntry | HeldChange; areaId?: Id }[]> {
   const rows = await db.orm
     .select()
     .from(records)
     .where(and(eq(records.businessId, businessId), eq(records.mediaKey, key)));
   return rows.map((row) => ({
-    record: recordFrom<"business" | "entry">(db, row.body),
+    record: recordFrom<"business" | "entry" | "held">(db, row.body),
     areaId: row.areaId ?? undefined,
   }));
 }

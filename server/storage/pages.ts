@@ -50,7 +50,7 @@ function stampedRows(name: string, condition: string): Statement {
   const text = `
     select b.counter, page.type, page.area_id as "areaId", page.stamp, page.body
     from businesses b
-    join server_state state on state.epoch = $6
+    join server_state state on single and state.epoch = $6
     join sessions s on s.id = $7 and not s.ended
     join records me on me.id = $2 and me.type = 'member' and me.business_id = $1 and me.stamp + 0 = $8
     left join (

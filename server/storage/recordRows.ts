@@ -52,6 +52,11 @@ export function lookupColumnsOf(
         loanId: record.loanId,
         mediaKey: record.kind === "payment" ? record.signatureKey : undefined,
       };
+    case "held":
+      return {
+        memberId: record.memberId,
+        mediaKey: record.change.name === "payment.take" ? record.change.body.signatureKey : undefined,
+      };
     default:
       return "memberId" in record ? { memberId: record.memberId } : {};
   }

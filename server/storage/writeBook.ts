@@ -1,47 +1,15 @@
 import type { Id } from "@/shared/primitives";
-import type { BookRecord } from "@/shared/records";
-import { departureOf, movedClients, restampUnder } from "./areaMoves";
-import { CHANNEL } from "./changeFeed";
+import type { AuditEntry, BookRecord } from "@/shared/records";
+import { followMovedClients } from "./areaMoves";
+import { writeBatch, type AuditRow } from "./batchWrite";
+import type { Db } from "./database";
 import { updateLoanFlags } from "./loanFlags";
 import type { LockedBook } from "./lockedBook";
 import { indexMembers } from "./members";
+import type { Slot } from "./recordCache";
 import { bodyOf, lookupColumnsOf, type RecordRow } from "./recordRows";
 
-const RECORD_COLUMNS = [
-  "type",
-  "id",
-  "stamp",
-  "areaId",
-  "memberId",
-  "clientId",
-  "loanId",
-  "importId",
-  "mediaKey",
-  "liveSince",
-] as const;
-const AUDIT_COLUMNS = ["id", "at", "memberId", "clientId", "loanId"] as const;
-
-// Bodies travel joined by line breaks, which neither JSON nor base64 holds: as an array, every quote would be escaped.
-const WRITE = {
-  name: "write-book",
-  text: `
-    with stored as (
-      insert into records
-        (business_id, type, id, stamp, area_id, member_id, client_id, loan_id, import_id, media_key, live_since, body)
-      select $1, * from unnest($4::text[], $5::text[], $6::bigint[], $7::text[], $8::text[], $9::text[], $10::text[],
-        $11::text[], $12::text[], $13::bigint[], string_to_array($14, e'\\n'))
-      on conflict (id, type, business_id) do update
-      set (stamp, area_id, member_id, client_id, loan_id, import_id, media_key, live_since, body) =
-        (excluded.stamp, excluded.area_id, excluded.member_id, excluded.client_id, excluded.loan_id,
-          excluded.import_id, excluded.media_key, excluded.live_since, excluded.body)
-    ), logged as (
-      insert into audit (business_id, id, at, member_id, client_id, loan_id, sealed_entry, stamp)
-      select $1, id, at, member_id, client_id, loan_id, entry, $3::bigint + place
-      from unnest($15::text[], $16::text[], $17::text[], $18::text[], $19::text[], string_to_array($20, e'\\n'))
-        with ordinality as given (id, at, member_id, client_id, loan_id, entry, place)
-    )
-    update businesses set counter = $2 where id = $1 returning pg_notify('${CHANNEL}', id)`,
-};
+const BATCH_ROWS = 125;
 
 async function areaOf(book: LockedBook, record: BookRecord | undefined): Promise<Id | undefined> {
   if (record?.type === "entry") record = await book.get("loan", record.loanId);
@@ -56,38 +24,60 @@ function isLive(record: BookRecord): boolean {
   return (record.type === "client" || record.type === "loan") && !record.deletedAt;
 }
 
-/** Stores what was put in the book and returns its new counter. A batch of payments takes one statement. */
-export async function writeBook(book: LockedBook, counterBefore: number): Promise<number> {
-  const { tx, businessId, cache, audit } = book;
-  if (cache.changed.length + audit.length === 0) return counterBefore;
+function recordRowOf(db: Db, { record, stored }: Slot, areaId: Id | undefined, stamp: number): RecordRow {
+  const liveSince = isLive(record) ? (stored?.liveSince ?? stamp) : null;
+  const { memberId, clientId, loanId, importId, mediaKey } = lookupColumnsOf(record);
+  const { type, id } = record;
+  return {
+    type,
+    id,
+    stamp,
+    areaId,
+    memberId,
+    clientId,
+    loanId,
+    importId,
+    mediaKey,
+    liveSince,
+    body: bodyOf(db, record),
+  };
+}
 
-  let counter = counterBefore + audit.length;
-  const rows: RecordRow[] = [];
-  for (const { record, stored } of cache.changed) {
-    const stamp = ++counter;
-    rows.push({
-      type: record.type,
-      id: record.id,
-      stamp,
-      areaId: await areaOf(book, record),
-      liveSince: isLive(record) ? (stored?.liveSince ?? stamp) : null,
-      body: bodyOf(tx, record),
-      ...lookupColumnsOf(record),
-    });
-  }
-  const moved = movedClients(cache);
-  for (const { id, fromAreaId } of moved) if (fromAreaId) rows.push(departureOf(id, fromAreaId, ++counter));
+function auditRowOf({ sealer }: Db, entry: AuditEntry, stamp: number): AuditRow {
+  const { id, at, memberId, clientId, loanId } = entry;
+  return { id, stamp, at, memberId, clientId, loanId, sealedEntry: sealer.seal(JSON.stringify(entry)) };
+}
 
-  await tx.rows(WRITE, [
+async function writeChanged(book: LockedBook, counterBefore: number): Promise<number> {
+  const {
+    tx,
     businessId,
-    counter,
-    counterBefore,
-    ...RECORD_COLUMNS.map((column) => rows.map((row) => row[column])),
-    rows.map((row) => row.body).join("\n"),
-    ...AUDIT_COLUMNS.map((column) => audit.map((entry) => entry[column])),
-    audit.map((entry) => tx.sealer.seal(JSON.stringify(entry))).join("\n"),
-  ]);
+    audit,
+    cache: { changed },
+  } = book;
+  const areaIds: (Id | undefined)[] = [];
+  for (const { record } of changed) areaIds.push(await areaOf(book, record));
+
+  const count = Math.max(changed.length, audit.length);
+  let writing: Promise<void> | undefined;
+  for (let from = 0; from < count; from += BATCH_ROWS) {
+    // Each batch is sealed while PostgreSQL stores the one before.
+    const stamp = counterBefore + from + 1;
+    const records = changed
+      .slice(from, from + BATCH_ROWS)
+      .map((slot, index) => recordRowOf(tx, slot, areaIds[from + index], stamp + index));
+    const entries = audit.slice(from, from + BATCH_ROWS).map((entry, index) => auditRowOf(tx, entry, stamp + index));
+    await writing;
+    writing = writeBatch(tx, businessId, counterBefore + count, records, entries);
+  }
+  await writing;
+  return counterBefore + count;
+}
+
+/** Stores what was put in the book and returns its new counter. For ordinary payments only the first step has work. */
+export async function writeBook(book: LockedBook, counterBefore: number): Promise<number> {
+  const counter = await writeChanged(book, counterBefore);
   await updateLoanFlags(book, counter);
   await indexMembers(book);
-  return moved.length > 0 ? restampUnder(book, moved, counter) : counter;
+  return followMovedClients(book, counter);
 }

@@ -88,6 +88,10 @@ test.concurrent(
       areaIds: [],
       active: false,
     });
+    expect((await partner.call("GET", "/audit")).body.entries[0]).toMatchObject({
+      memberId: owner.memberId,
+      details: { changed: { active: [true, false] } },
+    });
     expect((await server.signIn(owner.email)).me).toMatchObject({ memberships: [], invitations: [] });
   },
 );

@@ -19,6 +19,7 @@ import {
   newPayment,
   ofType,
   picture,
+  timeZone,
   upload,
 } from "./drafts";
 
@@ -98,7 +99,7 @@ test("a backup that is damaged or sealed under another key changes nothing", asy
 });
 
 test("after a restore everyone signs in again, and a payment waits, held, until its loan is back", async () => {
-  const owner = await server.newBusiness();
+  const owner = await server.newBusiness({ timeZone });
   const area = newArea();
   await owner.save([area]);
   const ana = await server.addMember(owner, { areaIds: [area.body.id] });

@@ -3,14 +3,15 @@ import { expect } from "vitest";
 import { dayOf } from "@/shared/days";
 import { dueDatesOf, NO_HOLIDAYS, type LoanTerms } from "@/shared/lending";
 import { ERROR_STATUS, type ErrorCode } from "@/shared/protocol";
+import { zoneAtMidday } from "@/test/support/midday";
 import { change, newId, type Actor } from "@/test/support/server";
 
+export const timeZone = zoneAtMidday();
 let receiptNo = 0;
 
-/** Day and time come from one reading of the clock, so that midnight cannot make a change look back-dated. */
 function now() {
   const at = new Date().toISOString();
-  return { at, day: dayOf(at, "America/Bogota") };
+  return { at, day: dayOf(at, timeZone) };
 }
 
 export const newArea = () => change("area.save", { id: newId(), name: "Centro" });

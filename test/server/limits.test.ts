@@ -107,6 +107,7 @@ test("an address gets five codes at a time, and the count outlives the server", 
 
 test("a session past its limit is refused everywhere, and others are not", async () => {
   await spend("requestsBySession");
+  await server.restart();
   for (const path of ["/me", "/sync/pull", "/audit", "/devices", "/export", `/media/${newId()}`])
     await expectError(owner.call("GET", path), "tooManyRequests");
   await expectError(owner.call("POST", "/sync/push", { changes: [] }), "tooManyRequests");

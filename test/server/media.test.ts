@@ -69,3 +69,19 @@ test("a signature is its collector's to send, and is seen only while its client 
   await expectError(fetchAs(ana, signatureKey), "notFound");
   await expectError(fetchAs(beto, signatureKey), "notFound");
 });
+
+test.each([{ role: "viewer" }, { active: false }])(
+  "after %j a collector sends only their held payment's signature",
+  async (patch) => {
+    const [carla, { loanId }] = await Promise.all([
+      server.addMember(owner, { areaIds: [areaId] }),
+      lendTo(owner, { areaId }),
+    ]);
+    await owner.save([change("member.edit", { id: carla.memberId, patch })]);
+    const signatureKey = newId();
+    expect(await carla.push([newPayment(carla, loanId, { signatureKey })])).toMatchObject([{ held: true }]);
+    await expectError(upload(carla, newId(), png), "forbidden");
+    await upload(carla, signatureKey, png);
+    expect((await fetchAs(owner, signatureKey)).body).toEqual(png);
+  },
+);

@@ -111,6 +111,7 @@ test("two businesses may use the same ids without meeting", async () => {
 
 test("the audit log pages newest first, by person and by the business's days, within the reader's areas", async () => {
   const { clientId } = await lendTo(owner, { areaId });
+  await owner.save([change("business.edit", { patch: { timeZone: "America/Bogota" } })]);
   const pin = (at: string) => change("client.pin", { id: clientId, lat: 4, lng: -74 }, { at });
   const lateOnThe31st = Array.from({ length: 60 }, () => pin("2025-04-01T04:59:59.999Z"));
   await ana.save([pin("2025-03-31T04:59:59.999Z"), ...lateOnThe31st, pin("2025-04-01T05:00:00.000Z")]);

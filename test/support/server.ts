@@ -13,6 +13,7 @@ import { startServer, type ServerParts } from "@/server/start";
 import type { BodyOf } from "@/shared/changes";
 import type { NewBusiness } from "@/shared/protocol";
 import { createTestDatabase } from "./database";
+import { zoneAtMidday } from "./midday";
 
 export { actAs, change, newId, type Actor, type User } from "@/dev/apiClient";
 
@@ -87,7 +88,8 @@ export async function startTestServer({ webRoot, env: overrides, ...given }: Opt
       premium,
       ...settings
     }: Partial<NewBusiness> & { email?: string; premium?: boolean } = {}) {
-      const owner = await createBusiness(await signIn(site, email), settings);
+      const zone = given.clock ? {} : { timeZone: zoneAtMidday() };
+      const owner = await createBusiness(await signIn(site, email), { ...zone, ...settings });
       if (premium) await admin("plan", owner.businessId, "premium");
       return owner;
     },
