@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, useState } from "react";
+import { useEffect, useState } from "react";
 import type { Book } from "@/lib/store/types";
 import { useBook } from "./useBook";
 import { useBookStore } from "./useBookStore";
@@ -10,8 +10,16 @@ import { useBookStore } from "./useBookStore";
  */
 export function useBookInView<Part>(select: (book: Book) => Part, covered = false): Part {
   const store = useBookStore();
-  // Deferred, to sit out the instant between a sheet closing and the next screen opening.
-  const inView = useDeferredValue(useIsFocused() && !covered);
+  // Sits out the instant between a sheet closing and the next screen opening. It takes a timer and not
+  // `useDeferredValue`, because FlashList breaks when React abandons a render with new data.
+  const [justCovered, setJustCovered] = useState(covered);
+  if (covered && !justCovered) setJustCovered(true);
+  useEffect(() => {
+    const timer = covered ? undefined : setTimeout(() => setJustCovered(false));
+    return () => clearTimeout(timer);
+  }, [covered]);
+
+  const inView = useIsFocused() && !justCovered;
   const [held, setHeld] = useState<Book>();
   if (inView && held) setHeld(undefined);
   if (!inView && !held) setHeld(store.book());

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AreaFilter, Button, EmptyState, FilterBar, IconButton, List, Screen, SearchField } from "@/components/ui";
 import { useAddClient } from "@/hooks/useAddClient";
@@ -15,7 +15,7 @@ export function ClientsScreen(): ReactElement {
   const format = useFormat();
   const { areaId, search = "" } = useLocalSearchParams<{ areaId?: Id; search?: string }>();
   const [query, setQuery] = useState(search);
-  const { shown, total, openLoans } = useClientList(useDeferredValue(query), areaId);
+  const { shown, total, openLoans } = useClientList(query, areaId);
   const mayAdd = useBook((book) => can(book.me, "lend"));
   const addClient = useAddClient(areaId);
 

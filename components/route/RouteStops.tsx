@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RouteSheetButton } from "@/components/reports/RouteSheetButton";
@@ -41,14 +41,13 @@ export const RouteStops = memo(function RouteStops({ route, onAction }: RouteSto
   const tab: RouteTab = useLocalSearchParams().tab === "done" ? "done" : "toVisit";
   const [onMap, setOnMap] = useState(false);
   const [query, setQuery] = useState("");
-  const searched = useDeferredValue(query);
 
   const found = useMemo(() => {
-    const matches = clientMatcher(searched);
+    const matches = clientMatcher(query);
     const byTab: Record<RouteTab, Stop[]> = { toVisit: [], done: [] };
     for (const stop of stops) if (matches(stop.client)) byTab[stop.done ? "done" : "toVisit"].push(stop);
     return byTab;
-  }, [stops, searched]);
+  }, [stops, query]);
   const showsMap = onMap && stops.length > 0;
 
   const filters = (hasChoice || areaId !== undefined) && (
@@ -81,8 +80,7 @@ export const RouteStops = memo(function RouteStops({ route, onAction }: RouteSto
       </Row>
     </>
   );
-  const empty =
-    stops.length === 0 ? <EmptyRoute route={route} /> : <EmptyTab tab={tab} query={searched} found={found} />;
+  const empty = stops.length === 0 ? <EmptyRoute route={route} /> : <EmptyTab tab={tab} query={query} found={found} />;
 
   if (showsMap) {
     return (
@@ -93,7 +91,7 @@ export const RouteStops = memo(function RouteStops({ route, onAction }: RouteSto
           empty
         ) : (
           <RouteMap
-            key={[tab, searched, areaId, collectorId].join()}
+            key={[tab, query, areaId, collectorId].join()}
             stops={found[tab]}
             numbers={numbers}
             onOpen={(stop) => onAction("pay", stop)}
