@@ -34,6 +34,7 @@ export function ColumnsStep({ file, source, share, error, onBack, onContinue }: 
           grow
           label={t("importer.columns.preview")}
           busy={source.isReading}
+          disabled={source.isReading}
           onPress={() => (obstacle ? setTried(true) : onContinue())}
         />
       </Row>
