@@ -8,8 +8,8 @@ import type { Services } from "@/lib/services";
 import { createDeviceSession } from "@/lib/session/createDeviceSession";
 
 /** The root component, with the services that an entry point hands in. */
-export function createApp(services: Services, server = serverUrl()): () => ReactElement {
-  const session = createDeviceSession({ serverUrl: server, appVersion: APP_VERSION });
+export function createApp(services: Services): () => ReactElement {
+  const session = createDeviceSession({ serverUrl: serverUrl(), appVersion: APP_VERSION });
   void preventAutoHideAsync();
   keepForOffline();
 

@@ -1,14 +1,17 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useCallback, useEffect, useRef } from "react";
 import { Platform } from "react-native";
 import { askToDiscard } from "@/lib/overlays";
+import { useBrowserBack } from "./useBrowserBack";
+import { useGoBack } from "./useGoBack";
 
 /** Asks before a screen with typed text is left. Call the result after saving, to leave with no question. */
 export function useLeaveGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
+  useBrowserBack(useIsFocused() && dirty, useGoBack());
   usePreventRemove(dirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (allowed.current) leave();

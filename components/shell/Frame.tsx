@@ -1,4 +1,4 @@
-import { CommonActions, type NavigationAction } from "expo-router/react-navigation";
+import { CommonActions, type NavigationAction, type NavigationState } from "expo-router/react-navigation";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -16,17 +16,18 @@ import { Drawer } from "./Drawer";
 import { SyncBadge } from "./SyncBadge";
 
 interface FrameProps {
-  routeNames: string[];
-  currentName: string;
+  state: NavigationState;
   dispatch: (action: NavigationAction) => void;
   children: ReactNode;
 }
 
 /** What surrounds every screen of an open book: the drawer, the sync badge and the banners. */
-export function Frame({ routeNames, currentName, dispatch, children }: FrameProps): ReactElement {
+export function Frame({ state, dispatch, children }: FrameProps): ReactElement {
   const { t } = useTranslation();
   const ready = useSession((session) => session.phase === "ready");
   const wide = useWide();
+  const { routeNames } = state;
+  const currentPath = pathOf(state.routes[state.index].name);
   const [menuOpen, setMenuOpen] = useState(false);
   if (menuOpen && (wide || !ready)) setMenuOpen(false);
   const closeMenu = (): void => setMenuOpen(false);
@@ -40,17 +41,19 @@ export function Frame({ routeNames, currentName, dispatch, children }: FrameProp
   // One action, so that a form with typed text can hold back all of it.
   function openSection(path: string): void {
     closeMenu();
-    if (path === pathOf(currentName)) return;
+    if (path === currentPath) return;
     const names = [...new Set(["/home", path])].flatMap((wanted) =>
       routeNames.filter((name) => pathOf(name) === wanted),
     );
-    dispatch(CommonActions.reset({ routes: names.map((name) => ({ name })) }));
+    const routes = names.map((name) => ({ name, key: `${name}-${Date.now()}` }));
+    // The stack keeps its key, or a browser would not count the move in its history.
+    dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
   }
 
   const drawer = ready && (
     <Drawer
       routeNames={routeNames}
-      currentPath={pathOf(currentName)}
+      currentPath={currentPath}
       onOpen={openSection}
       onClose={wide ? undefined : closeMenu}
     />

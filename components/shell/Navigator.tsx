@@ -10,7 +10,7 @@ import { Scenes } from "./Scenes";
 const stack: ComponentProps<typeof Stack> = {
   screenOptions: { headerShown: false, contentStyle: { backgroundColor: colors.page } },
   layout: ({ state, navigation, descriptors, children }) => (
-    <Frame routeNames={state.routeNames} currentName={state.routes[state.index].name} dispatch={navigation.dispatch}>
+    <Frame state={state} dispatch={navigation.dispatch}>
       <Scenes state={state} descriptors={descriptors}>
         {children}
       </Scenes>

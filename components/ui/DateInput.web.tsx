@@ -15,6 +15,12 @@ export function DateInput({ label, value, onChange, min, max, invalid }: DateInp
   const [typing, setTyping] = useState<string>();
   const [problem, setProblem] = useState<string>();
 
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    setProblem(undefined);
+  }
+
   function change(day: string): void {
     setTyping((current) => (current === undefined ? current : day));
     if (!daySchema.safeParse(day).success) return;

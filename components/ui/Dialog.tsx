@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useReducer, type ReactElement, type ReactNode } from "react";
-import { Modal } from "react-native";
+import { Modal, Platform } from "react-native";
+import { useBrowserBack } from "@/hooks/useBrowserBack";
 import { Backdrop } from "./Backdrop";
 import { OverlayOutlet } from "./OverlayOutlet";
 
@@ -7,12 +8,12 @@ const CoverContext = createContext<((change: 1 | -1) => void) | undefined>(undef
 
 interface DialogProps {
   label: string;
-  /** For a touch outside, Escape and Android's Back. */
+  /** For a touch outside, Escape and Back. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/** The layer under a sheet or the drawer. One with another over it is hidden from screen readers. */
+/** The layer under a sheet or the drawer. A browser must be told to hide a covered one from screen readers. */
 export function Dialog({ label, onClose, children }: DialogProps): ReactElement {
   const [covers, cover] = useReducer((count: number, change: 1 | -1) => count + change, 0);
   const coverOuter = useContext(CoverContext);
@@ -20,6 +21,7 @@ export function Dialog({ label, onClose, children }: DialogProps): ReactElement 
     coverOuter?.(1);
     return () => coverOuter?.(-1);
   }, [coverOuter]);
+  useBrowserBack(true, onClose);
 
   return (
     <Modal
@@ -28,7 +30,7 @@ export function Dialog({ label, onClose, children }: DialogProps): ReactElement 
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={label}
-      aria-hidden={covers > 0}
+      aria-hidden={Platform.OS === "web" && covers > 0}
       onRequestClose={onClose}
     >
       <CoverContext value={cover}>

@@ -21,6 +21,12 @@ test("moving about keeps the user's place, and asks before dropping typed text",
   await button("Back").click();
   await expect(last).toBeInViewport();
 
+  await button("Menu").click();
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page).toHaveURL("/clients");
+  await expect(last).toBeInViewport();
+
   await button("Add client").click();
   await name.fill("Half a na");
   await page.setViewportSize(DESK);
