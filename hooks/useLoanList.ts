@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { loansInTab, type LoanTab } from "@/lib/loans/list";
 import { clientMatcher } from "@/lib/search";
 import { scopeOf, type BookFilter, type LoanSummary } from "@/shared/digest";
@@ -14,7 +14,7 @@ interface LoanList extends Pick<BookQuery<unknown>, "error" | "isLoading" | "ref
 /** Open loans are in memory. Closed ones are read only when their tab is opened. */
 export function useLoanList(tab: LoanTab, search: string, { areaId, collectorId }: BookFilter): LoanList {
   const today = useToday();
-  const query = useDeferredValue(search.trim());
+  const query = search.trim();
   const { loans, clients, members } = useBookInView(({ loans, clients, members }) => ({ loans, clients, members }));
   const wantsClosed = tab === "paid" || tab === "cancelled";
   const { data, error, isLoading, refetch } = useBookQuery(["allLoans"], (store) => store.allLoans(), {

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FooterColumn } from "@/components/loans/FooterColumn";
 import { Button, Card, Column, Columns, FormField, MoneyField, Notice, Screen } from "@/components/ui";
@@ -30,7 +30,6 @@ export function LoanForm({ purpose, onLend }: LoanFormProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const form = useLoanForm(purpose);
-  const previewed = useDeferredValue(form.proposed);
   const simulates = purpose.kind === "simulate";
   const simulatorFooter = form.proposed && (
     <>
@@ -68,7 +67,7 @@ export function LoanForm({ purpose, onLend }: LoanFormProps): ReactElement {
             <RareOptions form={form} />
           </Card>
         </>
-        <SchedulePreview proposed={previewed} clientId={form.values.clientId} />
+        <SchedulePreview proposed={form.proposed} clientId={form.values.clientId} />
       </Columns>
     </Screen>
   );

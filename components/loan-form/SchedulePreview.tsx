@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ShareSimulationButton } from "@/components/reports/ShareSimulationButton";
 import { ScheduleTable } from "@/components/loans/ScheduleTable";
@@ -18,7 +18,7 @@ interface PreviewProps {
   clientId: Id;
 }
 
-function Figures({ proposed: { terms, schedule }, clientId }: PreviewProps): ReactElement {
+const Figures = memo(function Figures({ proposed: { terms, schedule }, clientId }: PreviewProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const client = useBook((book) => book.clients.get(clientId));
@@ -51,9 +51,10 @@ function Figures({ proposed: { terms, schedule }, clientId }: PreviewProps): Rea
       <ScheduleTable instalments={schedule} />
     </>
   );
-}
+});
 
-export const SchedulePreview = memo(function SchedulePreview({ proposed, clientId = "" }: Partial<PreviewProps>) {
+export function SchedulePreview({ proposed: latest, clientId = "" }: Partial<PreviewProps>): ReactElement {
+  const proposed = useDeferredValue(latest);
   const { t } = useTranslation();
   return (
     <Section title={t("loanForm.preview.title")} icon="calculator-outline">
@@ -64,4 +65,4 @@ export const SchedulePreview = memo(function SchedulePreview({ proposed, clientI
       )}
     </Section>
   );
-});
+}
