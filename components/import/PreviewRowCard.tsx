@@ -18,7 +18,7 @@ function LoanFigures({ loan }: { loan: NonNullable<PreviewRow["loan"]> }): React
           t("importer.preview.terms", { principal: format.money(terms.principal), day: format.day(terms.startDate) }),
           t("activity.instalments", { count: terms.count }),
           terms.frequency === "custom" ? t("importer.answer.halfMonthly") : t(`loans.frequency.${terms.frequency}`),
-          byRate && `${format.percent(terms.ratePct, 4)} ${t(`loans.ratePeriod.${terms.ratePeriod}`)}`,
+          byRate && `${format.percent(terms.ratePct, 4)} ${t(`loans.ratePeriod.${terms.ratePeriod}`).toLowerCase()}`,
           byRate && t(`loans.method.${terms.method}`),
         )}
       </Text>

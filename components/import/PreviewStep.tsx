@@ -73,15 +73,19 @@ export function PreviewStep({ source, preview: { rows, problems }, error, onBack
       {badRows + lists.fresh.length === 0 && <Notice tone="success" message={t("importer.preview.nothingNew")} />}
       {rows.length > 0 && <PreviewTotals rows={rows} source={source} />}
       <PreviewPlacing rows={fitting} choices={collectors} onChange={setCollectors} />
-      <Tabs
-        options={tabs.map((value) => ({
-          value,
-          label: t(`importer.preview.tabs.${value}`),
-          count: lists[value].length,
-        }))}
-        value={tab}
-        onChange={setTab}
-      />
+      {tabs.length === 1 ? (
+        <Text variant="label">{t(`importer.preview.tabs.${tab}`)}</Text>
+      ) : (
+        <Tabs
+          options={tabs.map((value) => ({
+            value,
+            label: t(`importer.preview.tabs.${value}`),
+            count: lists[value].length,
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
     </>
   );
   const footer = (

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Holidays } from "@/components/calendar/Holidays";
 import { RestDays } from "@/components/calendar/RestDays";
-import { Button, Column, Columns, Divider, ErrorNotice, ListRow, Screen, Section, Text } from "@/components/ui";
+import { Button, Column, Divider, ErrorNotice, ListRow, Screen, Section, Text } from "@/components/ui";
 import { useBookStore } from "@/hooks/useBookStore";
 import { useFormat } from "@/hooks/useFormat";
 import type { ChosenFile } from "@/hooks/useImportReading";
@@ -41,7 +41,7 @@ export function StartStep({ onFile }: { onFile(file: ChosenFile): void }): React
     </>
   );
   return (
-    <Screen title={t("importer.title")} subtitle={t("importer.step", { step: 1 })} footer={footer}>
+    <Screen title={t("importer.title")} subtitle={t("importer.step", { step: 1 })} footer={footer} narrow>
       <PlanRoom />
       <Column gap={4}>
         <Text variant="title" role="heading" aria-level={2}>
@@ -49,10 +49,10 @@ export function StartStep({ onFile }: { onFile(file: ChosenFile): void }): React
         </Text>
         <Text tone="muted">{t("importer.start.daysOffHint")}</Text>
       </Column>
-      <Columns>
-        <RestDays />
-        <Holidays showPast />
-      </Columns>
+
+      <RestDays />
+      <Holidays showPast />
+
       <Section title={t("importer.start.title")}>
         <ListRow
           icon="grid-outline"

@@ -10,7 +10,6 @@ import { errorText } from "@/lib/i18n/errorText";
 import type { RejectedChange } from "@/lib/store/types";
 import type { Change } from "@/shared/changes";
 import type { Id } from "@/shared/primitives";
-import { ClockWarning } from "./ClockWarning";
 import { SyncStateCard } from "./SyncStateCard";
 
 type Item = "rejected" | "waiting" | RejectedChange | { change: Change };
@@ -112,7 +111,6 @@ export function SyncScreen(): ReactElement {
         onRefresh={() => syncNow()}
         header={
           <>
-            <ClockWarning />
             <SyncStateCard />
             {unsentPictures > 0 && (
               <Notice icon="image-outline" message={t("sync.pictures", { count: unsentPictures })} />

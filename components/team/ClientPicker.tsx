@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
@@ -37,17 +37,16 @@ export function ClientPicker({ selected, onSelect, unroutedOnly, onUnroutedOnly 
   const [search, setSearch] = useState("");
   const [areaId, setAreaId] = useState<Id>();
   const [collectorId, setCollectorId] = useState<Id>();
-  const query = useDeferredValue(search);
 
   const sorted = useMemo(() => sortedByName(clients.values()), [clients]);
   const shown = useMemo(
     () =>
       sorted
-        .filter(clientMatcher(query))
+        .filter(clientMatcher(search))
         .filter((client) => !areaId || client.areaId === areaId)
         .filter((client) => !collectorId || visitorsOf(client, members).some(({ id }) => id === collectorId))
         .filter((client) => !unroutedOnly || visitorsOf(client, members).length === 0),
-    [sorted, query, areaId, collectorId, unroutedOnly, members],
+    [sorted, search, areaId, collectorId, unroutedOnly, members],
   );
 
   function checkbox(group: readonly Client[], content: ReactElement, boxed?: boolean): ReactElement {

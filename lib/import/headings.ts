@@ -1,5 +1,5 @@
 import { wordsOf, type Cell } from "./cells";
-import { FIELDS, type Columns, type Field } from "./fields";
+import { CLIENT_FIELDS, FIELDS, type Columns, type Field } from "./fields";
 import { HEADINGS, VAGUE_HEADINGS } from "./headingWords";
 import { CURRENCY_WORDS } from "./numbers";
 import { readRatePeriod } from "./words";
@@ -60,14 +60,16 @@ export function matchHeading(cell: Cell): Match | undefined {
   return others.every((other) => other?.field === first?.field) ? first : undefined;
 }
 
-/** Where two columns could be one field, the clearer heading wins, and then the first. */
+/** The clearer heading wins. Of two phones the first is taken, but between two figures of a loan the user must choose. */
 export function matchHeadings(headings: readonly Cell[]): Columns {
   const matches = headings.map(matchHeading);
   const columns: Columns = {};
-  for (const vague of [false, true]) {
-    matches.forEach((match, column) => {
-      if (match?.vague === vague) columns[match.field] ??= column;
-    });
+  for (const field of FIELDS) {
+    const headed = (vague: boolean): number[] =>
+      matches.flatMap((match, column) => (match?.field === field && match.vague === vague ? column : []));
+    const [first, second] = headed(false).length > 0 ? headed(false) : headed(true);
+    if (first !== undefined && (second === undefined || CLIENT_FIELDS.some((name) => name === field)))
+      columns[field] = first;
   }
   return columns;
 }

@@ -64,11 +64,14 @@ function readRow(row: TableRow, layout: Layout, ask: Ask): BookRow | RowProblem[
   const cells = new RowCells(row, layout);
   const withLoans = hasLoans(layout.columns);
   const filled = FIELDS.filter((field) => field !== "notes" && cells.has(field));
+  // Formulas that were filled down past the last client leave rows of zeros and errors.
+  if (filled.every((field) => /^(#.+|\D{0,4}0([.,]0+)?%?)$/.test(tidy(cells.cell(field) ?? "")) && field !== "name"))
+    return [];
   // A separator inside a cell with no quotes moves every later cell along.
   if (row.cells.slice(layout.headings.length).some(tidy)) cells.fail("name", "extraCells");
   // Among loans, a lone text is more often a section title or a footnote than a client.
   if (withLoans && filled.length === 1 && cells.has("name")) cells.fail("name", "nameOnly");
-  if (filled.length === 0 || cells.problems.length > 0) return cells.problems;
+  if (cells.problems.length > 0) return cells.problems;
 
   const client = readClient(cells);
   const loan = withLoans && LOAN_FIELDS.some((field) => filled.includes(field)) ? readLoan(cells, ask) : undefined;

@@ -5,7 +5,7 @@ import { FileError, MAX_COLUMNS, MAX_UNPACKED_BYTES } from "./fileError";
 import { LAST_ROW, MAX_FILLED_ROWS } from "./table";
 
 const BUILT_IN_FORMATS: Record<string, string> = { 9: "0%", 10: "0.00%" };
-const FILLED_CELL = /<c ([^<>]*[^<>/])>(.*?)<\/c>/gs;
+const FILLED_CELL = /<c ([^<>]*[^<>/])>(.*?)(?:<\/c>|$)/gs;
 const LAST_COLUMN = columnLetter(MAX_COLUMNS - 1).padStart(3);
 
 function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
@@ -49,13 +49,14 @@ function asShown(sheet: string, formats: string[]): string {
   let filledRows = 0;
   let lastRow = "";
   return sheet.replace(FILLED_CELL, (cell, attributes: string, content: string) => {
+    const value = /<v>([^<]+)<\/v>/.exec(content)?.[1];
+    if (!value && !content.includes("<is>")) return cell;
     const [, column = "", row = ""] = /\br="([A-Z]+)(\d+)"/.exec(attributes) ?? [];
     if (row !== lastRow) filledRows++;
     lastRow = row;
     if (filledRows > MAX_FILLED_ROWS || Number(row) > LAST_ROW) throw new FileError("tooManyRows");
     if (column.padStart(3) > LAST_COLUMN) throw new FileError("tooManyColumns");
 
-    const value = /<v>([^<]+)<\/v>/.exec(content)?.[1];
     const text = value && shownText(attributes, value, formats);
     return text ? `<c r="${column}${row}" t="str"><v>${text}</v></c>` : cell;
   });

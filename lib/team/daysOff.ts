@@ -2,11 +2,14 @@ import type { Progress } from "@/lib/documents/progress";
 import type { Book, BookStore } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
 import { addDays, LAST_DAY, weekdayOf } from "@/shared/days";
-import { comingInstalments, replayToday } from "@/shared/digest";
-import { datesOffHolidays } from "@/shared/lending";
+import { comingInstalments, replayToday, type LoanSummary } from "@/shared/digest";
+import { datesOffHolidays, type Calendar } from "@/shared/lending";
 import type { Day, Id } from "@/shared/primitives";
 
 const LOANS_PER_SAVE = 50;
+
+/** A payment changes one summary, and the rest need not be gone through again. */
+const verdicts = new WeakMap<LoanSummary, { calendar: Calendar; today: Day; clashes: boolean }>();
 
 /** Open loans that skip holidays and yet have a coming instalment on one, because the calendar changed after them. */
 export function loansDueOnDaysOff({ loans, calendar }: Pick<Book, "loans" | "calendar">, today: Day): Id[] {
@@ -18,8 +21,16 @@ export function loansDueOnDaysOff({ loans, calendar }: Pick<Book, "loans" | "cal
       ? { from: addDays(today, 1), to: LAST_DAY }
       : { from: holidays[0], to: holidays[holidays.length - 1] };
   const isOff = ({ day }: { day: Day }): boolean => holidays.includes(day) || restWeekdays.includes(weekdayOf(day));
+  function clashes(loan: LoanSummary): boolean {
+    let verdict = verdicts.get(loan);
+    if (verdict?.calendar !== calendar || verdict.today !== today) {
+      verdict = { calendar, today, clashes: comingInstalments(loan, range).some(isOff) };
+      verdicts.set(loan, verdict);
+    }
+    return verdict.clashes;
+  }
   return [...loans.values()]
-    .filter((loan) => loan.skipHolidays && !loan.closed && comingInstalments(loan, range).some(isOff))
+    .filter((loan) => loan.skipHolidays && !loan.closed && clashes(loan))
     .map((loan) => loan.id);
 }
 

@@ -87,6 +87,10 @@ test("payments taken in an area that was lost are held, and the Owner decides th
   await expect(shownText(phone, "Not accepted · 1")).toBeVisible();
   await expect(shownText(phone, "The Owner dismissed this change.")).toBeVisible();
 
+  await phone.clock.setSystemTime(Date.now() + 3 * 3_600_000);
+  await phone.reload();
+  await expect(shownText(phone, "It is 3 hours ahead.")).toBeVisible();
+
   await decide("Cash to confirm", "Check and confirm");
   await expect(desk).toHaveURL(new RegExp(`/cash\\?.*${book.day(-1)}`));
   await desk.goto("/activity");

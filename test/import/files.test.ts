@@ -79,6 +79,7 @@ describe("the same book gives the same result", () => {
     "with tabs, as Unicode text": () => Buffer.from(`\ufeff${CLEAN.replace(/,(?! )/g, "\t")}`, "utf16le"),
     "with its headings repeated and old line ends": () =>
       `${CLEAN}\n${CLEAN.split("\n")[0]}`.replaceAll("\n", "\r").normalize("NFD"),
+    "with formulas filled down past the last client": () => lines(CLEAN, ",,,,$ 0.00,#DIV/0!,,,0", ",,,,0,,,,0"),
     "as the second sheet of a workbook": () => workbook([["Notes"], ["Closed in May"]], SHEET),
   };
   test.each(Object.entries(spellings))("%s", async (_, spell) => {

@@ -50,6 +50,9 @@ describe("nothing is guessed", () => {
 
   test("figures under an unknown heading may be what is paid, and a needed column is named", async () => {
     expect((await understand(lines(`${HEAD},Lleva`, "Ana,100,120,4,weekly,2026-01-05,60"))).open).toEqual(["progress"]);
+    expect((await understand(lines(`${HEAD},Abono,Abono`, "Ana,100,120,4,weekly,2026-01-05,30,30"))).open).toEqual([
+      "progress",
+    ]);
     expect((await understand(lines("Who,Principal", "Ana,100"))).missing).toEqual([
       "name",
       "interest",

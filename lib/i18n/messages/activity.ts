@@ -40,10 +40,18 @@ export const activity = {
   replaced: { en: "{{field}}: changed", es: "{{field}}: cambió", pt: "{{field}}: mudou" },
   yes: { en: "yes", es: "sí", pt: "sim" },
   no: { en: "no", es: "no", pt: "não" },
-  clients_one: { en: "{{count}} client", es: "{{count}} cliente", pt: "{{count}} cliente" },
-  clients_other: { en: "{{count}} clients", es: "{{count}} clientes", pt: "{{count}} clientes" },
-  loans_one: { en: "{{count}} loan", es: "{{count}} préstamo", pt: "{{count}} empréstimo" },
-  loans_other: { en: "{{count}} loans", es: "{{count}} préstamos", pt: "{{count}} empréstimos" },
+  clients_one: { en: "{{count, number}} client", es: "{{count, number}} cliente", pt: "{{count, number}} cliente" },
+  clients_other: {
+    en: "{{count, number}} clients",
+    es: "{{count, number}} clientes",
+    pt: "{{count, number}} clientes",
+  },
+  loans_one: { en: "{{count, number}} loan", es: "{{count, number}} préstamo", pt: "{{count, number}} empréstimo" },
+  loans_other: {
+    en: "{{count, number}} loans",
+    es: "{{count, number}} préstamos",
+    pt: "{{count, number}} empréstimos",
+  },
   instalments_one: { en: "{{count}} instalment", es: "{{count}} cuota", pt: "{{count}} parcela" },
   instalments_other: { en: "{{count}} instalments", es: "{{count}} cuotas", pt: "{{count}} parcelas" },
   action: {
@@ -139,6 +147,7 @@ export const activity = {
     capitalIn: { en: "Money put in", es: "Aporte", pt: "Aporte" },
     capitalOut: { en: "Money taken out", es: "Retiro", pt: "Retirada" },
     payment: { en: "Payment", es: "Pago", pt: "Pagamento" },
+    overhead: { en: "Business expense", es: "Gasto del negocio", pt: "Despesa do negócio" },
   },
   field: {
     name: { en: "Name", es: "Nombre", pt: "Nome" },
