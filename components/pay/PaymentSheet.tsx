@@ -53,16 +53,15 @@ export const PaymentSheet = memo(function PaymentSheet({ file, onClose }: { file
       onClose={onClose}
       footer={<Confirmation pay={pay} onSaved={openReceipt} />}
     >
-      {/* What is being typed or signed goes first, where neither the keyboard nor the footer can cover it. */}
-      {typing && <TypedAmount pay={pay} />}
-      {form.signing && <SignaturePad onChange={(signature) => pay.change({ signature })} />}
-      {!typing && !form.signing && <Standing state={state} loanId={loan.id} />}
+      {/* The field goes first, where the keyboard cannot cover it. */}
+      {typing ? <TypedAmount pay={pay} /> : <Standing state={state} loanId={loan.id} />}
       <Column>
         <OfferTiles offers={mainOffers(state)} pay={pay} />
         <OfferTiles offers={["other"]} pay={pay} />
       </Column>
       {/* The key folds the options away when the pad opens, which brings the pad into view. */}
       <MoreOptions key={String(form.signing)} pay={pay} loan={loan} onRenew={renew} />
+      {form.signing && <SignaturePad onChange={(signature) => pay.change({ signature })} />}
     </Sheet>
   );
 });

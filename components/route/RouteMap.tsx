@@ -49,7 +49,7 @@ export function RouteMap({ stops, numbers, onOpen }: RouteMapProps): ReactElemen
                 onPress={() => setListedIds(undefined)}
               />
             </Row>
-            <ScrollView style={styles.choiceList}>
+            <ScrollView style={styles.choiceList} contentContainerStyle={styles.spaced}>
               {listed.map((stop) => (
                 <ListRow
                   key={stop.id}
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   choices: { position: "absolute", left: space.sm, right: space.sm, bottom: space.sm, maxWidth: 420 },
+  spaced: { gap: space.md },
   choiceList: { maxHeight: 180 },
 });

@@ -18,7 +18,7 @@ export interface VisitLine {
   promise?: PromiseToPay;
 }
 
-/** Each list has the newest first, and open loans come before closed ones. */
+/** Open loans come first, the oldest on top as on the route. Everything else has the newest first. */
 export interface ClientHistory {
   loans: LoanSummary[];
   payments: PaymentLine[];
@@ -53,7 +53,7 @@ export function historyOf(clientFiles: readonly LoanFile[], today: Day): ClientH
   const files = clientFiles.filter(({ loan }) => !loan.deletedAt);
   const loans = files.map(summaryOf).sort((a, b) => newestFirst(a.startDate + a.createdAt, b.startDate + b.createdAt));
   return {
-    loans: [...loans.filter((loan) => !loan.closed), ...loans.filter((loan) => loan.closed)],
+    loans: [...loans.filter((loan) => !loan.closed).reverse(), ...loans.filter((loan) => loan.closed)],
     payments: files.flatMap(paymentLines).sort((a, b) => compareEvents(b.payment, a.payment)),
     visits: files
       .flatMap((file) => visitLines(file, today))

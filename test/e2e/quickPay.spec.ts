@@ -147,6 +147,7 @@ test("Quick Pay's folded options each do what the line before Confirm says", asy
     await page.getByRole("group", { name: "Instalments" }).getByRole("button").last().click();
     await page.getByRole("switch", { name: "Client's signature" }).click();
     const pad = page.locator("canvas");
+    await expect(pad).toBeInViewport({ ratio: 1 });
     await pad.dragTo(pad, { sourcePosition: { x: 30, y: 30 }, targetPosition: { x: 200, y: 90 }, steps: 5 });
     await confirmThat(page, "Pays instalments 2 to 4.");
   });

@@ -42,7 +42,7 @@ test("a collector works a round with no signal", async ({ server, openDevice }) 
   await test.step("after a receipt, the next stop is where the last one was", async () => {
     await stopCards(page, "Elsa").evaluate((card) => card.scrollIntoView());
     const place = await stopCards(page, "Fito").boundingBox();
-    await stopCards(page, "Fito").click();
+    await press(page, "Collect: Fito");
     await tap(page, "Another amount");
     await amountField(page).fill("60");
     await confirmThat(page, "Pays part of instalment 1; $50.00 is still due.");

@@ -40,7 +40,7 @@ export const route = {
     next: {
       en: "The next instalment falls due on {{day}}. To take a payment before then, open the client.",
       es: "La próxima cuota vence el {{day}}. Para recibir un pago antes, abre el cliente.",
-      pt: "A próxima parcela vence em {{day}}. Para receber um pagamento antes, abra o cliente.",
+      pt: "A próxima parcela vence {{day}}. Para receber um pagamento antes, abra o cliente.",
     },
     noLoans: {
       en: "Loans appear here on the day an instalment falls due.",
