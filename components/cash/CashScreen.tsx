@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ErrorState, LoadingState, Screen } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useBookQuery } from "@/hooks/useBookQuery";
+import { useFormat } from "@/hooks/useFormat";
 import { useToday } from "@/hooks/useToday";
 import { readCashOfDay } from "@/lib/cash/cashDay";
 import { can } from "@/shared/permissions";
@@ -24,6 +25,7 @@ export function CashScreen(): ReactElement {
 
 function DaysCash(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const today = useToday();
   const params = useLocalSearchParams<{ memberId?: string; day?: string }>();
   const asked = daySchema.safeParse(params.day).data;

@@ -14,7 +14,7 @@ export const inbox = {
     reminders: {
       en: "An instalment appears here before it falls due. The Owner sets how many days before in Settings.",
       es: "Cada cuota aparece aquí antes de vencer. El Propietario elige cuántos días antes en Ajustes.",
-      pt: "Cada parcela aparece aqui antes de vencer. O Proprietário escolhe quantos dias antes nos Ajustes.",
+      pt: "Cada parcela aparece aqui antes de vencer. O Proprietário escolhe quantos dias antes nas Configurações.",
     },
     messages: {
       en: "Decisions, rejected changes and news about the plan arrive here.",
