@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { shallow } from "zustand/shallow";
 import type { ReminderBook } from "@/lib/reminders/reminders";
 import type { Book } from "@/lib/store/types";
@@ -23,7 +23,7 @@ export function useSettledBook(): ReminderBook {
     const catchUp = () => {
       timer = undefined;
       const current = partOf(store.book());
-      startTransition(() => setPart((last) => (shallow(last, current) ? last : current)));
+      setPart((last) => (shallow(last, current) ? last : current));
     };
     const catchUpSoon = () => void (timer ??= setTimeout(catchUp, DELAY_MS));
     catchUpSoon();
