@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Column, EmptyState, ErrorState, LoadingState, Screen } from "@/components/ui";
+import { Button, Column, EmptyState, ErrorState, Screen } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
 import { useGoBack } from "@/hooks/useGoBack";
@@ -25,14 +25,15 @@ function NoReceipt({ paymentId }: { paymentId: Id }): ReactElement {
   );
 }
 
-export function ReceiptScreen(): ReactElement {
+export function ReceiptScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { loanId, paymentId } = useLocalSearchParams<{ loanId: Id; paymentId: Id }>();
   const { data: receipt, error, isLoading, refetch } = useReceipt(loanId, paymentId);
   const goBack = useGoBack(`/loans/${loanId}`);
+  // A local read of a few milliseconds: drawing a spinner first would only hold the receipt back.
+  if (isLoading) return null;
 
   function content(): ReactElement {
-    if (isLoading) return <LoadingState />;
     if (error) return <ErrorState onRetry={refetch} />;
     if (!receipt) return <NoReceipt paymentId={paymentId} />;
     return (

@@ -72,9 +72,11 @@ export async function drawTable(flow: Flow, table: Table, progress: Progress): P
     flow.page.fill({ ...flow.span, height: headings.height }, INKS.tint);
     draw(headings);
   };
-  const drawRow = ({ cells, look }: TableRow): void => {
+  const drawRow = ({ cells, look }: TableRow, index: number): void => {
     const row = layOut(cells, pens[look ?? "plain"], table.minRowHeight);
-    if (flow.makeRoom(row.height)) drawHeadings();
+    // The totals are never alone on a page.
+    const rowsKeptTogether = rows[index + 1]?.look === "total" ? 2 : 1;
+    if (flow.makeRoom(row.height * rowsKeptTogether)) drawHeadings();
     if (look === "total") flow.rule(0.8, INKS.text);
     else flow.rule(0.3, INKS.rule);
     draw(row);

@@ -1,11 +1,12 @@
 import { nameIn, type DocumentContext } from "@/lib/documents/context";
 import type { CsvColumn } from "@/lib/documents/csv";
 import type { Progress } from "@/lib/documents/progress";
-import { replayFile, replayToday, scopeOf } from "@/shared/digest";
+import { ledgerOf, replayFile, replayToday, scopeOf } from "@/shared/digest";
 import type { LoanEvent, LoanState } from "@/shared/lending";
-import type { Cents } from "@/shared/primitives";
-import type { Client, Loan } from "@/shared/records";
+import type { Cents, Day } from "@/shared/primitives";
+import type { Client, Loan, LoanFile } from "@/shared/records";
 import type { ReportSource, Selection } from "./collections";
+import { sumOf } from "./frame";
 
 const BALANCES = [
   "outstandingPrincipal",
@@ -43,6 +44,14 @@ function rowOf(
   return { ...balances, loan, client, moved };
 }
 
+function pastState(file: LoanFile, day: Day): LoanState {
+  const state = replayFile(file, day);
+  if (!file.entries.some((entry) => entry.kind === "opening" && entry.paidOn > day)) return state;
+  // An opening amount replays first, so it changes the split of payments dated before it. Only the ledger knows how.
+  const repaid = ledgerOf(file).filter((line) => line.kind !== "lent" && line.day <= day);
+  return { ...state, outstandingPrincipal: file.loan.terms.principal - sumOf(repaid, (line) => line.principal) };
+}
+
 /** Every loan that was open or moved money in the period, as it stood at the period's end, oldest first. */
 export async function readLoanRows(store: ReportSource, selection: Selection, progress: Progress): Promise<LoanRow[]> {
   const { from, to } = selection.range;
@@ -55,9 +64,9 @@ export async function readLoanRows(store: ReportSource, selection: Selection, pr
       const { loan } = file;
       const client = store.client(loan.clientId);
       if (loan.deletedAt || (loan.handedOver?.day ?? loan.terms.startDate) > to || !scope.holds(client ?? {})) continue;
-      const state = to < today ? replayFile(file, to) : replayToday(file, today);
-      if (!state.closed || state.movements.some(({ event }) => event.paidOn >= from))
-        rows.push(rowOf(loan, client, state));
+      const state = to < today ? pastState(file, to) : replayToday(file, today);
+      const open = !state.closed || state.outstandingPrincipal > 0;
+      if (open || state.movements.some(({ event }) => event.paidOn >= from)) rows.push(rowOf(loan, client, state));
     }
     progress(done / count);
   });
