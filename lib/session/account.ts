@@ -13,10 +13,8 @@ export interface KeptBook {
   memberId: Id;
   /** `wiping` is written before a wipe begins, so that one cut short is finished at the next start. */
   holds: "book" | "wiping" | "queue";
-  /** The wipe is to keep the cash that was already sent, since nobody could check that the server still has it. */
+  /** The server may have been restored since this book last reached it, so a wipe keeps the cash already sent. */
   resendCash?: boolean;
-  /** When the server first said that it does not know this member. */
-  unknownSince?: number;
 }
 
 interface Remembered {

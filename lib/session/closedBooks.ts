@@ -1,9 +1,9 @@
 import type { Connection } from "@/lib/api/connection";
 import { createApi } from "@/lib/api/createApi";
 import { isApiError } from "@/lib/api/errors";
-import { openReplica, RESEND_MS } from "@/lib/store/upkeep";
+import { openReplica } from "@/lib/store/upkeep";
 import { Vault } from "@/lib/store/vault";
-import { wipeBook } from "@/lib/store/wipe";
+import { reassignQueue, wipeBook } from "@/lib/store/wipe";
 import { checkEpoch, pushChanges, pushPictures } from "@/lib/sync/push";
 import { vaultNameOf, type Account, type KeptBook } from "./account";
 import type { DeviceParts } from "./parts";
@@ -39,11 +39,14 @@ export class ClosedBooks {
   }
 
   async beforeOpening(book: KeptBook): Promise<void> {
-    const known = this.account.bookNamed(vaultNameOf(book));
-    // Someone who deleted their account and was invited again is a new member, with a new scope.
-    if (known && (known.holds === "wiping" || known.memberId !== book.memberId)) await this.wipe(known);
+    const name = vaultNameOf(book);
+    const known = this.account.bookNamed(name);
+    // Someone invited anew, after a restore lost them or they deleted their account, is another member.
+    const formerId = known?.memberId === book.memberId ? undefined : known?.memberId;
+    if (known && (known.holds === "wiping" || formerId)) await this.wipe(known);
+    if (formerId) await reassignQueue(this.parts, name, formerId, book.memberId);
     await this.account.noteBook(book);
-    this.settled.delete(vaultNameOf(book));
+    this.settled.delete(name);
   }
 
   /** Sends the book's queue. If its member has lost the job it is then wiped, whether or not that worked. */
@@ -55,20 +58,13 @@ export class ClosedBooks {
 
     const failure = await this.sendQueue(book, signal).catch((error: unknown) => error);
     if (signal.aborted) return;
-    if (mustGo || (!failure && book.holds === "queue")) await this.wipe({ ...book, resendCash: Boolean(failure) });
-    if (isApiError(failure, "membershipEnded")) await this.awaitReturn(name);
-    else if (failure) throw failure;
-    else this.settled.add(name);
-  }
-
-  /** A restored server knows a member again once the Owner's phone has resent the invitation. A deleted business never will. */
-  private async awaitReturn(name: string): Promise<void> {
-    const book = this.account.bookNamed(name);
-    if (!book) return;
-    const now = this.parts.clock.now();
-    const { unknownSince = now } = book;
-    if (now - unknownSince > RESEND_MS) await this.erase((each) => each === book);
-    else await this.account.noteBook({ ...book, unknownSince });
+    // A former member may still push. One who may not was lost in a restore, or their business is deleted.
+    const isUnknown = isApiError(failure, "membershipEnded");
+    const resendCash = isUnknown ? book.resendCash : Boolean(failure);
+    if (mustGo || (!failure && book.holds === "queue")) await this.wipe({ ...book, resendCash });
+    else if (!failure) await this.account.noteBook({ ...book, resendCash: undefined });
+    if (failure && !isUnknown) throw failure;
+    this.settled.add(name);
   }
 
   private async sendQueue(book: KeptBook, signal: AbortSignal): Promise<void> {

@@ -111,10 +111,10 @@ export class Phases {
   /** An expired session keeps its books for the same user's next sign-in. Any other ending wipes them. */
   async leave(ended?: SessionEnd): Promise<void> {
     const { me, books } = this.account.remembered;
-    const wiped = (book: KeptBook) => ended !== "sessionExpired" && book.userId === me?.user.id;
+    const fate: Partial<KeptBook> = ended === "sessionExpired" ? { resendCash: true } : { holds: "wiping" };
     await this.account.remember({
       me: undefined,
-      books: books.map((book) => (wiped(book) ? { ...book, holds: "wiping" } : book)),
+      books: books.map((book) => (book.userId === me?.user.id ? { ...book, ...fate } : book)),
     });
     await this.closeBook({ phase: "signedOut", me: undefined, ended });
     await this.closedBooks.finishWipes();

@@ -46,10 +46,6 @@ export class Pictures {
     if (!this.unsent.get(key)) this.db.remove(PREFIX + key);
   }
 
-  async forgetAllButUnsent(): Promise<void> {
-    for (const key of await this.db.vault.keys(PREFIX)) if (!this.holdsUnsent(key)) this.db.remove(key);
-  }
-
   holdsUnsent(storageKey: string): boolean {
     if (storageKey.startsWith(`${this.unsent.name}/`)) return true;
     return storageKey.startsWith(PREFIX) && this.unsent.get(storageKey.slice(PREFIX.length)) !== undefined;

@@ -3,7 +3,7 @@ import type { BookRecord, Client, Loan, LoanEntry, RecordOf } from "@/shared/rec
 import { CashShelf, type CashRecord } from "./cashShelf";
 import type { Database } from "./database";
 import { LoanShelf } from "./loanShelf";
-import type { Pictures } from "./pictures";
+import { pictureOf, type Pictures } from "./pictures";
 import { recordKey, type RecordName } from "./recordKey";
 import { Table } from "./table";
 import type { TotalsShelf } from "./totalsShelf";
@@ -91,6 +91,11 @@ export class Shelves {
       this.loans.noteClient(address.id, this.clients.get(address.id), undefined);
       this.clients.delete(address.id);
     } else if (isCash(address)) this.cash.remove(address);
-    else this.small.delete(recordKey(address));
+    else {
+      const held = address.type === "held" ? this.get("held", address.id) : undefined;
+      const signature = held && pictureOf(held.change);
+      if (signature) this.pictures.forgetUnlessUnsent(signature.key);
+      this.small.delete(recordKey(address));
+    }
   }
 }

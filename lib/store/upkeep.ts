@@ -6,7 +6,7 @@ import { Database } from "./database";
 import { Replica } from "./replica";
 import { Vault, type VaultParts } from "./vault";
 
-export const RESEND_MS = RESEND_DAYS * 24 * 60 * 60_000;
+const RESEND_MS = RESEND_DAYS * 24 * 60 * 60_000;
 const LOANS_PER_TURN = 50;
 
 export async function openReplica(

@@ -1,3 +1,4 @@
+import type { Id } from "@/shared/primitives";
 import { isHeldWhenRefused } from "@/shared/rules";
 import { Database } from "./database";
 import { Outbox } from "./outbox";
@@ -26,4 +27,16 @@ export async function wipeBook(parts: VaultParts, name: string, resendCash: bool
   const anyLeft = queue.size + pictures.unsent.size > 0;
   if (!anyLeft) await Vault.erase(parts, name);
   return anyLeft;
+}
+
+/** Makes unsent changes name their author by a new member id, so that the cash still counts as theirs. */
+export async function reassignQueue(parts: VaultParts, name: string, formerId: Id, memberId: Id): Promise<void> {
+  const db = new Database(await Vault.open(parts, name));
+  const { queue } = new Outbox(db);
+  await queue.load();
+  await db.transact(() => {
+    for (const queued of queue.all()) {
+      queue.put(JSON.parse(JSON.stringify(queued), (_, value) => (value === formerId ? memberId : value)));
+    }
+  });
 }

@@ -171,7 +171,7 @@ export class SyncEngine {
     await receive(this.parts.replica, page);
     this.lanes.pull.error = undefined;
     this.copied = page.copy && !page.copy.last ? this.copied + page.records.length : 0;
-    if (page.copy?.last || page.records.some(({ type }) => type === "business")) this.lanes.pictures.soon();
+    if (page.copy?.openLoansDone || page.records.some(({ type }) => type === "business")) this.lanes.pictures.soon();
   }
 
   private report(): void {

@@ -62,7 +62,7 @@ async function replaceWith({ brought, overlay, shelves }: Replica, records: Book
 
 /** Drops what the old copy had and the new one did not bring. Until now, the old one stayed usable. */
 async function sweep(replica: Replica): Promise<void> {
-  const { brought, overlay, marks, outbox, shelves } = replica;
+  const { brought, overlay, marks, shelves } = replica;
   const isGone = (name: RecordName) => !brought.get(recordKey(name)) && !overlay.isOnlyHere(name);
   const goneIds = (type: "client" | "loan", rows: { id: Id }[]) =>
     rows.map(({ id }) => id).filter((id) => isGone({ type, id }));
@@ -72,7 +72,6 @@ async function sweep(replica: Replica): Promise<void> {
   await dropLoans(replica, goneIds("loan", await shelves.loans.cards()));
   await shelves.cash.table.load();
   for (const record of [...shelves.small.all(), ...shelves.cash.table.all()].filter(isGone)) overlay.drop(record);
-  await outbox.pictures.forgetAllButUnsent();
   brought.clear();
   marks.update({ replacing: false });
 }

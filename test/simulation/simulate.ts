@@ -2,7 +2,7 @@ import type { Interceptor } from "@/test/support/device";
 import { startTestServer } from "@/test/support/server";
 import { checkPhones, checkServer, excusedPayments } from "./checks";
 import { Dice } from "./dice";
-import { catchUp, returnToOldPhones, takeAStep } from "./steps";
+import { catchUp, inviteWhoeverWasLost, returnToOldPhones, takeAStep } from "./steps";
 import { World } from "./world";
 
 /** Seeds 0 to 9 share a server and what befalls it, and so on, because a backup and a restore take seconds. */
@@ -58,11 +58,10 @@ export async function simulate(seeds: number[], planted: Record<number, Intercep
       if (maintenance) await server.admin("maintenance", "off");
     }
 
+    for (const step of [catchUp, catchUp, inviteWhoeverWasLost, catchUp]) await inEach(step);
     // Until the window ends, a change waits for a loan whose last copy was on a wiped phone.
-    for (const pause of [0, 0, 0, PAST_THE_RESEND_WINDOW_MS, 0]) {
-      now += pause;
-      await inEach(catchUp);
-    }
+    now += PAST_THE_RESEND_WINDOW_MS;
+    for (const step of [catchUp, catchUp]) await inEach(step);
     await inEach(async (world) => {
       await checkPhones(world);
       const excused = await excusedPayments(world);

@@ -6,6 +6,7 @@ import { WORK } from "./work";
 import { isExpected, type Phone, type World } from "./world";
 
 const HOUR_MS = 3_600_000;
+const NEWCOMER = "carla";
 
 async function pay(world: World, phone: Phone) {
   const { dice } = world;
@@ -32,13 +33,19 @@ async function work(world: World) {
   if (phone) world.story.push(`  ${name} on ${phone.label}: ${await WORK[name].run(phone, world.dice)}`);
 }
 
+function inviteNewcomer(world: World) {
+  const [office] = world.phones;
+  const areaIds = office.book.areas.map(({ id }) => id);
+  const member = { id: office.store.newId(), email: world.emailOf(NEWCOMER), name: NEWCOMER, areaIds };
+  return office.save("member.invite", { ...member, role: "collector", lendingLimit: 5000_00 });
+}
+
 async function hire(world: World) {
   const [office] = world.phones;
-  if (!office.store || world.phones.length > 5) return;
-  const areaIds = office.book.areas.map(({ id }) => id);
-  const member = { id: office.store.newId(), email: world.emailOf("carla"), name: "carla", areaIds };
-  await office.save("member.invite", { ...member, role: "collector", lendingLimit: 5000_00 });
-  world.addPhone("carla");
+  if (!office.store || world.hasHired) return;
+  await inviteNewcomer(world);
+  world.hasHired = true;
+  world.addPhone(NEWCOMER);
   await office.sync();
 }
 
@@ -115,6 +122,12 @@ export async function catchUp(world: World) {
     await tolerating(() => world.attend(phone), world.story);
     await phone.sync();
   }
+}
+
+/** A restore can lose an invitation whose last copy was on a wiped phone. */
+export async function inviteWhoeverWasLost(world: World) {
+  const [office] = world.phones;
+  if (world.hasHired && !office.book.members.some(({ name }) => name === NEWCOMER)) await inviteNewcomer(world);
 }
 
 /** A queue waits for its author, so everyone signs in once more on each phone that they have used. */

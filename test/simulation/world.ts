@@ -34,6 +34,7 @@ export class World {
   readonly onceOnServer = new Set<string>();
   /** The founder, outside any phone and its faults. */
   auditor: Actor;
+  hasHired = false;
   failure?: string;
 
   constructor(

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { change } from "@/dev/apiClient";
 import { ALL_TIME } from "@/test/support/agreement";
 import { openDevice } from "@/test/support/device";
@@ -125,8 +125,8 @@ test("a payment goes the moment the signal is back, and a hotspot's login page i
   expect([onServer(), collector.state.sync.state]).toEqual([[id], "synced"]);
 });
 
-test("a payment does not wait for its signature, and a logo is fetched ahead for receipts printed offline", async () => {
-  const { owner, collector, loan, meet, onServer, on } = await team();
+test("a payment does not wait for its signature, and signatures and the logo are at hand for receipts printed offline", async () => {
+  const { owner, collector, collectorId, north, south, loan, meet, onServer, on } = await team();
   const [signatureKey, logoKey] = [owner.store.newId(), owner.store.newId()];
   await owner.store.save([{ name: "business.edit", body: { patch: { logoKey } } }], { [logoKey]: TINY_PICTURE });
   const draft = await paymentDraft(collector.store, loan, 110_00, { signatureKey });
@@ -138,7 +138,10 @@ test("a payment does not wait for its signature, and a logo is fetched ahead for
 
   collector.intercept = undefined;
   await collector.sync();
+  await owner.save("member.edit", { id: collectorId, patch: { areaIds: [north, south] } });
+  await meet();
   collector.setOnline(false);
+  expect(await collector.store.picture(signatureKey)).toEqual(TINY_PICTURE);
   expect(await owner.store.picture(signatureKey)).toEqual(TINY_PICTURE);
   expect(await collector.store.picture(logoKey)).toEqual(TINY_PICTURE);
 });
@@ -200,4 +203,22 @@ test("below the minimum version saves are refused, and the queue still goes", as
   await expect(collector.pay(loan)).rejects.toMatchObject({ reason: "updateRequired" });
   await collector.tick(0);
   expect(onServer()).toEqual([id]);
+});
+
+test("accepted changes are kept for 30 days by the server's clock, whatever the phone's says", async () => {
+  const { collector, loan } = await team();
+  await collector.pay(loan);
+  await collector.sync();
+  const keptAfter = async (days: number) => {
+    vi.setSystemTime(Date.now() + days * 86_400_000);
+    await collector.sync();
+    await collector.tick();
+    return collector.disk.holds("payment.take");
+  };
+  collector.clockAheadMs = 400 * 86_400_000;
+  try {
+    expect([await keptAfter(29), await keptAfter(2)]).toEqual([true, false]);
+  } finally {
+    vi.useRealTimers();
+  }
 });

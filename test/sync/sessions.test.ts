@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { openDevice, TestDevice } from "@/test/support/device";
 import { TINY_PICTURE } from "@/test/support/deviceDrafts";
 import { MemoryServer } from "@/test/support/memoryServer";
@@ -102,11 +102,15 @@ test("someone in two businesses has a book for each, and the closed one's queue 
   expect([phone.book.me.role, phone.book.clients.size]).toEqual(["owner", 1]);
 });
 
-test("deleting the business, and then the account, leaves nothing of either on the phone", async () => {
-  const { phone } = await ownerWithUnsentPayment();
+test("deleting the business, and then the account, leaves nothing of either behind", async () => {
+  const { owner, phone } = await ownerWithUnsentPayment();
+  const desk = await openDevice(server, owner);
+  await desk.addClient("Bruno");
+  await desk.sync();
   await phone.state.deleteBusiness();
+  await desk.sync();
   expect(phone.state).toMatchObject({ phase: "noBusiness", ended: undefined });
-  expect([...phone.disk.keys.keys()]).toEqual(["ronda"]);
+  for (const { disk } of [phone, desk]) expect([...disk.keys.keys()]).toEqual(["ronda"]);
   await phone.state.deleteAccount();
   expect([phone.state.phase, await phone.disk.holds(phone.email), phone.disk.secrets.size]).toEqual([
     "signedOut",
@@ -168,4 +172,30 @@ test("an app that loses the store to another tab can save no more, until it take
   await expect(store.setPreference("printer", "none")).rejects.toMatchObject({ fault: "unwritable" });
   await phone.state.takeOver();
   expect(phone.book.preferences).toEqual({});
+});
+
+test("a collector whom a restore has lost keeps their cash changes until they are invited again", async () => {
+  const { owner, phone: office } = await ownerWithUnsentPayment();
+  const [[loan, { clientId }]] = office.book.loans;
+  const areaId = await office.save("area.save", { id: newId(), name: "North" });
+  await office.save("clients.assign", { ids: [clientId], areaId });
+  await office.sync();
+  const backup = await server.backup();
+  const phone = await openDevice(server, await server.addMember(owner, { areaIds: [areaId] }));
+  const sent = await phone.pay(loan, 1_00);
+  await phone.sync();
+  const unsent = await phone.pay(loan, 2_00);
+
+  await server.restore(backup);
+  await vi.waitFor(() => phone.sync().then(() => expect(phone.state.phase).toBe("signedOut")), 20_000);
+  await phone.signIn();
+  await phone.sync();
+  expect([phone.state.phase, await phone.disk.holds("Inés")]).toEqual(["noBusiness", false]);
+
+  await server.signInAgain(owner);
+  const { memberId: collectorId } = await server.addMember(owner, { email: phone.email, areaIds: [areaId] });
+  await phone.state.refreshMe();
+  await phone.sync();
+  const theirs = (await owner.pull()).records.filter((record) => record["collectorId"] === collectorId);
+  expect(theirs.map(({ id }) => id).sort()).toEqual([sent, unsent].sort());
 });
