@@ -46,6 +46,8 @@ export function List<Item>({
 
   return (
     <FlashList
+      // Rows would keep the heights that they had beside their old neighbours.
+      key={numColumns}
       data={data}
       extraData={extraData}
       keyExtractor={keyOf}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatWithMask, type MaskArray } from "react-native-mask-input";
 import { useFormat } from "@/hooks/useFormat";
@@ -13,10 +13,23 @@ function amountMask(text = ""): MaskArray {
   return grouped.split("").map((character) => (character === " " ? character : /\S/));
 }
 
+/** One character typed or deleted, anywhere but at the end. */
+function isEditInside(before: string, after: string): boolean {
+  const [shorter, longer] = [before, after].sort((a, b) => a.length - b.length);
+  return (
+    !longer.startsWith(shorter) && [...longer].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter)
+  );
+}
+
+const masking = (text: string): { masked: string; unmasked: string } => formatWithMask({ text, mask: amountMask });
+
 /** Holds the text as typed. Read it with `format.readAmount`. */
 export function MoneyField({ value, onChangeText, hint, ...props }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  // Regrouping would throw the caret to the end, so an edit inside the number is shown as it was made.
+  const [edited, setEdited] = useState("");
+  const shown = masking(edited).unmasked === value ? edited : masking(value).masked;
   const cents = format.readAmount(value);
   const understood =
     cents === undefined ? t("invalid.amount", { example: format.amount(EXAMPLE_CENTS) }) : format.money(cents);
@@ -29,8 +42,15 @@ export function MoneyField({ value, onChangeText, hint, ...props }: TextFieldPro
       prefix={format.currencySymbol}
       {...props}
       hint={[value && understood, hint].filter(Boolean).join(" · ")}
-      value={formatWithMask({ text: value, mask: amountMask }).masked}
-      onChangeText={(text) => onChangeText(formatWithMask({ text, mask: amountMask }).unmasked)}
+      value={shown}
+      onChangeText={(text) => {
+        setEdited(isEditInside(shown, text) ? text : "");
+        onChangeText(masking(text).unmasked);
+      }}
+      onBlur={(event) => {
+        setEdited("");
+        props.onBlur?.(event);
+      }}
     />
   );
 }

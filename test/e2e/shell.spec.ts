@@ -56,3 +56,21 @@ test("moving about keeps the user's place, and asks before dropping typed text",
   await expect(secondTab.getByRole("heading", { name: "Settings" })).toBeVisible();
   await expect(page.getByText("Ronda is open in another tab")).toBeVisible();
 });
+
+test("an amount is shown as understood while it is typed, pasted or corrected", async ({ server, openDevice }) => {
+  const page = await openDevice(await server.newBusiness({ language: "pt", currencySymbol: "R$" }));
+  await page.goto("/simulator");
+  const amount = page.getByRole("textbox").first();
+  const expectRead = (text) => expect(page.getByText(text, { exact: true }).first()).toBeVisible();
+
+  await amount.pressSequentially("500000");
+  await expect(amount).toHaveValue("500 000");
+  await amount.press("Home");
+  await page.keyboard.type("12");
+  await expectRead("R$ 12.500.000,00");
+  await amount.fill("1.250,75");
+  await expectRead("R$ 1.250,75");
+  await amount.fill("1,250");
+  await expect(page.getByRole("alert")).toContainText("valor");
+  await expect(amount).toHaveValue("1,250");
+});
