@@ -1,20 +1,22 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { Column, ErrorNotice, ListRow, Notice, type IconName } from "@/components/ui";
+import { Column, ListRow, toast, type IconName } from "@/components/ui";
 import { colors } from "@/constants/theme";
 import { useBookStore } from "@/hooks/useBookStore";
-import { deliverFile } from "@/lib/device/files";
+import { useExport } from "@/hooks/useExport";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { printSlip } from "@/lib/device/print";
-import { openChat, shareText } from "@/lib/device/share";
-import { makePdf } from "@/lib/documents/makePdf";
+import { openChat, openSms, shareText } from "@/lib/device/share";
+import { chatNumber } from "@/lib/documents/draftLinks";
 import type { Report } from "@/lib/documents/report";
 import { present, type Slip } from "@/lib/documents/slip";
+import { slipText, type Message } from "@/lib/documents/slipText";
 
 interface Props {
   content: Slip | Report;
-  /** The same, as a message. */
-  text: string;
+  /** The same, as it is worded in a message. */
+  message: Message;
   phone?: string;
   /** For a user who came to print. */
   paperFirst?: boolean;
@@ -24,71 +26,67 @@ interface Way {
   icon: IconName;
   title: string;
   subtitle: string;
-  go(): Promise<unknown>;
+  go(): Promise<void>;
+}
+
+function WayRow({ go, ...words }: Way): ReactElement {
+  const { t } = useTranslation();
+  const { run, running } = useOneAtATime();
+  return (
+    <ListRow
+      {...words}
+      trailing={running && <ActivityIndicator color={colors.ink} aria-label={t("common.loading")} />}
+      onPress={() => void run(go).catch(() => toast(t("documents.failed"), "danger"))}
+    />
+  );
 }
 
 /** Every way to hand a document over that needs no Bluetooth printer. */
-export function ShareWays({ content, text, phone, paperFirst }: Props): ReactElement {
+export function ShareWays({ content, message, phone, paperFirst }: Props): ReactElement {
   const { t } = useTranslation();
   const store = useBookStore();
-  const [running, setRunning] = useState<string>();
-  const [outcome, setOutcome] = useState<unknown>();
+  const pdf = useExport(content.fileName);
 
-  const ways = present<Way>([
+  const messages = present<Way>([
     {
       icon: "logo-whatsapp",
       title: t("documents.ways.chat"),
-      subtitle: t("documents.ways.chatHint"),
-      go: () => openChat(phone, text),
+      subtitle: chatNumber(phone) ? t("documents.ways.draftTo", { phone }) : t("documents.ways.chatHint"),
+      go: () => openChat(phone, slipText(message)),
+    },
+    !!phone && {
+      icon: "chatbubble-outline",
+      title: t("documents.ways.sms"),
+      subtitle: t("documents.ways.draftTo", { phone }),
+      go: () => openSms(phone, slipText(message, "plain")),
     },
     {
-      icon: "chatbubble-outline",
+      icon: "copy-outline",
       title: t("documents.ways.text"),
       subtitle: t("documents.ways.textHint"),
-      go: () => shareText(text),
+      go: () => shareText(slipText(message, "plain")),
     },
-    {
-      icon: "document-text-outline",
-      title: t("documents.pdf"),
-      subtitle: t("documents.ways.pdfHint"),
-      go: () => makePdf(content, store).then(deliverFile),
-    },
+  ]);
+  const papers = present<Way>([
     "sections" in content && {
       icon: "wifi-outline",
       title: t("documents.ways.wifi"),
       subtitle: t("documents.ways.wifiHint"),
       go: () => printSlip(content, store),
     },
+    {
+      icon: "document-text-outline",
+      title: t("documents.pdf"),
+      subtitle: t("documents.ways.pdfHint"),
+      go: () => pdf.run(({ draw }) => draw(content)),
+    },
   ]);
-  if (paperFirst) ways.reverse();
-
-  async function take({ title, go }: Way): Promise<void> {
-    if (running) return;
-    setRunning(title);
-    setOutcome(await go().catch(() => "failed"));
-    setRunning(undefined);
-  }
 
   return (
-    <>
-      <Column>
-        {ways.map((way) => (
-          <ListRow
-            key={way.icon}
-            icon={way.icon}
-            title={way.title}
-            subtitle={way.subtitle}
-            trailing={
-              running === way.title ? (
-                <ActivityIndicator color={colors.ink} aria-label={t("common.loading")} />
-              ) : undefined
-            }
-            onPress={() => void take(way)}
-          />
-        ))}
-      </Column>
-      {outcome === "copied" && <Notice tone="success" message={t("documents.copied")} />}
-      <ErrorNotice message={outcome === "failed" ? t("documents.failed") : undefined} />
-    </>
+    <Column>
+      {(paperFirst ? [...papers, ...messages] : [...messages, ...papers.reverse()]).map((way) => (
+        <WayRow key={way.icon} {...way} />
+      ))}
+    </Column>
   );
 }

@@ -2,26 +2,22 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PrinterFinder } from "@/components/printer/PrinterFinder";
 import { PrinterProblemNotice } from "@/components/printer/PrinterProblemNotice";
-import { Button, ErrorNotice, Row, Sheet, Text, toast } from "@/components/ui";
+import { Button, Row, Sheet, Text, toast } from "@/components/ui";
 import { space } from "@/constants/theme";
-import { useBookStore } from "@/hooks/useBookStore";
+import { useExport } from "@/hooks/useExport";
 import { usePrinter } from "@/hooks/usePrinter";
-import { deliverFile } from "@/lib/device/files";
-import { makePdf } from "@/lib/documents/makePdf";
 import type { Slip } from "@/lib/documents/slip";
-import { slipText } from "@/lib/documents/slipText";
 import type { ChosenPrinter } from "@/lib/printer/choice";
 import { ShareWays } from "./ShareWays";
 
 /** Print goes straight to the remembered printer. When that cannot be, a sheet says why and offers the other ways. */
 export function SlipActions({ slip, phone }: { slip: Slip; phone?: string }): ReactElement {
   const { t } = useTranslation();
-  const store = useBookStore();
+  const pdf = useExport(slip.fileName);
   const printer = usePrinter();
   const [sharing, setSharing] = useState(false);
   const [printError, setPrintError] = useState<unknown>();
-  const [pdfFailed, setPdfFailed] = useState(false);
-  const shared = { content: slip, text: slipText(slip), phone };
+  const shared = { content: slip, message: slip, phone };
 
   async function print(newPrinter?: ChosenPrinter): Promise<void> {
     try {
@@ -34,16 +30,8 @@ export function SlipActions({ slip, phone }: { slip: Slip; phone?: string }): Re
     }
   }
 
-  async function savePdf(): Promise<void> {
-    setPdfFailed(false);
-    await makePdf(slip, store)
-      .then(deliverFile)
-      .catch(() => setPdfFailed(true));
-  }
-
   return (
     <>
-      <ErrorNotice message={pdfFailed ? t("documents.failed") : undefined} />
       <Row gap={space.sm} wrap>
         <Button
           small
@@ -53,7 +41,13 @@ export function SlipActions({ slip, phone }: { slip: Slip; phone?: string }): Re
           label={t("documents.print")}
           onPress={() => print()}
         />
-        <Button small grow variant="secondary" label={t("documents.pdf")} onPress={savePdf} />
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t("documents.pdf")}
+          onPress={() => pdf.run(({ draw }) => draw(slip))}
+        />
         <Button
           small
           grow

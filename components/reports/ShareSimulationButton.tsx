@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ShareWays } from "@/components/receipts/ShareWays";
 import { Button, Sheet } from "@/components/ui";
 import { useDocumentContext } from "@/hooks/useDocumentContext";
-import { simulationReport, simulationText, type Simulation } from "@/lib/documents/reports/simulation";
+import { simulationMessage, simulationReport, type Simulation } from "@/lib/documents/reports/simulation";
 import type { ButtonLook } from "./ExportButton";
 
 type Shared = Simulation & { phone?: string };
@@ -14,7 +14,7 @@ function SimulationWays({ phone, ...simulation }: Shared): ReactElement {
   return (
     <ShareWays
       content={simulationReport(context, simulation)}
-      text={simulationText(context, simulation)}
+      message={simulationMessage(context, simulation)}
       phone={phone}
     />
   );

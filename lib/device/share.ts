@@ -1,14 +1,15 @@
 import { Linking, Share } from "react-native";
-import { chatQuery } from "@/lib/documents/chatQuery";
+import { chatLink, smsLink } from "@/lib/documents/draftLinks";
 
-export type ShareOutcome = "shared" | "copied" | "dismissed";
-
-export async function shareText(text: string): Promise<ShareOutcome> {
-  const { action } = await Share.share({ message: text });
-  return action === Share.dismissedAction ? "dismissed" : "shared";
+export async function shareText(text: string): Promise<void> {
+  await Share.share({ message: text });
 }
 
 /** Drafts a message in WhatsApp, or offers the phone's other apps where it is not installed. The user sends it. */
 export async function openChat(phone: string | undefined, text: string): Promise<void> {
-  await Linking.openURL(`whatsapp://send?${chatQuery(phone, text)}`).catch(() => shareText(text));
+  await Linking.openURL(chatLink(phone, text)).catch(() => shareText(text));
+}
+
+export async function openSms(phone: string, text: string): Promise<void> {
+  await Linking.openURL(smsLink(phone, text)).catch(() => shareText(text));
 }

@@ -1,22 +1,32 @@
-import { chatQuery } from "@/lib/documents/chatQuery";
-import type { ShareOutcome } from "./share";
+import { chatLink, smsLink } from "@/lib/documents/draftLinks";
+import { i18n } from "@/lib/i18n";
+import { toast } from "@/lib/overlays";
 
 /** Most desktop browsers have no share sheet: there the text is copied. */
-export async function shareText(text: string): Promise<ShareOutcome> {
+export async function shareText(text: string): Promise<void> {
   if (!navigator.share) {
     await navigator.clipboard.writeText(text);
-    return "copied";
+    return toast(i18n.t("documents.copied"));
   }
-  try {
-    await navigator.share({ text });
-    return "shared";
-  } catch (error) {
-    if (error instanceof DOMException && error.name === "AbortError") return "dismissed";
-    throw error;
-  }
+  await navigator.share({ text }).catch((error: DOMException) => {
+    if (error.name !== "AbortError") throw error;
+  });
 }
 
-/** Follows WhatsApp's click-to-chat link, which opens its app or its web page with a draft. The user sends it. */
-export async function openChat(phone: string | undefined, text: string): Promise<void> {
-  window.open(`https://api.whatsapp.com/send?${chatQuery(phone, text)}`, "_blank", "noopener,noreferrer");
+/** A browser does not say whether an app took the link, so the text is copied as well. */
+async function openDraft(link: string, text: string): Promise<void> {
+  const copying = navigator.clipboard.writeText(text);
+  window.open(link, "_self");
+  await copying.then(
+    () => toast(i18n.t("documents.alsoCopied")),
+    () => undefined,
+  );
+}
+
+export function openChat(phone: string | undefined, text: string): Promise<void> {
+  return openDraft(chatLink(phone, text), text);
+}
+
+export function openSms(phone: string, text: string): Promise<void> {
+  return openDraft(smsLink(phone, text), text);
 }

@@ -1,14 +1,12 @@
 import { filledSections, type Fact, type Slip } from "./slip";
 
-// Chat apps show text between asterisks in bold.
-const bold = (text: string): string => `*${text}*`;
+export type Message = Omit<Slip, "fileName">;
 
-function factLine({ label, value, strong }: Fact): string {
-  return strong ? bold(`${label}: ${value}`) : `${label}: ${value}`;
-}
-
-/** The slip as a message for a chat app. */
-export function slipText(slip: Omit<Slip, "fileName">): string {
+/** Chat apps show text between asterisks in bold. An SMS or an e-mail would show the asterisks. */
+export function slipText(slip: Message, style: "chat" | "plain" = "chat"): string {
+  const bold = (text: string): string => (style === "chat" ? `*${text}*` : text);
+  const factLine = ({ label, value, strong }: Fact): string =>
+    strong ? bold(`${label}: ${value}`) : `${label}: ${value}`;
   const paragraphs = [
     [bold(slip.business), slip.header],
     [

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { printedPaper } from "@/dev/printedPaper";
-import { chatQuery } from "@/lib/documents/chatQuery";
+import { chatLink, smsLink } from "@/lib/documents/draftLinks";
 import { safeFileName } from "@/lib/documents/file";
 import { slipText } from "@/lib/documents/slipText";
 import { voucherSlip } from "@/lib/documents/voucher";
@@ -148,10 +148,11 @@ test("a renewal's slip shows the cash handed over", () => {
   expect(factsOf(slip)).toMatchObject({ "New loan": "$500,000.00", "Old balance settled": "$100,000.00" });
 });
 
-test("a chat is addressed only to a number that has its country code", () => {
-  expect(chatQuery("+57 (300) 123-4567", "A & B?")).toBe("phone=573001234567&text=A%20%26%20B%3F");
-  expect(chatQuery("0055 11 91234 5678", "Oi")).toBe("phone=5511912345678&text=Oi");
-  expect(chatQuery("300 123 4567", "Hola")).toBe("text=Hola");
+test("a chat is addressed only to a number that has its country code, and an SMS to any", () => {
+  expect(chatLink("+57 (300) 123-4567", "A & B?")).toBe("whatsapp://send?phone=573001234567&text=A%20%26%20B%3F");
+  expect(chatLink("0055 11 91234 5678", "Oi")).toBe("whatsapp://send?phone=5511912345678&text=Oi");
+  expect(chatLink("300 123 4567", "Hola")).toBe("whatsapp://send?text=Hola");
+  expect(smsLink("300 123 4567", "A & B?")).toBe("sms:3001234567?&body=A%20%26%20B%3F");
 });
 
 test("a client's name cannot steer where a file goes", () => {

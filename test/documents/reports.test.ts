@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { collectionsCsv, collectionsPdf, loansCsv, routeSheetPdf, statementPdf } from "@/lib/documents/reports";
 import { readCollections, readSummary } from "@/lib/documents/reports/collections";
-import { simulationReport, simulationText } from "@/lib/documents/reports/simulation";
+import { simulationMessage, simulationReport } from "@/lib/documents/reports/simulation";
+import { slipText } from "@/lib/documents/slipText";
 import { addDays } from "@/shared/days";
 import { buildSchedule, METHODS, NO_HOLIDAYS } from "@/shared/lending";
 import { columnCents, csvRows, pdfPages, pdfText } from "@/test/support/documents";
@@ -242,11 +243,10 @@ test("a simulation gives its schedule as a PDF, and a long one stays short as a 
     const terms = { ...quote, count, startDate: "2026-03-31", skipHolidays: false };
     return { terms, schedule: buildSchedule(terms, NO_HOLIDAYS) };
   };
+  const message = (count) => slipText(simulationMessage(office.context(), simulate(count)));
   const pdf = await textOf(office.job().draw(simulationReport(office.context(), simulate(12)), () => {}));
   expect(pdf).toContain("FIRST INSTALMENT $106.62");
   expect(pdf).toContain("1 30 Apr 2026 94.62 12.00 106.62");
-  expect(simulationText(office.context(), simulate(12))).toContain("Instalment 11 · 28 Feb 2027: $106.62");
-  expect(simulationText(office.context(), simulate(360)).match(/^Instalment \d+/gm)).toEqual(
-    [1, 2, 3, 360].map((seq) => `Instalment ${seq}`),
-  );
+  expect(message(12)).toContain("Instalment 11 · 28 Feb 2027: $106.62");
+  expect(message(360).match(/^Instalment \d+/gm)).toEqual([1, 2, 3, 360].map((seq) => `Instalment ${seq}`));
 });

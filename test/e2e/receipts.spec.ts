@@ -19,7 +19,9 @@ test("a receipt signed offline is handed over, reaches the Owner, and says when 
   const owner = await server.newBusiness({ currencySymbol: "₲" });
   const book = await setUpBook(owner);
   const areaId = await book.area("Centro");
-  const loanId = await book.loan(await book.client("Conceição Muñoz", { areaId }), { count: 1 });
+  const loanId = await book.loan(await book.client("Conceição Muñoz", { areaId, phone: "+595 981 123456" }), {
+    count: 1,
+  });
   const collector = await server.addMember(owner, { role: "collector", areaIds: [areaId] });
   const page = await openDevice(collector, { permissions: ["clipboard-read", "clipboard-write"] });
   await page.goto("/route");
@@ -46,9 +48,24 @@ test("a receipt signed offline is handed over, reaches the Owner, and says when 
   expect(await pdfText(pdf.bytes)).toMatch(/₲1,010\.00.*Conceição Muñoz.*Paid in full Client's signature/);
 
   await button(page, "Share").click();
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
   await tap(page, "Text");
-  await expect(page.getByText("Text copied")).toBeVisible();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain("*Amount paid: ₲1,010.00*");
+  await expect(page.getByText("Text copied.")).toBeVisible();
+  expect(await copied()).toContain("\nAmount paid: ₲1,010.00\n");
+  // The links are noted and not followed: they belong to other apps.
+  const links = await page.evaluateHandle(() => {
+    const noted: string[] = [];
+    window.open = (link) => (noted.push(String(link)), null);
+    return noted;
+  });
+  await tap(page, "SMS");
+  await expect(page.getByText("If no app opens")).toBeVisible();
+  await tap(page, "WhatsApp");
+  await expect.poll(copied).toContain("*Amount paid: ₲1,010.00*");
+  expect(await links.jsonValue(), "a draft goes to an app on the device, never to a web address").toEqual([
+    expect.stringMatching(/^sms:\+595981123456\?&body=/),
+    `whatsapp://send?phone=595981123456&text=${encodeURIComponent(await copied())}`,
+  ]);
   await tap(page, "Close");
 
   await button(page, "Mark as a mistake").click();

@@ -3,6 +3,7 @@ import { csvFile } from "@/lib/documents/csv";
 import type { OutputFile } from "@/lib/documents/file";
 import { stage, type Progress } from "@/lib/documents/progress";
 import type { Report } from "@/lib/documents/report";
+import type { Slip } from "@/lib/documents/slip";
 import { stopsOf } from "@/lib/route";
 import type { BookStore } from "@/lib/store/types";
 import { can } from "@/shared/permissions";
@@ -19,7 +20,7 @@ import { statementReport } from "./statement";
 export interface ExportJob {
   store: BookStore;
   progress: Progress;
-  draw(report: Report, progress: Progress): Promise<OutputFile>;
+  draw(content: Slip | Report, progress?: Progress): Promise<OutputFile>;
 }
 
 export type StatementOf = { loanId: Id; clientId?: undefined } | { clientId: Id; loanId?: undefined };

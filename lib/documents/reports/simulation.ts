@@ -1,7 +1,7 @@
 import { moneyFacts, type DocumentContext } from "@/lib/documents/context";
 import { tableOf, type Report } from "@/lib/documents/report";
 import { present, type Fact } from "@/lib/documents/slip";
-import { slipText } from "@/lib/documents/slipText";
+import type { Message } from "@/lib/documents/slipText";
 import { termFacts } from "@/lib/loans/termFacts";
 import { scheduleTotals, trueYearlyRate, type LoanTerms, type ScheduledInstalment } from "@/shared/lending";
 import { framed, joined } from "./frame";
@@ -66,14 +66,14 @@ export function simulationReport(context: DocumentContext, simulation: Simulatio
   });
 }
 
-export function simulationText(context: DocumentContext, simulation: Simulation): string {
+export function simulationMessage(context: DocumentContext, simulation: Simulation): Message {
   const { business, t, format } = context;
   const { schedule, clientName } = simulation;
   const runs =
     schedule.length > MOST_LINES_IN_A_MESSAGE ? [schedule.slice(0, FIRST_LINES), schedule.slice(-1)] : [schedule];
   const line = (row: ScheduledInstalment): Fact =>
     moneyFacts(context)(joined([`${t("terms.instalment")} ${row.seq}`, format.day(row.dueDate)]), amountOf(row));
-  return slipText({
+  return {
     business: business.name,
     title: joined([t("reports.simulation.title"), clientName]),
     sections: [
@@ -83,5 +83,5 @@ export function simulationText(context: DocumentContext, simulation: Simulation)
       ...runs.map((run) => run.map(line)),
     ],
     footer: t("reports.simulation.note"),
-  });
+  };
 }

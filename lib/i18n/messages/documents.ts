@@ -13,6 +13,11 @@ export const documents = {
     es: "Texto copiado. Pégalo en un chat.",
     pt: "Texto copiado. Cole em uma conversa.",
   },
+  alsoCopied: {
+    en: "Text copied too. If no app opens, paste it into a chat.",
+    es: "También se copió el texto. Si no se abre ninguna app, pégalo en un chat.",
+    pt: "O texto também foi copiado. Se nenhum app abrir, cole em uma conversa.",
+  },
   voided: { en: "Voided", es: "Anulado", pt: "Estornado" },
   charges: { en: "Late charges", es: "Cargos por mora", pt: "Encargos por atraso" },
   tender: {
@@ -22,15 +27,21 @@ export const documents = {
   ways: {
     chat: { en: "WhatsApp message", es: "Mensaje de WhatsApp", pt: "Mensagem de WhatsApp" },
     chatHint: {
-      en: "Opens a draft for you to send",
-      es: "Abre un borrador para que lo envíes",
-      pt: "Abre um rascunho para você enviar",
+      en: "Opens a draft, and you pick the chat",
+      es: "Abre un borrador y tú eliges el chat",
+      pt: "Abre um rascunho e você escolhe a conversa",
+    },
+    sms: { en: "SMS", es: "SMS", pt: "SMS" },
+    draftTo: {
+      en: "Opens a draft to {{phone}}",
+      es: "Abre un borrador para {{phone}}",
+      pt: "Abre um rascunho para {{phone}}",
     },
     text: { en: "Text", es: "Texto", pt: "Texto" },
     textHint: {
-      en: "For SMS, e-mail or any other app",
-      es: "Para SMS, correo o cualquier otra app",
-      pt: "Para SMS, e-mail ou qualquer outro app",
+      en: "For e-mail or any other app",
+      es: "Para correo o cualquier otra app",
+      pt: "Para e-mail ou qualquer outro app",
     },
     pdfHint: {
       en: "A file to keep or send",
