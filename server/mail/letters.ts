@@ -22,9 +22,9 @@ export function codeLetter(language: Language, code: string, minutes: number): L
 }
 
 const ROLE_NAMES: Record<Language, Record<Role, string>> = {
-  en: { owner: "an owner", collector: "a collector", viewer: "a finance viewer" },
-  es: { owner: "propietario", collector: "cobrador", viewer: "observador financiero" },
-  pt: { owner: "proprietário", collector: "cobrador", viewer: "observador financeiro" },
+  en: { owner: "as an owner", collector: "as a collector", viewer: "as a finance viewer" },
+  es: { owner: "como propietario", collector: "como cobrador", viewer: "con acceso de consulta financiera" },
+  pt: { owner: "como proprietário", collector: "como cobrador", viewer: "com acesso de consulta financeira" },
 };
 
 interface Invitation {
@@ -41,15 +41,15 @@ export function invitationLetter(language: Language, { business, name, email, ro
   return {
     en: {
       subject: `${business} invited you to Ronda`,
-      text: `Hello, ${name}.\n\n${business} invited you to join its team on Ronda as ${roleName}.\n\nOpen Ronda, sign in with ${email} and accept the invitation.\n${link}\nIf you do not know this business, you can ignore this message.\n`,
+      text: `Hello, ${name}.\n\n${business} invited you to join its team on Ronda ${roleName}.\n\nOpen Ronda, sign in with ${email} and accept the invitation.\n${link}\nIf you do not know this business, you can ignore this message.\n`,
     },
     es: {
       subject: `${business} te invitó a Ronda`,
-      text: `Hola, ${name}:\n\n${business} te invitó a unirte a su equipo en Ronda como ${roleName}.\n\nAbre Ronda, entra con ${email} y acepta la invitación.\n${link}\nSi no conoces este negocio, puedes ignorar este mensaje.\n`,
+      text: `Hola, ${name}:\n\n${business} te invitó a unirte a su equipo en Ronda ${roleName}.\n\nAbre Ronda, entra con ${email} y acepta la invitación.\n${link}\nSi no conoces este negocio, puedes ignorar este mensaje.\n`,
     },
     pt: {
       subject: `${business} convidou você para o Ronda`,
-      text: `Olá, ${name}.\n\n${business} convidou você para fazer parte da equipe no Ronda como ${roleName}.\n\nAbra o Ronda, entre com ${email} e aceite o convite.\n${link}\nSe você não conhece este negócio, pode ignorar esta mensagem.\n`,
+      text: `Olá, ${name}.\n\n${business} convidou você para fazer parte da equipe no Ronda ${roleName}.\n\nAbra o Ronda, entre com ${email} e aceite o convite.\n${link}\nSe você não conhece este negócio, pode ignorar esta mensagem.\n`,
     },
   }[language];
 }

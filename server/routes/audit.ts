@@ -8,7 +8,7 @@ import { readAudit } from "@/server/storage/auditLog";
 import { findRecord } from "@/server/storage/records";
 import { endOfDay, startOfDay } from "@/server/zonedDays";
 import { seesArea } from "@/shared/permissions";
-import { instantSchema, type Day, type Instant } from "@/shared/primitives";
+import { instantSchema } from "@/shared/primitives";
 import { auditQuerySchema, type AuditPage } from "@/shared/protocol";
 
 const PAGE_ENTRIES = 50;

@@ -3,7 +3,7 @@ import { pipeline } from "node:stream/promises";
 import { Router } from "express";
 import { admitMember, requireWithin } from "@/server/http/guards";
 import type { Services } from "@/server/services";
-import { readAudit, type AuditPlace } from "@/server/storage/auditLog";
+import { allAuditJson } from "@/server/storage/auditLog";
 import type { Db } from "@/server/storage/database";
 import { listDevices } from "@/server/storage/devices";
 import { allPictures } from "@/server/storage/media";
@@ -37,15 +37,6 @@ async function* list(name: string, batches: AsyncIterable<string[]>): AsyncGener
   yield "\n],\n";
 }
 
-async function* auditJson(db: Db, businessId: Id): AsyncGenerator<string[]> {
-  let before: AuditPlace | undefined;
-  do {
-    const { entries, next } = await readAudit(db, businessId, { before }, 1000);
-    yield entries.map((entry) => JSON.stringify(entry));
-    before = next;
-  } while (before);
-}
-
 async function* mediaJson(db: Db, businessId: Id): AsyncGenerator<string[]> {
   for await (const pictures of allPictures(db, businessId)) {
     yield pictures.map(({ bytes, ...picture }) => JSON.stringify({ ...picture, base64: bytes.toString("base64") }));
@@ -55,7 +46,7 @@ async function* mediaJson(db: Db, businessId: Id): AsyncGenerator<string[]> {
 async function* wholeBook(db: Db, businessId: Id, now: Date): AsyncGenerator<string> {
   yield `{"format":"ronda-export","version":1,"exportedAt":"${now.toISOString()}",\n`;
   yield `"business":${JSON.stringify(await findRecord(db, businessId, "business", businessId))},\n`;
-  yield* list("audit", auditJson(db, businessId));
+  yield* list("audit", allAuditJson(db, businessId));
   for (const [type, name] of Object.entries(LISTS)) yield* list(name, allJsonOf(db, businessId, type as RecordType));
   yield* list("media", mediaJson(db, businessId));
   yield `"devices":${JSON.stringify(await listDevices(db, businessId, now))}}\n`;

@@ -1,8 +1,8 @@
-import { eq, lte } from "drizzle-orm";
+import { and, eq, lte } from "drizzle-orm";
 import { hashOf } from "@/server/secrets";
 import type { Id } from "@/shared/primitives";
 import type { Db } from "./database";
-import { audit, businesses, purchases, records } from "./schema";
+import { audit, businesses, purchases, records, STAMPED } from "./schema";
 
 /** False when the id is already taken. */
 export async function insertBusiness({ orm }: Db, id: Id): Promise<boolean> {
@@ -14,8 +14,8 @@ export function deleteBusiness(db: Db, id: Id): Promise<void> {
   return db.transaction(async (tx) => {
     // First, since it waits for any push that holds the lock.
     await tx.orm.delete(businesses).where(eq(businesses.id, id));
-    await tx.orm.delete(records).where(eq(records.businessId, id));
-    await tx.orm.delete(audit).where(eq(audit.businessId, id));
+    await tx.orm.delete(records).where(and(eq(records.businessId, id), STAMPED));
+    await tx.orm.delete(audit).where(and(eq(audit.businessId, id), STAMPED));
     await tx.announce(id);
   });
 }

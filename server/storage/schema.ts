@@ -142,6 +142,9 @@ export const media = pgTable(
 // business only under a condition that a query must repeat: PostgreSQL takes a business that is newer than its
 // statistics for empty, and would otherwise find one id by walking that whole book.
 
+/** True of every row: the condition by which a query asks to walk a business. */
+export const STAMPED = sql`stamp > 0`;
+
 /** Each record's JSON, beside what it is looked up by. */
 export const records = pgTable(
   "records",
@@ -169,9 +172,7 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.id, table.type, table.businessId] }),
-    index("records_by_stamp")
-      .on(table.businessId, table.stamp)
-      .where(sql`stamp > 0`),
+    index("records_by_stamp").on(table.businessId, table.stamp).where(STAMPED),
     index("records_by_type")
       .on(table.businessId, table.type, table.id)
       .where(sql`loan_id is null`),
@@ -202,9 +203,7 @@ export const audit = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.id, table.businessId] }),
-    index("audit_by_time")
-      .on(table.businessId, table.at, table.stamp)
-      .where(sql`stamp > 0`),
+    index("audit_by_member").on(table.businessId, table.memberId, table.at, table.stamp).where(STAMPED),
     index("audit_by_client")
       .on(table.clientId)
       .where(sql`client_id is not null`),

@@ -120,7 +120,7 @@ ALTER TABLE "media" ADD CONSTRAINT "media_business_id_businesses_id_fk" FOREIGN 
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_by_time" ON "audit" USING btree ("business_id","at","stamp") WHERE stamp > 0;--> statement-breakpoint
+CREATE INDEX "audit_by_member" ON "audit" USING btree ("business_id","member_id","at","stamp") WHERE stamp > 0;--> statement-breakpoint
 CREATE INDEX "audit_by_client" ON "audit" USING btree ("client_id") WHERE client_id is not null;--> statement-breakpoint
 CREATE INDEX "members_by_email" ON "members" USING btree ("email_digest");--> statement-breakpoint
 CREATE INDEX "members_to_invite" ON "members" USING btree ("invite_at") WHERE invite_at is not null;--> statement-breakpoint
