@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { translator } from "@/lib/i18n";
 import { FileError } from "@/lib/import/fileError";
 import { previewOf, type PreviewRow } from "@/lib/import/preview";
-import { QUESTIONS, type Answers, type Topic } from "@/lib/import/questions";
+import { CHOICES, FIGURES, isFigure, TOPICS, type Answers, type Topic } from "@/lib/import/questions";
 import { readBook } from "@/lib/import/readBook";
 import { readTables } from "@/lib/import/readTables";
 import { wordFileError, wordProblem, wordQuestion } from "@/lib/import/wording";
@@ -16,7 +16,13 @@ const format = createFormat({ language: "en", currencySymbol: "$", timeZone: "UT
 /** Dated past any loan, so that the output depends on the file alone. */
 const EMPTY_BOOK = { businessId: "", today: LAST_DAY, calendar: NO_HOLIDAYS, clients: new Map(), loans: [] };
 
-const choicesOf = (topic: Topic): string[] => QUESTIONS[topic].map((answer) => `${topic}=${answer}`);
+const choicesOf = (topic: Topic): string[] =>
+  isFigure(topic) ? [`${topic}=NUMBER`] : CHOICES[topic].map((answer) => `${topic}=${answer}`);
+
+function isAnswer(given: string): boolean {
+  const [topic, value = ""] = given.split("=");
+  return isFigure(topic) ? FIGURES[topic](value) === value : TOPICS.flatMap(choicesOf).includes(given);
+}
 
 function stopIfAny(messages: string[]): void {
   if (messages.length > 0) throw new Error(messages.join("\n"));
@@ -37,9 +43,9 @@ function printable({ client, loan }: PreviewRow): object {
 }
 
 async function main([path, ...given]: string[]): Promise<void> {
-  const known = (Object.keys(QUESTIONS) as Topic[]).flatMap(choicesOf);
-  if (!path || given.some((answer) => !known.includes(answer))) {
-    throw new Error(`Usage: npx tsx dev/read-book.ts FILE [ANSWER ...]\nAnswers: ${known.join(" ")}`);
+  if (!path || !given.every(isAnswer)) {
+    const known = TOPICS.flatMap(choicesOf).join(" ");
+    throw new Error(`Usage: npx tsx dev/read-book.ts FILE [ANSWER ...]\nAnswers: ${known}`);
   }
   const answers: Answers = Object.fromEntries(given.map((answer) => answer.split("=")));
 

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import type { Columns, Field } from "@/lib/import/fields";
+import type { Columns } from "@/lib/import/fields";
 import type { Answers } from "@/lib/import/questions";
 import { readBook, type Reading } from "@/lib/import/readBook";
 import type { Table } from "@/lib/import/table";
@@ -18,8 +18,10 @@ export interface ImportReading {
   /** While `isReading`, it is that of the choices before. */
   reading?: Reading;
   isReading: boolean;
+  /** The user has changed a match or answered a question. */
+  hasChoices: boolean;
   chooseTable(table: Table): void;
-  match(column: number, field: Field | undefined): void;
+  match(column: number, field: keyof Columns | undefined): void;
   answer(answers: Answers): void;
 }
 
@@ -45,6 +47,7 @@ export function useImportReading(file: ChosenFile): ImportReading {
     ...choices,
     reading,
     isReading: isFetching,
+    hasChoices: columns !== table.columns || Object.keys(answers).length > 0,
     chooseTable: (next) => setChoices(suggestedFor(next)),
     match(column, field) {
       const others = Object.fromEntries(Object.entries(columns).filter(([, taken]) => taken !== column));

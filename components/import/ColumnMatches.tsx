@@ -5,13 +5,14 @@ import { Section, Select, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import type { ImportReading } from "@/hooks/useImportReading";
 import { columnLetter, isBlank } from "@/lib/import/cells";
-import { FIELDS } from "@/lib/import/fields";
+import { extraNote, FIELDS } from "@/lib/import/fields";
 import { quoted } from "@/lib/import/wording";
 
 export function ColumnMatches({ source: { table, columns, match } }: { source: ImportReading }): ReactElement {
   const { t } = useTranslation();
-  const options = [
+  const optionsFor = (column: number) => [
     { value: undefined, label: t("importer.columns.unused") },
+    { value: extraNote(column), label: t("importer.columns.toNotes") },
     ...FIELDS.map((value) => ({ value, label: t(`importer.field.${value}`) })),
   ];
   const samples = useMemo(
@@ -31,9 +32,9 @@ export function ColumnMatches({ source: { table, columns, match } }: { source: I
             <View key={column} style={styles.match}>
               <Select
                 label={[columnLetter(column), quoted(heading)].filter(Boolean).join(" · ")}
-                hint={samples[column]}
-                options={options}
-                value={FIELDS.find((field) => columns[field] === column)}
+                hint={samples[column] && t("importer.columns.sample", { value: samples[column] })}
+                options={optionsFor(column)}
+                value={[...FIELDS, extraNote(column)].find((field) => columns[field] === column)}
                 onChange={(field) => match(column, field)}
               />
             </View>

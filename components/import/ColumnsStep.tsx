@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Chips, ErrorNotice, Notice, ProgressBar, Row, Screen, Section } from "@/components/ui";
 import type { ChosenFile, ImportReading } from "@/hooks/useImportReading";
 import { ColumnMatches } from "./ColumnMatches";
-import { QuestionChips } from "./QuestionChips";
+import { OpenQuestion } from "./OpenQuestion";
 
 interface Props {
   file: ChosenFile;
@@ -67,8 +67,8 @@ export function ColumnsStep({ file, source, share, error, onBack, onContinue }: 
       {questions.length > 0 && (
         <Section title={t("importer.columns.questions")} icon="help-circle-outline" tone="warning">
           {questions.map((question) => (
-            <QuestionChips
-              key={question.topic}
+            <OpenQuestion
+              key={`${source.table.name} ${question.topic}`}
               question={question}
               answers={source.answers}
               insist={tried}

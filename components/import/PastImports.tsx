@@ -4,6 +4,7 @@ import { Button, ConfirmSheet, ListRow, Pill, Section, toast } from "@/component
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { useSave } from "@/hooks/useSave";
+import { latestFirst } from "@/lib/import/saveImport";
 import { wordCounts } from "@/lib/import/wording";
 import type { ImportBatch } from "@/shared/records";
 
@@ -11,9 +12,7 @@ export function PastImports(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { save, error, clearError } = useSave();
-  const imports = useBook((book) =>
-    [...book.imports].sort((one, other) => other.createdAt.localeCompare(one.createdAt)),
-  );
+  const imports = useBook((book) => latestFirst(book.imports));
   const [undoing, setUndoing] = useState<ImportBatch>();
   if (imports.length === 0) return null;
 

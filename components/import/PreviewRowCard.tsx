@@ -9,18 +9,22 @@ const joined = (...parts: (string | false | undefined)[]): string => parts.filte
 function LoanFigures({ loan }: { loan: NonNullable<PreviewRow["loan"]> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { terms, total, paid, overdue, daysLate, sameAsRow } = loan;
+  const { terms, dueDates, instalment, total, paid, overdue, daysLate, sameAsRow } = loan;
   const byRate = terms.agreedInterest === undefined;
+  const frequency =
+    terms.frequency === "custom" ? t("importer.answer.halfMonthly") : t(`loans.frequency.${terms.frequency}`);
   return (
     <>
       <Text variant="small" tone="ink">
         {joined(
           t("importer.preview.terms", { principal: format.money(terms.principal), day: format.day(terms.startDate) }),
           t("activity.instalments", { count: terms.count }),
-          terms.frequency === "custom" ? t("importer.answer.halfMonthly") : t(`loans.frequency.${terms.frequency}`),
+          terms.count > 1 && frequency,
           byRate && `${format.percent(terms.ratePct, 4)} ${t(`loans.ratePeriod.${terms.ratePeriod}`).toLowerCase()}`,
           byRate && t(`loans.method.${terms.method}`),
         )}
+        {"\n"}
+        {t("importer.preview.first", { amount: format.money(instalment), day: format.day(dueDates[0]) })}
       </Text>
       <InsetAmounts
         amounts={[
@@ -44,7 +48,7 @@ function LoanFigures({ loan }: { loan: NonNullable<PreviewRow["loan"]> }): React
 /** One row of the file, as it was understood. */
 export function PreviewRowCard({ row: { number, client, loan } }: { row: PreviewRow }): ReactElement {
   const { t } = useTranslation();
-  const { idNumber, phone, addressText, area, collector } = client;
+  const { idNumber, phone, addressText, area, collector, notes } = client;
   return (
     <Card white>
       <Column gap={2}>
@@ -53,6 +57,11 @@ export function PreviewRowCard({ row: { number, client, loan } }: { row: Preview
         </Text>
         <Text variant="title">{client.name}</Text>
         <Text variant="small">{joined(idNumber, phone, addressText, area, collector)}</Text>
+        {notes && (
+          <Text variant="small" numberOfLines={2}>
+            {joined(...notes.split("\n"))}
+          </Text>
+        )}
       </Column>
       {loan && <LoanFigures loan={loan} />}
     </Card>

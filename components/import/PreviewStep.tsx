@@ -1,14 +1,13 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Column, ErrorNotice, List, Notice, Row, Screen, Tabs, Text } from "@/components/ui";
+import { Button, Card, Column, ErrorNotice, List, Notice, ProgressBar, Row, Screen, Tabs, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { ImportReading } from "@/hooks/useImportReading";
 import { useImportRoom } from "@/hooks/useImportRoom";
 import type { CollectorChoices } from "@/lib/import/placing";
 import type { Preview, PreviewRow } from "@/lib/import/preview";
-import type { RowProblem } from "@/lib/import/problems";
+import { rowsOf, type RowProblem } from "@/lib/import/problems";
 import { rowsThatFit } from "@/lib/import/room";
-import type { ImportJob } from "@/lib/import/saveImport";
 import { listed, wordProblem } from "@/lib/import/wording";
 import { PlanRoom } from "./PlanRoom";
 import { PreviewPlacing } from "./PreviewPlacing";
@@ -20,12 +19,20 @@ const TABS = ["problems", "fresh", "known"] as const;
 interface Props {
   source: ImportReading;
   preview: Preview;
+  collectors: CollectorChoices;
+  /** How far a new preview has got, while it is being worked out. */
+  share?: number;
   error?: string;
+  onCollectors(choices: CollectorChoices): void;
+  onDaysOff(): void;
   onBack(): void;
-  onImport(choice: Omit<ImportJob, "fileName">): unknown;
+  onImport(rows: readonly PreviewRow[]): unknown;
 }
 
-export function PreviewStep({ source, preview: { rows, problems }, error, onBack, onImport }: Props): ReactElement {
+export function PreviewStep(props: Props): ReactElement {
+  const { source, collectors, share, error, onCollectors, onDaysOff, onBack, onImport } = props;
+  const { rows, problems } = props.preview;
+  const busy = share !== undefined;
   const { t } = useTranslation();
   const format = useFormat();
   const room = useImportRoom();
@@ -35,11 +42,10 @@ export function PreviewStep({ source, preview: { rows, problems }, error, onBack
   );
   const tabs = TABS.filter((name) => lists[name].length > 0);
   const [tab, setTab] = useState(tabs[0]);
-  const [collectors, setCollectors] = useState<CollectorChoices>({});
 
   const fitting = useMemo(() => (room ? rowsThatFit(rows, room) : rows), [rows, room]);
   const count = fitting.filter((row) => row.isNew).length;
-  const badRows = new Set(problems.map(({ row }) => row)).size;
+  const badRows = rowsOf(problems).length;
   const repeats = lists.fresh.filter((row) => row.loan?.sameAsRow).map((row) => row.number);
 
   function renderItem(item: PreviewRow | RowProblem): ReactElement {
@@ -71,8 +77,8 @@ export function PreviewStep({ source, preview: { rows, problems }, error, onBack
         <Notice tone="warning" message={t("importer.preview.repeats", { rows: listed(repeats) })} />
       )}
       {badRows + lists.fresh.length === 0 && <Notice tone="success" message={t("importer.preview.nothingNew")} />}
-      {rows.length > 0 && <PreviewTotals rows={rows} source={source} />}
-      <PreviewPlacing rows={fitting} choices={collectors} onChange={setCollectors} />
+      {rows.length > 0 && <PreviewTotals rows={rows} source={source} onDaysOff={onDaysOff} />}
+      <PreviewPlacing rows={fitting} choices={collectors} onChange={onCollectors} />
       {tabs.length === 1 ? (
         <Text variant="label">{t(`importer.preview.tabs.${tab}`)}</Text>
       ) : (
@@ -91,13 +97,15 @@ export function PreviewStep({ source, preview: { rows, problems }, error, onBack
   const footer = (
     <>
       <ErrorNotice message={error} />
+      {busy && <ProgressBar value={share} label={t("importer.columns.preview")} />}
       <Row>
-        <Button grow={count === 0} variant="secondary" label={t("common.back")} onPress={onBack} />
+        <Button grow={count === 0} variant="secondary" label={t("common.back")} disabled={busy} onPress={onBack} />
         {count > 0 && (
           <Button
             grow
             label={t("importer.preview.import", { count, number: format.number(count) })}
-            onPress={() => onImport({ rows: fitting, collectors })}
+            disabled={busy}
+            onPress={() => onImport(fitting)}
           />
         )}
       </Row>

@@ -1,24 +1,24 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { InfoRow, Notice, Section, Text } from "@/components/ui";
-import { useBook } from "@/hooks/useBook";
+import { InfoRow, Section, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { ImportReading } from "@/hooks/useImportReading";
-import { totalsOf, type PreviewRow } from "@/lib/import/preview";
+import type { PreviewRow } from "@/lib/import/preview";
+import { totalsOf } from "@/lib/import/totals";
 import { listed } from "@/lib/import/wording";
+import { DaysOffCheck } from "./DaysOffCheck";
 
-export function PreviewTotals({
-  rows,
-  source: { table, columns },
-}: {
+interface Props {
   rows: readonly PreviewRow[];
   source: ImportReading;
-}): ReactElement {
+  onDaysOff(): void;
+}
+
+export function PreviewTotals({ rows, source: { table, columns }, onDaysOff }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const totals = useMemo(() => totalsOf(rows), [rows]);
-  const neverRests = useBook((book) => book.calendar.restWeekdays.length === 0);
-  const doubtful = neverRests && rows.some(({ loan }) => loan?.terms.frequency === "daily" && loan.overdue > 0);
+  const hasDailyArrears = rows.some(({ loan }) => loan?.terms.frequency === "daily" && loan.overdue > 0);
   const unused = table.headings.filter((heading, column) => heading && !Object.values(columns).includes(column));
   return (
     <Section title={t("importer.preview.totals")} icon="calculator-outline">
@@ -37,7 +37,10 @@ export function PreviewTotals({
           />
         </>
       )}
-      {doubtful && <Notice tone="warning" message={t("importer.preview.noDaysOff")} />}
+      {hasDailyArrears && <DaysOffCheck onDone={onDaysOff} />}
+      {totals.evenedBy !== 0 && (
+        <Text variant="small">{t("importer.preview.evened", { amount: format.money(Math.abs(totals.evenedBy)) })}</Text>
+      )}
       {table.totalRows.length > 0 && (
         <Text variant="small">{t("importer.preview.totalRows", { rows: listed(table.totalRows) })}</Text>
       )}

@@ -33,9 +33,9 @@ export function keyOf(cell: Cell): string {
   return wordsOf(cell).join(" ") || tidy(cell);
 }
 
-/** Dashes stand for "nothing" in many books, and in the accounting format with a currency sign before them. */
+/** A dash or "N/A" stands for an empty cell in many books. */
 export function isBlank(cell: Cell): boolean {
-  return typeof cell === "string" && /^(?:[A-Z]{0,2}\p{Sc})?[ \-–—]*$/u.test(tidy(cell));
+  return typeof cell === "string" && /^(?:[ \-–—]*|n\/a)$/i.test(tidy(cell));
 }
 
 /** A spreadsheet's name for a column: A, B, … Z, AA. */

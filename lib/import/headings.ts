@@ -2,19 +2,27 @@ import { wordsOf, type Cell } from "./cells";
 import { CLIENT_FIELDS, FIELDS, type Columns, type Field } from "./fields";
 import { HEADINGS, VAGUE_HEADINGS } from "./headingWords";
 import { CURRENCY_WORDS } from "./numbers";
-import { readRatePeriod } from "./words";
+import { readRatePeriod, readRhythm, readTermUnit, saysHowOften } from "./words";
 
-const SMALL_WORDS = new Set([..."of the and de del la las el y do da dos das e r us".split(" "), ...CURRENCY_WORDS]);
+const SMALL_WORDS = new Set([
+  ..."of the and in de del la las los el en y do da dos das e em r s us".split(" "),
+  ...CURRENCY_WORDS,
+]);
 /** Only a currency or a date's pattern is dropped from brackets: "Fecha (último pago)" is no start date. */
 const HINT = /[([](?:[A-Z]{3}|[A-Z]s?\/?\.?|[dmyaDMYA]+(?:[/.-][dmyaDMYA]+){2})[)\]]/g;
 const SPELLINGS: [RegExp, string][] = [
   [/^(#|n|no|nr|nro|num|numero|cant|cantidad|qtd|qtde|quantidade)$/, "number"],
   [/^installment/, "instalment"],
-  [/^(vlr|vl|vr)$/, "valor"],
+  [/^(vlr|vl|vr|monto|importe)$/, "valor"],
+  [/^(1(st|o|a|er|ra)|primer[oa]?|primeir[oa])$/, "first"],
+  [/^amt$/, "amount"],
+  [/^dt$/, "data"],
 ];
 
 function headingWords(heading: string): string[] {
   const spaced = heading
+    .replace(/1\.?[°ºª]/, "1o ")
+    .replace(/\b(bi|semi)[ -]/i, (_, half: string) => half.toUpperCase())
     .replace(/([a-z])(?!App)([A-Z][a-z])/g, "$1 $2")
     .replace(/\b([A-Za-z])\.(?=[A-Za-zº]\b|º)/g, "$1");
   return wordsOf(spaced)
@@ -39,16 +47,27 @@ for (const field of FIELDS) {
   }
 }
 
+const isUnit = (word: string): boolean =>
+  /^(%|per|por|al|ao|a)$/.test(word) || Boolean(readRatePeriod(word) ?? readRhythm(word));
+
 function lookUp(heading: string): Match | undefined {
   const words = headingWords(heading);
+  const without = (isDropped: (word: string) => unknown): Match | undefined =>
+    KNOWN.get(unordered(words.filter((word) => !isDropped(word))));
   const whole = KNOWN.get(unordered(words));
   if (whole) return whole;
-  // "Interés %", "Monthly rate" and "Cuota diaria" are known headings with their unit.
-  const bare = KNOWN.get(
-    unordered(words.filter((word) => !/^(%|per|por|al|ao|a)$/.test(word) && !readRatePeriod(word))),
-  );
+  // "Teléfono 2", "Nº de semanas" and "Plazo en meses".
+  const numbered = without((word) => /^(\d|number)$/.test(word));
+  if (numbered?.field === "phone" || (numbered?.field === "term" && words.includes("number"))) return numbered;
+  if (without(readTermUnit)?.field === "term") return { field: "term", vague: false };
+
+  // "Interés %", "Monthly rate", "Cuota diaria" and "Pago semanal".
+  const bare = without(isUnit);
   if (bare?.field === "rate") return { field: "rate", vague: bare.vague && !words.includes("%") };
-  return bare?.field === "instalment" ? bare : undefined;
+  const isRegularPayment = bare?.field === "paid" && bare.vague && words.some(saysHowOften);
+  return bare?.field === "instalment" || isRegularPayment
+    ? { field: "instalment", vague: isRegularPayment }
+    : undefined;
 }
 
 export function matchHeading(cell: Cell): Match | undefined {

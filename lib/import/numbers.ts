@@ -1,5 +1,6 @@
 import { MAX_CENTS, type Cents } from "@/shared/primitives";
 import { plain, type Cell } from "./cells";
+import { readTermUnit } from "./words";
 
 export const DECIMAL_MARKS = [",", "."] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
@@ -11,7 +12,8 @@ export const CURRENCY_WORDS = (
 
 const SIGN = `[a-z]{0,3}\\p{Sc}|(?:${CURRENCY_WORDS.join("|")}|bs|gs|rs|kz|ksh|lps)(?![a-z])\\.?`;
 const SIGN_BEFORE = new RegExp(`^(?:(?:${SIGN}|(?:[sb]/|[ql])\\.?) ?){1,2}`, "u");
-const SIGN_AFTER = new RegExp(`(\\d) ?(?:${SIGN})$`, "u");
+/** Amounts are also closed with a stroke: 6,250/= in East Africa, 500/- in India, 500.000= in Colombia. */
+const SIGN_AFTER = new RegExp(`(\\d) ?(?:${SIGN}|/[=-]|=)$`, "u");
 
 /** Thousands come in threes, or the Indian way: 1,25,000. An apostrophe marks millions in Colombia: 1'250.000. */
 const SHAPES: Record<DecimalMark, RegExp> = {
@@ -19,6 +21,8 @@ const SHAPES: Record<DecimalMark, RegExp> = {
   ",": /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
 };
 const LONGEST_NUMBER = 60;
+/** The accounting format shows zero as a dash beside the currency sign. */
+const NOTHING = /^(?:[a-z]{0,3}\p{Sc} ?-|- ?\p{Sc}|nil|none|nada|ningun[oa]|nenhuma?)$/u;
 
 /** The number times 10^places, rounded half up on its digits, since a float would round 1.005 down. */
 function scaled(text: string, mark: DecimalMark, places: number): number | undefined {
@@ -39,14 +43,30 @@ export function readAmount(cell: Cell, mark: DecimalMark): Cents | undefined {
   const cents =
     typeof cell === "number"
       ? scaled(written(cell), ".", 2)
-      : scaled(plain(cell).replace(SIGN_BEFORE, "").replace(SIGN_AFTER, "$1"), mark, 2);
+      : scaled(plain(cell).replace(NOTHING, "0").replace(SIGN_BEFORE, "").replace(SIGN_AFTER, "$1"), mark, 2);
   return cents !== undefined && cents <= MAX_CENTS ? cents : undefined;
 }
 
-export function readCount(cell: Cell): number | undefined {
-  const text = plain(cell).replace(/ ?(?:x|cuotas?|parcelas?|install?ments?|pagos?|payments?|vezes)$/, "");
+function readWhole(text: string): number | undefined {
   const [hundredths, ...others] = DECIMAL_MARKS.flatMap((mark) => scaled(text, mark, 2) ?? []);
   return hundredths % 100 === 0 && others.every((other) => other === hundredths) ? hundredths / 100 : undefined;
+}
+
+/** A whole number and the word after it, as in "24", "24x de 50" or "14 semanas". */
+export function readLength(cell: Cell): { number: number; unit: string } | undefined {
+  const [, figures = "", unit = ""] = /^([\d.,]+) ?([a-z]*)\.?(?: (?:de|of) \D{0,4}[\d.,]+)?$/.exec(plain(cell)) ?? [];
+  const number = readWhole(figures);
+  // "5 de 10" is no length.
+  return number === undefined || (!unit && plain(cell).includes(" ")) ? undefined : { number, unit };
+}
+
+/** Instalments paid are also written out of the whole: "5/10" or "5 de 10". */
+export function readPaidCount(cell: Cell): number | undefined {
+  const text = plain(cell)
+    .replace(NOTHING, "0")
+    .replace(/^(\d+) ?(?:\/|de|of) ?\d+$/, "$1");
+  const length = readLength(text);
+  return length && (!length.unit || readTermUnit(length.unit) === "instalments") ? length.number : undefined;
 }
 
 /** A percentage and whatever follows it, such as "monthly". No rate has thousands, so either mark is the decimal one. */

@@ -63,11 +63,13 @@ export function placingOf(
   });
   const memberIds = new Map(collectors.map(({ key, memberId }) => [key, memberId]));
 
+  const names = new Set(clients.flatMap(({ area = "", collector = "" }) => [area, collector]));
+  const keys = new Map(Array.from(names, (name) => [name, keyOf(name)]));
   const byClient: Placing["byClient"] = new Map();
   for (const { id, area, collector } of clients) {
     byClient.set(id, {
-      areaId: area && areaIds.get(keyOf(area)),
-      collectorId: collector && memberIds.get(keyOf(collector)),
+      areaId: area && areaIds.get(keys.get(area) ?? ""),
+      collectorId: collector && memberIds.get(keys.get(collector) ?? ""),
     });
   }
   return { collectors, newAreas, byClient };

@@ -8,8 +8,9 @@ import { derivedId } from "@/shared/rules/derivedId";
 import { loanOf, type ImportedLoan } from "./loanOf";
 import { People } from "./people";
 import type { RowProblem } from "./problems";
-import type { BookRow, Reading } from "./readBook";
+import type { Reading } from "./readBook";
 import type { ClientRow } from "./readClient";
+import type { BookRow } from "./readRow";
 
 /** The book that a file is brought into. */
 export interface Destination {
@@ -53,6 +54,9 @@ export interface Preview {
 const likenessOf = (clientId: Id, loan: Pick<LoanSummary, "principal" | "startDate" | "frequency">): string =>
   [clientId, loan.principal, loan.startDate, loan.frequency].join(" ");
 
+const joinNotes = (...notes: (string | undefined)[]): string =>
+  [...new Set(notes.flatMap((text) => text?.split("\n") ?? []))].join("\n");
+
 function countUp(counts: Map<string, number>, key: string, step = 1): number {
   const count = (counts.get(key) ?? 0) + step;
   counts.set(key, count);
@@ -94,15 +98,13 @@ export async function previewOf(
       return { row: number, field: person.doubt === "idOfAnother" ? "idNumber" : "name", cause: person.doubt };
 
     const client = clientsOfFile.get(person.id) ?? { ...details, id: person.id, isNew: !clients.has(person.id) };
-    clientsOfFile.set(client.id, client);
+    const notes = details.notes ? joinNotes(client.notes, details.notes) : client.notes;
+    if (!clientDetailsSchema.shape.notes.safeParse(notes).success)
+      return { row: number, field: "notes", cause: "tooLong" };
+    client.notes = notes;
     for (const field of ["idNumber", "phone", "addressText", "area", "collector"] as const)
       client[field] ??= details[field];
-    if (details.notes && !client.notes?.includes(details.notes)) {
-      const notes = [client.notes, details.notes].filter(Boolean).join("\n");
-      if (!clientDetailsSchema.shape.notes.safeParse(notes).success)
-        return { row: number, field: "notes", cause: "tooLong" };
-      client.notes = notes;
-    }
+    clientsOfFile.set(client.id, client);
     if (!loan) return { number, client, isNew: client.isNew };
 
     // What is paid is no part of the id, so the same book saved a week later adds nothing either.
@@ -124,36 +126,4 @@ export async function previewOf(
   for (const client of clientsOfFile.values()) client.isNew &&= withNews.has(client);
   const problems = [...reading.problems, ...results.filter((result) => "cause" in result)];
   return { rows, problems: problems.sort((one, other) => one.row - other.row) };
-}
-
-export interface PreviewTotals {
-  clients: number;
-  loans: number;
-  principal: Cents;
-  total: Cents;
-  paid: Cents;
-  overdue: Cents;
-  overdueLoans: number;
-  newClients: number;
-  newLoans: number;
-  newRows: number;
-}
-
-export function totalsOf(rows: readonly PreviewRow[]): PreviewTotals {
-  const clients = [...new Set(rows.map((row) => row.client))];
-  const loans = rows.flatMap((row) => row.loan ?? []);
-  const sum = (amountOf: (loan: (typeof loans)[number]) => number): number =>
-    loans.reduce((total, loan) => total + amountOf(loan), 0);
-  return {
-    clients: clients.length,
-    loans: loans.length,
-    principal: sum((loan) => loan.terms.principal),
-    total: sum((loan) => loan.total),
-    paid: sum((loan) => loan.paid),
-    overdue: sum((loan) => loan.overdue),
-    overdueLoans: sum((loan) => Math.sign(loan.overdue)),
-    newClients: clients.filter((client) => client.isNew).length,
-    newLoans: rows.filter((row) => row.loan && row.isNew).length,
-    newRows: rows.filter((row) => row.isNew).length,
-  };
 }

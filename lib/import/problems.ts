@@ -10,6 +10,7 @@ export type Cause =
   | "notAmount"
   | "zero"
   | "notCount"
+  | "unevenTerm"
   | "notDate"
   | "notRate"
   | "notFrequency"
@@ -30,8 +31,13 @@ export type Cause =
   | "idOfAnother"
   | "whichClient";
 
-export interface RowProblem {
-  row: number;
+export interface Fault {
   field: Field;
   cause: Cause;
 }
+
+export interface RowProblem extends Fault {
+  row: number;
+}
+
+export const rowsOf = (problems: readonly RowProblem[]): number[] => [...new Set(problems.map(({ row }) => row))];

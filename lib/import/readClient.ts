@@ -1,6 +1,6 @@
 import { clientDetailsSchema, type ClientDetails } from "@/shared/records/client";
 import { plain, tidy } from "./cells";
-import type { Field } from "./fields";
+import { NAME_FIELDS, type Field } from "./fields";
 import type { RowCells } from "./rowCells";
 
 export interface ClientRow extends Omit<ClientDetails, "areaId" | "collectorId"> {
@@ -29,15 +29,15 @@ function identifier(cells: RowCells, field: "idNumber" | "phone"): string | unde
 }
 
 export function readClient(cells: RowCells): ClientRow {
-  const given = text(cells, "name", shape.name) ?? cells.fail("name", "empty");
-  const name = [given, text(cells, "surname", shape.name)].filter(Boolean).join(" ");
-  if (given && !shape.name.safeParse(name).success) cells.fail("name", "tooLong");
+  if (!cells.has("name")) cells.fail("name", "empty");
+  const name = NAME_FIELDS.flatMap((field) => text(cells, field, shape.name) ?? []).join(" ");
+  if (name && !shape.name.safeParse(name).success) cells.fail("name", "tooLong");
   return {
     name,
     idNumber: identifier(cells, "idNumber"),
     phone: identifier(cells, "phone"),
     addressText: text(cells, "address", shape.addressText),
-    notes: text(cells, "notes", shape.notes),
+    notes: [text(cells, "notes", shape.notes), ...cells.extraNotes()].filter(Boolean).join("\n") || undefined,
     area: text(cells, "area", shape.name),
     collector: text(cells, "collector", shape.name),
   };

@@ -1,5 +1,5 @@
 import type { Cents, Day } from "@/shared/primitives";
-import { isBlank, type Cell } from "./cells";
+import { isBlank, tidy, type Cell } from "./cells";
 import type { AMOUNT_FIELDS, Columns, DATE_FIELDS, Field } from "./fields";
 import type { ColumnReader } from "./notation";
 import type { Cause, RowProblem } from "./problems";
@@ -11,6 +11,7 @@ type DateField = (typeof DATE_FIELDS)[number];
 export interface Layout {
   headings: readonly string[];
   columns: Columns;
+  extraNotes: readonly number[];
   /** No rate is above 1 or has a percent sign, so 0.2 could stand for 20%. */
   ratesMayBeFractions: boolean;
   amounts: Record<AmountField, ColumnReader<Cents>>;
@@ -35,6 +36,22 @@ export class RowCells {
 
   has(field: Field): boolean {
     return this.cell(field) !== undefined;
+  }
+
+  hasColumn(field: Field): boolean {
+    return this.layout.columns[field] !== undefined;
+  }
+
+  heading(field: Field): string {
+    return this.layout.headings[this.layout.columns[field] ?? -1] ?? "";
+  }
+
+  /** The cells that are added to the notes, each after its heading. */
+  extraNotes(): string[] {
+    return this.layout.extraNotes.flatMap((column) => {
+      const cell = this.row.cells[column] ?? "";
+      return isBlank(cell) ? [] : [this.layout.headings[column], tidy(cell)].filter(Boolean).join(": ");
+    });
   }
 
   fail(field: Field, cause: Cause): undefined {

@@ -1,13 +1,14 @@
 import type { Progress } from "@/lib/documents/progress";
 import { nextRouteOrder } from "@/lib/route/order";
-import type { BookStore } from "@/lib/store/types";
+import type { Book, BookStore } from "@/lib/store/types";
 import { grantDraft, grantsNeeded } from "@/lib/team/assignments";
 import type { Draft } from "@/shared/changes";
 import type { Id } from "@/shared/primitives";
-import { ROUTE_ORDER_STEP } from "@/shared/records";
+import { ROUTE_ORDER_STEP, type ImportBatch } from "@/shared/records";
 import { derivedId } from "@/shared/rules/derivedId";
 import { placingOf, type CollectorChoices } from "./placing";
-import { totalsOf, type PreviewRow } from "./preview";
+import type { PreviewRow } from "./preview";
+import { totalsOf } from "./totals";
 
 const ROWS_PER_SAVE = 100;
 
@@ -62,4 +63,19 @@ export async function saveImport(
       progress((index + 1) / waiting.length);
     }
   }
+}
+
+export const latestFirst = (imports: readonly ImportBatch[]): ImportBatch[] =>
+  [...imports].sort((one, other) => other.createdAt.localeCompare(one.createdAt));
+
+/** The latest import, when the book holds fewer of its clients than it set out to add. */
+export function shortfallOf(
+  book: Pick<Book, "imports" | "clients">,
+): { batch: ImportBatch; present: number } | undefined {
+  const [batch] = latestFirst(book.imports);
+  if (!batch || batch.undoneAt) return undefined;
+  const present = [...book.clients.values()].filter(({ importId }) => importId === batch.id).length;
+  // One that was saved in a single step cannot have stopped half way, so its clients were deleted.
+  const tookSteps = Math.max(batch.clientCount, batch.loanCount) > ROWS_PER_SAVE;
+  return tookSteps && present < batch.clientCount ? { batch, present } : undefined;
 }

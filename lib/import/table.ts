@@ -1,8 +1,10 @@
+import { mapInTurns, type Progress } from "@/lib/documents/progress";
 import { isBlank, keyOf, plain, tidy, type Cell, type Sheet } from "./cells";
 import type { Columns } from "./fields";
 import { FileError, MAX_ROWS } from "./fileError";
-import { matchHeading, matchHeadings } from "./headings";
+import { matchHeadings } from "./headings";
 import { CURRENCY_WORDS } from "./numbers";
+import { settleColumns } from "./settleColumns";
 
 /** How far down the headings are looked for. */
 export const HEADING_WITHIN = 50;
@@ -29,7 +31,7 @@ export interface TableRow {
 export interface Table {
   name: string;
   headings: string[];
-  /** The match that the headings suggest. */
+  /** The match that the headings and their cells suggest. */
   columns: Columns;
   rows: TableRow[];
   /** Numbers of the rows left out as totals. */
@@ -63,35 +65,26 @@ function isTotals(cells: readonly Cell[], columns: Columns, isLast: boolean): bo
   );
 }
 
-/** A bare "Interest" heads rates in some books and sums of money in others. */
-function settleInterest(columns: Columns, headings: readonly string[], rows: readonly TableRow[]): Columns {
-  const { rate, ...others } = columns;
-  if (rate === undefined || others.interest !== undefined || !matchHeading(headings[rate])?.vague) return columns;
-  const texts = rows.map(({ cells }) => tidy(cells[rate] ?? ""));
-  const isMoney =
-    !texts.some((text) => text.includes("%")) &&
-    texts.some((text) => /\p{Sc}|^\d{3}|^[1-9]\d?[., ]\d{3}\b/u.test(text));
-  if (!isMoney) return columns;
-  // "Interés mensual" in money is not the interest of the whole loan.
-  return keyOf(headings[rate]).includes(" ") ? others : { ...others, interest: rate };
-}
-
-export function tableOf(sheet: Sheet): Table {
+export async function tableOf(sheet: Sheet, progress: Progress): Promise<Table> {
   const { index } = findHeading(sheet.rows);
   const headings = (sheet.rows[index] ?? []).map(tidy);
-  const columns = matchHeadings(headings);
+  const suggested = matchHeadings(headings);
   const rows: TableRow[] = [];
   const totalRows: number[] = [];
-  for (let number = index + 2; number <= sheet.rows.length; number++) {
-    const cells = sheet.rows[number - 1].map((cell) =>
-      typeof cell === "string" ? cell.trim().slice(0, LONGEST_CELL) : cell,
-    );
-    const saysNothing = cells.every(
-      (cell, column) => cell === "" || tidy(cell) === headings[column] || UNIT.test(plain(cell)),
-    );
-    if (saysNothing) continue;
-    if (isTotals(cells, columns, number === sheet.rows.length)) totalRows.push(number);
+
+  function sortRow(row: Cell[], below: number): void {
+    const number = index + below + 2;
+    const cells = row.map((cell) => (typeof cell === "string" ? cell.trim().slice(0, LONGEST_CELL) : cell));
+    if (cells.every((cell, column) => cell === "" || tidy(cell) === headings[column] || UNIT.test(plain(cell)))) return;
+    if (isTotals(cells, suggested, number === sheet.rows.length)) totalRows.push(number);
     else if (rows.push({ number, cells }) > MAX_ROWS) throw new FileError("tooManyRows");
   }
-  return { name: sheet.name, headings, columns: settleInterest(columns, headings, rows), rows, totalRows };
+  await mapInTurns(sheet.rows.slice(index + 1), sortRow, progress);
+
+  const columns = settleColumns(
+    suggested,
+    headings,
+    rows.map((row) => row.cells),
+  );
+  return { name: sheet.name, headings, columns, rows, totalRows };
 }

@@ -6,8 +6,8 @@ import { readDay } from "./dates";
 import type { Columns } from "./fields";
 import { MAX_COLUMNS, MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_BYTES, type FileError } from "./fileError";
 import { readAmount } from "./numbers";
-import type { RowProblem } from "./problems";
-import type { Answers, Question, Topic } from "./questions";
+import type { Cause, RowProblem } from "./problems";
+import type { Answers, Choice, Question } from "./questions";
 import type { Table } from "./table";
 
 const MEGABYTE = 1024 * 1024;
@@ -47,7 +47,7 @@ export function wordQuestion({ topic, example, row }: Question, t: Translate): s
 
 /** An answer about notation shows what it would make of the question's example. */
 export function wordAnswer(
-  answer: NonNullable<Answers[Topic]>,
+  answer: NonNullable<Answers[Choice]>,
   { example = "" }: Question,
   t: Translate,
   format: Format,
@@ -82,6 +82,11 @@ export function wordAnswer(
   }
 }
 
+export function wordCause(cause: Cause, cell: Cell | undefined, t: Translate, format: Format): string {
+  const limits = { instalments: format.number(MAX_INSTALMENTS), rate: format.percent(MAX_RATE_PCT) };
+  return t(`importer.cause.${cause}`, { value: quoted(cell), ...limits });
+}
+
 export function wordProblem(
   { row, field, cause }: RowProblem,
   { table, columns }: { table: Table; columns: Columns },
@@ -89,7 +94,7 @@ export function wordProblem(
   format: Format,
 ): { where: string; why: string } {
   const column = cause === "extraCells" ? undefined : columns[field];
-  const value = quoted(table.rows.find(({ number }) => number === row)?.cells[column ?? -1]);
+  const cell = table.rows.find(({ number }) => number === row)?.cells[column ?? -1];
   return {
     where:
       column === undefined
@@ -99,10 +104,6 @@ export function wordProblem(
             letter: columnLetter(column),
             heading: table.headings[column] || t(`importer.field.${field}`),
           }),
-    why: t(`importer.cause.${cause}`, {
-      value,
-      instalments: format.number(MAX_INSTALMENTS),
-      rate: format.percent(MAX_RATE_PCT),
-    }),
+    why: wordCause(cause, cell, t, format),
   };
 }

@@ -15,15 +15,16 @@ function reader<Value extends string>(spellings: Record<Value, string>): (cell: 
 }
 
 export const readRhythm = reader<Rhythm>({
-  daily:
-    "day, every day, diario, diaria, diarios, diarias, diariamente, día, cada día, todos los días, todo dia, por dia",
+  daily: `day, every day, Mon-Sat, Mon-Fri, diario, diaria, diarios, diarias, diariamente, día, cada día, todos los días,
+    lunes a sábado, lunes a viernes, todo dia, por dia, seg a sáb, seg a sex, segunda a sábado, segunda a sexta`,
   weekly:
     "week, every week, every 7 days, semanal, semanales, semanais, semanalmente, semana, cada semana, cada 7 días, a cada 7 dias, por semana",
   biweekly: `bi-weekly, fortnightly, every 14 days, every 2 weeks, every two weeks, 14 days, catorcenal, cada 14 días,
     14 días, cada 2 semanas, cada dos semanas, a cada 14 dias, a cada 2 semanas, a cada duas semanas`,
   halfMonthly: `semimonthly, semi-monthly, twice a month, every 15 days, quincenal, quincenales, quincena, cada 15 días,
     15 días, quinzenal, quinzenais, quinzena, a cada 15 dias, quincenalmente, quinzenalmente`,
-  monthly: "month, every month, mensual, mensuales, mensualmente, mes, cada mes, mensal, mensais, mensalmente, por mês",
+  monthly:
+    "month, every month, mensual, mensuales, mensualmente, mensualidad, mes, cada mes, mensal, mensais, mensalmente, por mês",
 });
 
 export const readMethod = reader<Method>({
@@ -39,8 +40,40 @@ export const readRatePeriod = reader<RatePeriod>({
   day: "daily, día, diario, diaria, diarios, ad",
   week: "weekly, semana, semanal, semanales, semanais",
   month: "monthly, mes, mensual, mensuales, mensal, mensais, am",
-  year: "yearly, annual, annually, annum, pa, año, anual, anuales, anuais, aa",
+  year: "yearly, annual, annually, annum, pa, APR, año, anual, anuales, anuais, aa",
 });
+
+export type TermUnit = "instalments" | "days" | "weeks" | "halfMonths" | "months";
+export const readTermUnit = reader<TermUnit>({
+  instalments: `x, instalment, installment, installments, payment, payments, cuota, cuotas, pago, pagos, abonos,
+    parcela, parcelas, vez, vezes`,
+  days: "day, día, días",
+  weeks: "week, wks, semana, semanas, sem",
+  halfMonths: "quincena, quincenas, quinzena, quinzenas",
+  months: "month, mos, mes, meses",
+});
+
+/** "Cancelado" is paid off in Colombia and called off in Brazil: nothing is owed either way. */
+const readRepaid = reader({
+  repaid: `paid, paid off, paid in full, fully paid, closed, cleared, settled, complete, completed, renewed, yes, true,
+    pagado, pagada, pagó, cancelado, cancelada, liquidado, liquidada, saldado, terminado, finalizado, cerrado,
+    paz y salvo, renovado, sí, verdadero, quitado, quitada, encerrado, concluído, sim, verdadeiro`,
+});
+export const saysRepaid = (cell: Cell): boolean => readRepaid(cell) !== undefined;
+
+/** "Diario" always says how often, where "día" or "15 días" may name a day or a length of time. */
+export const saysHowOften = (text: string): boolean =>
+  Boolean(readRhythm(text)) && !readTermUnit(text.replace(/^\d+/, ""));
+
+/** The rhythm named in a heading such as "Pago semanal". */
+export function rhythmWithin(heading: string): Rhythm | undefined {
+  const words = wordsOf(plain(heading).replace(/\b(bi|semi)[ -]/, "$1"));
+  return words.some((word) => /\d/.test(word)) ? undefined : words.map(readRhythm).find(Boolean);
+}
+
+/** The unit named in a heading such as "Term (months)". */
+export const termUnitWithin = (heading: string): TermUnit | undefined =>
+  wordsOf(heading).map(readTermUnit).find(Boolean);
 
 const readWholeLoan = reader({ loan: "whole loan, total, préstamo, todo el préstamo, empréstimo, todo o empréstimo" });
 

@@ -1,14 +1,26 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readWorkbook from "read-excel-file/universal";
+import { mapInTurns, stage, type Progress } from "@/lib/documents/progress";
 import { columnLetter, type Cell, type Sheet } from "./cells";
 import { FileError, MAX_COLUMNS, MAX_UNPACKED_BYTES } from "./fileError";
-import { LAST_ROW, MAX_FILLED_ROWS } from "./table";
+import { HEADING_WITHIN, LAST_ROW, MAX_FILLED_ROWS } from "./table";
+import { numberFormats, shownText } from "./xlsxShown";
 
-const BUILT_IN_FORMATS: Record<string, string> = { 9: "0%", 10: "0.00%" };
+type Parts = Record<string, Uint8Array>;
+
+const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
+const NEEDED = /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.(?:xml|rels)$/;
+const STRINGS = "xl/sharedStrings.xml";
+const STYLES = "xl/styles.xml";
 const FILLED_CELL = /<c ([^<>]*[^<>/])>(.*?)(?:<\/c>|$)/gs;
 const LAST_COLUMN = columnLetter(MAX_COLUMNS - 1).padStart(3);
+const SLICE_LENGTH = 60_000;
 
-function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
+const sheetOf = (rows: string): Uint8Array => strToU8(`<worksheet><sheetData>${rows}</sheetData></worksheet>`);
+/** Some programs put a namespace before every tag. */
+const xmlOf = (part?: Uint8Array): string => (part ? strFromU8(part).replace(/<(\/?)x:/g, "<$1") : "");
+
+function unpack(bytes: Uint8Array): Parts {
   let size = 0;
   unzipSync(bytes, {
     filter: (file) => {
@@ -17,49 +29,71 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
     },
   });
   if (size > MAX_UNPACKED_BYTES) throw new FileError("tooLargeUnpacked");
-  return unzipSync(bytes, { filter: (file) => /\.(xml|rels)$/.test(file.name) });
+  return unzipSync(bytes, { filter: ({ name }) => NEEDED.test(name) && name !== "xl/calcChain.xml" });
 }
 
-/** The number format of each cell style, without its literal text. */
-function numberFormats(styles: string): string[] {
-  const idOf = (tag: string): string => /numFmtId="(\d+)"/.exec(tag)?.[1] ?? "";
-  const codes = { ...BUILT_IN_FORMATS };
-  for (const tag of styles.match(/<numFmt [^>]*>/g) ?? []) {
-    codes[idOf(tag)] = (/formatCode="([^"]*)"/.exec(tag)?.[1] ?? "").replace(/&quot;.*?&quot;|[\\_]./g, "");
+function cutBetweenRows(xml: string, length: number): string[] {
+  const pieces: string[] = [];
+  for (let start = 0, end = 0; end >= 0; start = end) {
+    end = xml.indexOf("</row>", start + length);
+    pieces.push(xml.slice(start, end < 0 ? undefined : end));
   }
-  const cellStyles = /<cellXfs.*?<\/cellXfs>/s.exec(styles)?.[0].match(/<xf\b[^>]*>/g) ?? [];
-  return cellStyles.map((tag) => codes[idOf(tag)] ?? "");
+  return pieces;
 }
 
-function shownText(attributes: string, value: string, formats: string[]): string | undefined {
-  const type = /\bt="(\w+)"/.exec(attributes)?.[1] ?? "n";
-  if (type === "e") return value;
-  if (type !== "n") return undefined;
-  const format = formats[Number(/\bs="(\d+)"/.exec(attributes)?.[1] ?? 0)] ?? "";
-  if (format.includes("%")) return `${Number((Number(value) * 100).toFixed(4))}%`;
-  if (/^\(?00[0 ()/-]*$/.test(format)) return value.padStart(format.replace(/[^0]/g, "").length, "0");
-  return undefined;
+/** Some filled rows of a sheet, as a small sheet that needs no table of shared strings. */
+interface Slice {
+  path: string;
+  sheet: Uint8Array;
+  /** The number that each of its rows has in the whole sheet. */
+  numbers: number[];
 }
 
-/**
- * The reader gives a cell's stored value, which loses what the lender sees: 20% becomes 0.2, an ID loses the zeros that
- * its format adds, and #REF! becomes empty. Such cells are turned into their text first.
- */
-function asShown(sheet: string, formats: string[]): string {
-  let filledRows = 0;
-  let lastRow = "";
-  return sheet.replace(FILLED_CELL, (cell, attributes: string, content: string) => {
-    const value = /<v>([^<]+)<\/v>/.exec(content)?.[1];
-    if (!value && !content.includes("<is>")) return cell;
-    const [, column = "", row = ""] = /\br="([A-Z]+)(\d+)"/.exec(attributes) ?? [];
-    if (row !== lastRow) filledRows++;
-    lastRow = row;
-    if (filledRows > MAX_FILLED_ROWS || Number(row) > LAST_ROW) throw new FileError("tooManyRows");
+function sliceOf(path: string, xml: string, formats: string[], strings: string[]): Slice {
+  const numbers: number[] = [];
+  const rows: string[] = [];
+  for (const [, attributes, content] of xml.matchAll(FILLED_CELL)) {
+    const value = /<v\b[^>]*>([^<]+)<\/v>/.exec(content)?.[1];
+    if (!value && !content.includes("<is>")) continue;
+    const [, column, row] = /\br="([A-Z]+)(\d+)"/.exec(attributes) ?? [];
+    if (!row) throw new FileError("notASpreadsheet");
+    if (Number(row) > LAST_ROW) throw new FileError("tooManyRows");
     if (column.padStart(3) > LAST_COLUMN) throw new FileError("tooManyColumns");
+    if (Number(row) !== numbers[numbers.length - 1]) rows[numbers.push(Number(row)) - 1] = "";
 
-    const text = value && shownText(attributes, value, formats);
-    return text ? `<c r="${column}${row}" t="str"><v>${text}</v></c>` : cell;
-  });
+    const type = /\bt="(\w+)"/.exec(attributes)?.[1] ?? "n";
+    const style = Number(/\bs="(\d+)"/.exec(attributes)?.[1] ?? 0);
+    const shown = value && shownText(type, value, formats[style]);
+    const text = type === "s" ? strings[Number(value)] : shown && `<t>${shown}</t>`;
+    const rest = text === undefined ? `s="${style}" t="${type}">${content}` : `t="inlineStr"><is>${text}</is>`;
+    rows[rows.length - 1] += `<c r="${column}${rows.length}" ${rest}</c>`;
+  }
+  return { path, numbers, sheet: sheetOf(rows.map((cells) => `<row>${cells}</row>`).join("")) };
+}
+
+async function slicesOf(parts: Parts, paths: string[], progress: Progress): Promise<Slice[]> {
+  const [styles, shared, ...sheets] = await mapInTurns(
+    [STYLES, STRINGS, ...paths],
+    (path) => xmlOf(parts[path]),
+    stage(progress, 0, 0.1),
+  );
+  const formats = numberFormats(styles);
+  const strings = Array.from(shared.matchAll(/<si ?\/>|<si>(.*?)(?:<\/si>|$)/gs), ([, text = ""]) => text);
+  // The styles are read again with each slice, so a workbook with very many gets longer slices.
+  const length = Math.max(SLICE_LENGTH, styles.length);
+  const pieces = paths.flatMap((path, index) => cutBetweenRows(sheets[index], length).map((xml) => ({ path, xml })));
+
+  const filledRows: Record<string, number> = {};
+  return mapInTurns(
+    pieces,
+    ({ path, xml }) => {
+      const slice = sliceOf(path, xml, formats, strings);
+      filledRows[path] = (filledRows[path] ?? 0) + slice.numbers.length;
+      if (filledRows[path] > MAX_FILLED_ROWS) throw new FileError("tooManyRows");
+      return slice;
+    },
+    stage(progress, 0.1, 1),
+  );
 }
 
 function toCell(value: unknown): Cell {
@@ -67,16 +101,39 @@ function toCell(value: unknown): Cell {
   return typeof value === "number" ? value : String(value ?? "");
 }
 
-export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
-  try {
-    const parts = unpack(bytes);
-    const formats = numberFormats(strFromU8(parts["xl/styles.xml"] ?? new Uint8Array()));
-    for (const name of Object.keys(parts)) {
-      if (/^xl\/worksheets\/[^/]+\.xml$/.test(name)) parts[name] = strToU8(asShown(strFromU8(parts[name]), formats));
-    }
+/** Fills the gaps between rows, and widens the top ones so that a column with no heading still has its place. */
+function squared(rows: Cell[][]): Cell[][] {
+  const width = rows.reduce((widest, row) => Math.max(widest, row.length), 0);
+  return Array.from(rows, (row = [], index) =>
+    index < HEADING_WITHIN ? Array.from({ length: width }, (_, column) => row[column] ?? "") : row,
+  );
+}
+
+/** The reader holds the screen still for as long as a sheet takes, so it is handed a few rows at a time. */
+async function readInSlices(parts: Parts, progress: Progress): Promise<Sheet[]> {
+  const paths = Object.keys(parts).filter((path) => SHEET.test(path));
+  const slices = await slicesOf(parts, paths, stage(progress, 0, 0.3));
+  if (slices.length === 0) throw new FileError("notASpreadsheet");
+  const emptied = { ...parts, ...Object.fromEntries([STRINGS, ...paths].map((path) => [path, sheetOf("")])) };
+
+  const sheets = new Map<string, Cell[][]>();
+  for (const [index, { path, sheet, numbers }] of slices.entries()) {
+    if (numbers.length === 0) continue;
     // Packed with no compression, because the reader inflates large parts in a Worker, which Hermes lacks.
-    const sheets = await readWorkbook(zipSync(parts, { level: 0 }));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(toCell)) }));
+    for (const { sheet: name, data } of await readWorkbook(zipSync({ ...emptied, [path]: sheet }, { level: 0 }))) {
+      const rows = sheets.get(name) ?? [];
+      for (const [at, row] of data.entries()) rows[numbers[at] - 1] = row.map(toCell);
+      sheets.set(name, rows);
+    }
+    progress(0.3 + (0.7 * index) / slices.length);
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+  return Array.from(sheets, ([name, rows]) => ({ name, rows: squared(rows) }));
+}
+
+export async function readXlsx(bytes: Uint8Array, progress: Progress): Promise<Sheet[]> {
+  try {
+    return await readInSlices(unpack(bytes), progress);
   } catch (error) {
     throw error instanceof FileError ? error : new FileError("notASpreadsheet");
   }

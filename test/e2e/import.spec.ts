@@ -35,7 +35,6 @@ test("a lender on the free plan matches a column, answers a question, imports wh
   const page = await openDevice(owner);
   await page.goto("/import");
   await expect(shownText(page, "Room left: 20 clients and 20 loans.")).toBeVisible();
-  await page.getByRole("checkbox", { name: "Sunday" }).click();
   await choose(page, "cartera.csv", Buffer.from(text, "latin1"));
   await expect(page.getByRole("alert")).toContainText('Save it as "CSV UTF-8"');
   await expectAccessible(page);
@@ -54,6 +53,10 @@ test("a lender on the free plan matches a column, answers a question, imports wh
   await preview();
   await expect(shownText(page, "The free plan has room for 20 of these 22 rows")).toBeVisible();
   await expect(shownText(page, "$6,600,000.00")).toBeVisible();
+  await button(page, "Mark days off").click();
+  await page.getByRole("checkbox", { name: "Sunday" }).click();
+  await expect(page.getByRole("checkbox", { name: "Sunday" })).toBeChecked();
+  await tap(page, "Done");
   await page.getByRole("tab", { name: "Problems" }).click();
   await expect(shownText(page, "Row 3, column C (Capital)")).toBeVisible();
   await expectAccessible(page);
@@ -62,6 +65,7 @@ test("a lender on the free plan matches a column, answers a question, imports wh
   expect(await book.records("client")).toEqual([]);
   await button(page, "Import 20 rows").click();
   await expect(shownText(page, "Added 20 clients and 20 loans.")).toBeVisible();
+  for (const rows of ["3", "24, 25"]) await expect(shownText(page, `Rows left out: ${rows}`)).toBeVisible();
   await expectAccessible(page);
 
   const anasBook = await setUpBook(ana);

@@ -113,6 +113,24 @@ test("a workbook's percentages and errors are read as the lender sees them", asy
   expect([open, problems]).toEqual([[], ["3 paid notAmount"]]);
 });
 
+test("a long workbook is read in turns, with every row under its own number", async () => {
+  const rows = Array.from({ length: 1500 }, (_, row) => (row % 7 === 3 ? [] : [`Ana & <Bea> ${row + 2}`, row + 2]));
+  const shares = [];
+  const tables = await readTables(
+    await workbook([["Name"], ["Cris"]], [["Name", "Phone"], ...rows, ["Last", 1502, "no heading"]]),
+    (share) => shares.push(share),
+  );
+  expect(tables.map(({ name, headings }) => [name, headings])).toEqual([
+    ["Sheet 1", ["Name", "Phone", ""]],
+    ["Sheet 0", ["Name"]],
+  ]);
+  expect(tables[0].rows.slice(0, -1).map(({ number, cells }) => [cells[0], number])).toEqual(
+    rows.filter((row) => row.length > 0),
+  );
+  expect(new Set(shares).size).toBeGreaterThan(4);
+  expect(shares).toEqual([...shares].sort((one, other) => one - other));
+});
+
 describe("a file is refused with its cause", () => {
   const names = (count: number) => lines("Name", ...Array.from({ length: count }, (_, index) => `Client ${index}`));
   function claimingToUnpackTo(size: number) {

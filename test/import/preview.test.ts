@@ -53,12 +53,7 @@ describe("nothing is guessed", () => {
     expect((await understand(lines(`${HEAD},Abono,Abono`, "Ana,100,120,4,weekly,2026-01-05,30,30"))).open).toEqual([
       "progress",
     ]);
-    expect((await understand(lines("Who,Principal", "Ana,100"))).missing).toEqual([
-      "name",
-      "interest",
-      "count",
-      "startDate",
-    ]);
+    expect((await understand(lines("Who,Principal", "Ana,100"))).missing).toEqual(["name", "startDate"]);
   });
 });
 

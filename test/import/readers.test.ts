@@ -4,7 +4,7 @@ import { DATE_ORDERS, readDay } from "@/lib/import/dates";
 import { matchHeading } from "@/lib/import/headings";
 import { HEADINGS, VAGUE_HEADINGS } from "@/lib/import/headingWords";
 import { columnReaders } from "@/lib/import/notation";
-import { DECIMAL_MARKS, readAmount, readCount, readPercent } from "@/lib/import/numbers";
+import { DECIMAL_MARKS, readAmount, readLength, readPaidCount, readPercent } from "@/lib/import/numbers";
 import { addDays } from "@/shared/days";
 import { centsSchema, daySchema, MAX_CENTS } from "@/shared/primitives";
 
@@ -99,6 +99,18 @@ test.each([
   ["CPF/CNPJ", "idNumber"],
   ["startDate", "startDate"],
   ["Juros (% a.m.)", "rate"],
+  ["1º Vencimento", "firstDueDate"],
+  ["Fecha 1er pago", "firstDueDate"],
+  ["Nombre(s)", "name"],
+  ["Teléfono 2", "phone"],
+  ["Plazo en meses", "term"],
+  ["No. de semanas", "term"],
+  ["Abono quincenal", "instalment"],
+  ["Bi-Weekly Payment", "instalment"],
+  ["Días de mora", undefined],
+  ["Día de pago", undefined],
+  ["Payment day", undefined],
+  ["Pago semana 1", undefined],
   ["Fecha de nacimiento", undefined],
   ["Teléfono del fiador", undefined],
   ["Interest paid", undefined],
@@ -152,7 +164,7 @@ test("no text makes a reader throw or give a value outside its kind", () => {
     fc.property(fc.oneof(scraps, fc.string({ unit: "binary" }), fc.double()), (cell) => {
       for (const mark of DECIMAL_MARKS) centsSchema.optional().parse(readAmount(cell, mark));
       for (const order of DATE_ORDERS) daySchema.optional().parse(readDay(cell, order));
-      expect(Number.isInteger(readCount(cell) ?? 0)).toBe(true);
+      expect([readLength(cell)?.number ?? 0, readPaidCount(cell) ?? 0].every(Number.isInteger)).toBe(true);
       expect(readPercent(cell)?.pct ?? "0").toMatch(/^\d+(\.\d{1,4})?$/);
       matchHeading(cell);
     }),

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { destinationOf } from "@/lib/import/preview";
-import { saveImport } from "@/lib/import/saveImport";
+import { saveImport, shortfallOf } from "@/lib/import/saveImport";
 import { byRouteOrder } from "@/lib/route";
 import { standingOf } from "@/shared/digest";
 import { openDevice, type TestDevice } from "@/test/support/device";
@@ -42,7 +42,9 @@ test("an import carries on after an interruption, adds nothing twice, and can be
   desk.disk.full = false;
   await desk.restart();
   expect(sizeOf(desk)).toEqual([100, 100, 2, 1]);
+  expect(shortfallOf(desk.book)).toMatchObject({ present: 100, batch: { clientCount: ROWS } });
   const rows = await bringIn(desk, file);
+  expect(shortfallOf(desk.book)).toBeUndefined();
   expect(sizeOf(desk)).toEqual([ROWS, ROWS, 2, 1]);
   expect([...desk.book.clients.values()].sort(byRouteOrder).map(({ name }) => name)).toEqual(
     rows.map(({ client }) => client.name),

@@ -13,6 +13,7 @@ export const importer = {
   field: {
     name: { en: "Name", es: "Nombre", pt: "Nome" },
     surname: { en: "Surname", es: "Apellidos", pt: "Sobrenome" },
+    secondSurname: { en: "Second surname", es: "Segundo apellido", pt: "Segundo sobrenome" },
     idNumber: { en: "ID number", es: "Documento", pt: "Documento" },
     phone: { en: "Phone", es: "Teléfono", pt: "Telefone" },
     address: { en: "Address", es: "Dirección", pt: "Endereço" },
@@ -27,9 +28,16 @@ export const importer = {
     ratePeriod: { en: "Rate period", es: "Periodo de la tasa", pt: "Período da taxa" },
     method: { en: "Interest method", es: "Método de interés", pt: "Método de juros" },
     count: { en: "Number of instalments", es: "Número de cuotas", pt: "Número de parcelas" },
+    term: { en: "Term", es: "Plazo", pt: "Prazo" },
     frequency: { en: "Frequency", es: "Frecuencia", pt: "Frequência" },
     startDate: { en: "Start date", es: "Fecha de inicio", pt: "Data de início" },
     firstDueDate: { en: "First due date", es: "Primer vencimiento", pt: "Primeiro vencimento" },
+    onlyDueDate: {
+      en: "Due date of a single payment",
+      es: "Vencimiento de un pago único",
+      pt: "Vencimento de parcela única",
+    },
+    status: { en: "Status (paid off or not)", es: "Estado (saldado o no)", pt: "Situação (quitado ou não)" },
     paid: { en: "Amount paid", es: "Total pagado", pt: "Total pago" },
     paidCount: { en: "Instalments paid", es: "Cuotas pagadas", pt: "Parcelas pagas" },
     balance: { en: "Balance", es: "Saldo", pt: "Saldo" },
@@ -83,10 +91,21 @@ export const importer = {
       es: "Marca tus días de descanso y los festivos desde que empezó tu préstamo vigente más antiguo. Si no, esos días aparecerán como mora.",
       pt: "Marque os seus dias de folga e os feriados desde o início do empréstimo ativo mais antigo. Senão, esses dias aparecerão como atraso.",
     },
+    reading: { en: "Reading the file", es: "Leyendo el archivo", pt: "Lendo o arquivo" },
     choose: { en: "Choose a file", es: "Elegir un archivo", pt: "Escolher um arquivo" },
   },
   past: {
     title: { en: "Earlier imports", es: "Importaciones anteriores", pt: "Importações anteriores" },
+    short: {
+      en: "The book has {{present}} of the {{clients}} clients of {{name}}",
+      es: "La cartera tiene {{present}} de los {{clients}} clientes de {{name}}",
+      pt: "A carteira tem {{present}} dos {{clients}} clientes de {{name}}",
+    },
+    shortHint: {
+      en: "If that import was interrupted, choose the same file again. Nothing is added twice.",
+      es: "Si esa importación se interrumpió, elige el mismo archivo otra vez. Nada se agrega dos veces.",
+      pt: "Se essa importação foi interrompida, escolha o mesmo arquivo de novo. Nada entra duas vezes.",
+    },
     undone: { en: "Undone", es: "Deshecha", pt: "Desfeita" },
     undo: { en: "Undo", es: "Deshacer", pt: "Desfazer" },
     undoFile: {
@@ -115,6 +134,17 @@ export const importer = {
       pt: "As planilhas são importadas uma de cada vez.",
     },
     unused: { en: "Not used", es: "No se usa", pt: "Não usada" },
+    toNotes: {
+      en: "Add to the client's notes",
+      es: "Agregar a las notas del cliente",
+      pt: "Incluir nas observações do cliente",
+    },
+    sample: { en: "e.g. {{value}}", es: "Ej.: {{value}}", pt: "Ex.: {{value}}" },
+    typeFigure: {
+      en: "Type a number, or match its column below.",
+      es: "Escribe un número o asigna su columna abajo.",
+      pt: "Digite um número ou indique a coluna abaixo.",
+    },
     missingHint: {
       en: "Choose it below, or add it to the file.",
       es: "Elígela abajo o agrégala al archivo.",
@@ -218,9 +248,25 @@ export const importer = {
     import_one: { en: "Import {{number}} row", es: "Importar {{number}} fila", pt: "Importar {{number}} linha" },
     import_other: { en: "Import {{number}} rows", es: "Importar {{number}} filas", pt: "Importar {{number}} linhas" },
     noDaysOff: {
-      en: "Daily loans show arrears, and no rest day is marked. If you do not collect every day, go back and mark your days off first.",
-      es: "Hay préstamos diarios en mora y ningún día de descanso marcado. Si no cobras todos los días, vuelve y márcalos primero.",
-      pt: "Há empréstimos diários em atraso e nenhum dia de folga marcado. Se você não cobra todos os dias, volte e marque-os primeiro.",
+      en: "Daily loans show arrears, and no rest day is marked. Do you collect every day?",
+      es: "Hay préstamos diarios en mora y ningún día de descanso marcado. ¿Cobras todos los días?",
+      pt: "Há empréstimos diários em atraso e nenhum dia de folga marcado. Você cobra todos os dias?",
+    },
+    moreDaysOff: {
+      en: "If the arrears look too high, a past holiday may be missing.",
+      es: "Si la mora parece muy alta, puede faltar un festivo pasado.",
+      pt: "Se o atraso parecer alto demais, pode faltar um feriado passado.",
+    },
+    markDaysOff: { en: "Mark days off", es: "Marcar días sin cobro", pt: "Marcar dias sem cobrança" },
+    first: {
+      en: "First instalment: {{amount}} on {{day}}",
+      es: "Primera cuota: {{amount}} el {{day}}",
+      pt: "Primeira parcela: {{amount}} em {{day}}",
+    },
+    evened: {
+      en: "What is paid differs from the file by {{amount}} in all, so that its rounding leaves no instalment a little short or over.",
+      es: "Lo pagado difiere del archivo en {{amount}} en total, para que su redondeo no deje cuotas con un pequeño faltante o sobrante.",
+      pt: "O total pago difere do arquivo em {{amount}}, para que o arredondamento não deixe parcelas com uma pequena falta ou sobra.",
     },
   },
   saving: {
@@ -245,6 +291,21 @@ export const importer = {
       pt: "Falta enviar ao servidor: {{number}}. Você pode continuar trabalhando.",
     },
     clients: { en: "See clients", es: "Ver clientes", pt: "Ver clientes" },
+    partly: {
+      en: "Part of your book is in",
+      es: "Parte de tu cartera ya está aquí",
+      pt: "Parte da sua carteira já está aqui",
+    },
+    leftOut: {
+      en: "Rows left out: {{rows}}",
+      es: "Filas que quedan fuera: {{rows}}",
+      pt: "Linhas que ficam de fora: {{rows}}",
+    },
+    sheet: {
+      en: 'Import the sheet "{{name}}"',
+      es: 'Importar la hoja "{{name}}"',
+      pt: 'Importar a planilha "{{name}}"',
+    },
     another: { en: "Import another file", es: "Importar otro archivo", pt: "Importar outro arquivo" },
   },
 } satisfies Messages;

@@ -60,16 +60,6 @@ export const importerDoubts = {
       es: "No se encontró la columna del capital prestado.",
       pt: "Não foi encontrada a coluna do valor emprestado.",
     },
-    interest: {
-      en: "No column was found for the interest: a rate, a total to repay or an instalment amount.",
-      es: "No se encontró una columna para el interés: una tasa, un total a pagar o el valor de la cuota.",
-      pt: "Não foi encontrada uma coluna para os juros: uma taxa, um total a pagar ou o valor da parcela.",
-    },
-    count: {
-      en: "No column was found for the number of instalments.",
-      es: "No se encontró la columna del número de cuotas.",
-      pt: "Não foi encontrada a coluna do número de parcelas.",
-    },
     startDate: {
       en: "No column was found for the start date.",
       es: "No se encontró la columna de la fecha de inicio.",
@@ -77,6 +67,26 @@ export const importerDoubts = {
     },
   },
   question: {
+    count: {
+      en: "No column gives the number of instalments. Match it below, or type the number that every loan has.",
+      es: "Ninguna columna da el número de cuotas. Asígnala abajo o escribe cuántas tienen todos los préstamos.",
+      pt: "Nenhuma coluna traz o número de parcelas. Indique-a abaixo ou digite quantas todos os empréstimos têm.",
+    },
+    rate: {
+      en: "No column gives a rate, a total to repay or an instalment. Match one below, or type the rate that every loan has.",
+      es: "Ninguna columna da la tasa, el total a pagar o la cuota. Asigna una abajo o escribe la tasa de todos los préstamos.",
+      pt: "Nenhuma coluna traz a taxa, o total a pagar ou a parcela. Indique uma abaixo ou digite a taxa de todos os empréstimos.",
+    },
+    termUnit: {
+      en: "What does a term of {{example}} count (row {{row}})?",
+      es: "¿En qué se mide un plazo de {{example}} (fila {{row}})?",
+      pt: "Em que se mede um prazo de {{example}} (linha {{row}})?",
+    },
+    markedRepaid: {
+      en: 'Row {{row}} is marked "{{example}}", but no figure shows it paid in full. Are such loans paid off?',
+      es: 'La fila {{row}} dice "{{example}}", pero ninguna cifra muestra el pago total. ¿Los préstamos así ya están saldados?',
+      pt: 'A linha {{row}} diz "{{example}}", mas nenhum valor mostra o pagamento total. Empréstimos assim já estão quitados?',
+    },
     dateOrder: {
       en: "Which comes first in a date like {{example}} (row {{row}})?",
       es: "¿Qué va primero en una fecha como {{example}} (fila {{row}})?",
@@ -131,6 +141,12 @@ export const importerDoubts = {
     loan: { en: "The whole loan", es: "Todo el préstamo", pt: "Todo o empréstimo" },
     everything: { en: "Principal and interest", es: "Capital e intereses", pt: "Capital e juros" },
     principal: { en: "Principal only", es: "Solo capital", pt: "Só capital" },
+    instalments: { en: "Instalments", es: "Cuotas", pt: "Parcelas" },
+    days: { en: "Days", es: "Días", pt: "Dias" },
+    weeks: { en: "Weeks", es: "Semanas", pt: "Semanas" },
+    months: { en: "Months", es: "Meses", pt: "Meses" },
+    repaid: { en: "Yes, nothing is owed", es: "Sí, no deben nada", pt: "Sim, não devem nada" },
+    stillOwed: { en: "No, go by the figures", es: "No, usar las cifras", pt: "Não, usar os valores" },
     nothingPaid: { en: "Nothing is paid yet", es: "Aún no hay nada pagado", pt: "Nada foi pago ainda" },
   },
   cause: {
@@ -170,6 +186,11 @@ export const importerDoubts = {
       en: '"{{value}}" is not a number of instalments, up to {{instalments}}.',
       es: '"{{value}}" no es un número de cuotas, hasta {{instalments}}.',
       pt: '"{{value}}" não é um número de parcelas, até {{instalments}}.',
+    },
+    unevenTerm: {
+      en: 'A term of "{{value}}" does not say how many instalments there are at this frequency. Write their number, such as "12 instalments".',
+      es: 'Un plazo de "{{value}}" no dice cuántas cuotas hay con esta frecuencia. Escribe cuántas son, por ejemplo "12 cuotas".',
+      pt: 'Um prazo de "{{value}}" não diz quantas parcelas há nesta frequência. Escreva quantas são, por exemplo "12 parcelas".',
     },
     notDate: {
       en: '"{{value}}" is not a date with day, month and year.',
