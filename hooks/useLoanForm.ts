@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { loanDrafts } from "@/lib/loans/drafts";
-import { LAST_TERMS, type FormErrors, type LoanFormValues } from "@/lib/loans/formValues";
-import { NEXT_LOAN, startingValues, type Purpose } from "@/lib/loans/purpose";
+import { LAST_TERMS, withConsequences, type FormErrors, type LoanFormValues } from "@/lib/loans/formValues";
+import { startingValues, valuesForAnother, type Purpose } from "@/lib/loans/purpose";
 import { readLoanForm, type ProposedLoan } from "@/lib/loans/readForm";
 import { toast } from "@/lib/overlays";
 import { useBook } from "./useBook";
@@ -12,6 +12,7 @@ import { useBookStore } from "./useBookStore";
 import { useFormat } from "./useFormat";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useSave } from "./useSave";
+import { useToday } from "./useToday";
 
 type Name = keyof LoanFormValues;
 
@@ -37,10 +38,11 @@ export interface LoanForm {
 export function useLoanForm(purpose: Purpose): LoanForm {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const store = useBookStore();
   const { me, calendar } = useBook(({ me, calendar }) => ({ me, calendar }));
   const { save, error } = useSave();
-  const [defaultValues] = useState(() => startingValues(purpose, store.book(), store.today(), format));
+  const [defaultValues] = useState(() => startingValues(purpose, store.book(), today, format));
   const { control, formState, reset, setFocus, setValue } = useForm<LoanFormValues>({ defaultValues });
   const values = useWatch({ control }) as LoanFormValues;
   const allowLeaving = useLeaveGuard(formState.isDirty && purpose.kind !== "simulate");
@@ -48,21 +50,26 @@ export function useLoanForm(purpose: Purpose): LoanForm {
   const [attempt, setAttempt] = useState(() => ({ newId: store.newId(), tried: false, savedCount: 0 }));
 
   const { proposed, errors } = useMemo(
-    () => readLoanForm(values, { purpose, me, calendar, t, format }),
-    [values, purpose, me, calendar, t, format],
+    () => readLoanForm(values, { purpose, me, calendar, today, t, format }),
+    [values, purpose, me, calendar, today, t, format],
   );
   const wrong = Object.keys(errors) as Name[];
   const shown: FormErrors = {};
   for (const name of wrong) if (attempt.tried || String(values[name]) !== "") shown[name] = errors[name];
 
-  function set(changes: Partial<LoanFormValues>): void {
-    for (const [name, value] of Object.entries(changes)) setValue(name as Name, value, { shouldDirty: true });
-  }
+  const set = useCallback<LoanForm["set"]>(
+    (changes) => {
+      for (const [name, value] of Object.entries(withConsequences(changes))) {
+        setValue(name as Name, value, { shouldDirty: true });
+      }
+    },
+    [setValue],
+  );
 
   function startAnother(): void {
     const name = store.book().clients.get(values.clientId)?.name ?? values.clientName;
     toast(t("loanForm.savedFor", { name }));
-    reset({ ...values, ...NEXT_LOAN }, { keepFieldsRef: true });
+    reset(valuesForAnother(values), { keepFieldsRef: true });
     setAttempt({ newId: store.newId(), tried: false, savedCount: attempt.savedCount + 1 });
   }
 

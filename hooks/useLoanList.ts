@@ -16,7 +16,7 @@ export function useLoanList(tab: LoanTab, search: string, { areaId, collectorId 
   const today = useToday();
   const query = search.trim();
   const { loans, clients, members } = useBookInView(({ loans, clients, members }) => ({ loans, clients, members }));
-  const wantsClosed = tab === "paid" || tab === "cancelled";
+  const wantsClosed = tab !== "open" && tab !== "overdue";
   const { data, error, isLoading, refetch } = useBookQuery(["allLoans"], (store) => store.allLoans(), {
     enabled: wantsClosed,
   });

@@ -1,11 +1,11 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { unreadableAmount } from "@/lib/i18n/unreadableAmount";
 import { isTyped, proposalOf, type PayChoice, type Proposal } from "@/lib/pay/choice";
 import { refusalText } from "@/lib/pay/wording";
 import type { Picture } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
-import { previewPayment, replayFile, type PaymentEffect } from "@/shared/digest";
-import { presentDayOf } from "@/shared/digest/file";
+import { presentDayOf, previewPayment, stateBeforePayment, type PaymentEffect } from "@/shared/digest";
 import type { LoanState } from "@/shared/lending";
 import type { Day, Id } from "@/shared/primitives";
 import type { LoanFile, Tender } from "@/shared/records";
@@ -42,8 +42,6 @@ export interface QuickPay {
   submit(): { draft: Draft; pictures?: Record<Id, Picture> } | undefined;
 }
 
-const EXAMPLE_CENTS = 125_075;
-
 export function useQuickPay(file: LoanFile): QuickPay {
   const { t } = useTranslation();
   const store = useBookStore();
@@ -56,7 +54,8 @@ export function useQuickPay(file: LoanFile): QuickPay {
   const [form, setForm] = useState<PayForm>({
     amountText: "",
     surplus: "principal",
-    allocation: "both",
+    // In proportion, nearly all of a payment would go to an interest-only loan's principal once that is due.
+    allocation: loan.terms.method === "interest_only" ? "interest_first" : "both",
     tender: "cash",
     collectorId: store.book().me.id,
     signing: false,
@@ -67,7 +66,7 @@ export function useQuickPay(file: LoanFile): QuickPay {
   const presentDay = presentDayOf(file, today < loan.terms.startDate ? loan.terms.startDate : today);
   const paidOn = form.earlierDay ?? presentDay;
   const typedAmount = format.readAmount(form.amountText);
-  const state = useMemo(() => replayFile(file, paidOn), [file, paidOn]);
+  const state = useMemo(() => stateBeforePayment(file, paidOn), [file, paidOn]);
   const choice = useMemo(
     () => ({ offer, typedAmount, surplus, allocation }),
     [offer, typedAmount, surplus, allocation],
@@ -85,9 +84,7 @@ export function useQuickPay(file: LoanFile): QuickPay {
   function refusal(): string | undefined {
     if (!proposal || !preview?.refusal || (preview.refusal === "nothing" && !tried)) return undefined;
     const unreadable = isTyped(offer) && form.amountText !== "" && typedAmount === undefined;
-    return unreadable
-      ? t("invalid.amount", { example: format.amount(EXAMPLE_CENTS) })
-      : refusalText(preview, proposal.allocation, t, format);
+    return unreadable ? unreadableAmount(t, format) : refusalText(preview, proposal.allocation, t, format);
   }
 
   function submit(): ReturnType<QuickPay["submit"]> {

@@ -1,13 +1,13 @@
-import { useDeferredValue, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button, ErrorNotice, FormField, Notice, PhoneField, Screen } from "@/components/ui";
-import { useBook } from "@/hooks/useBook";
+import { Button, ErrorNotice, FormField, PhoneField, Screen } from "@/components/ui";
 import { useClientForm } from "@/hooks/useClientForm";
-import { findRepeats } from "@/lib/search";
+import type { Repeats } from "@/lib/search";
 import type { Id } from "@/shared/primitives";
 import type { Client, ClientDetails } from "@/shared/records";
 import { AssignmentFields } from "./AssignmentFields";
+import { RepeatWarning } from "./RepeatWarning";
 
 interface ClientFormProps {
   /** Absent for a new one. */
@@ -49,9 +49,9 @@ export function ClientForm({ client, suggestedAreaId }: ClientFormProps): ReactE
         autoCorrect={false}
         optional
       />
-      <RepeatWarning control={control} field="idNumber" clientId={clientId} />
+      <RepeatOfField control={control} field="idNumber" clientId={clientId} />
       <FormField control={control} name="phone" input={PhoneField} label={t("terms.phone")} optional />
-      <RepeatWarning control={control} field="phone" clientId={clientId} />
+      <RepeatOfField control={control} field="phone" clientId={clientId} />
       <FormField control={control} name="addressText" label={t("clients.address")} autoComplete="off" optional />
       <AssignmentFields control={control} />
       <FormField control={control} name="notes" label={t("terms.notes")} multiline optional />
@@ -59,22 +59,12 @@ export function ClientForm({ client, suggestedAreaId }: ClientFormProps): ReactE
   );
 }
 
-interface RepeatWarningProps {
+interface RepeatOfFieldProps {
   control: Control<ClientDetails>;
-  field: "idNumber" | "phone";
+  field: keyof Repeats;
   clientId: Id;
 }
 
-function RepeatWarning({ control, field, clientId }: RepeatWarningProps): ReactElement | null {
-  const { t } = useTranslation();
-  const clients = useBook((book) => book.clients);
-  const entered = useDeferredValue(useWatch({ control, name: field }));
-  const name = useMemo(
-    () => findRepeats(clients.values(), { id: clientId, [field]: entered })[field]?.name,
-    [clients, clientId, field, entered],
-  );
-
-  if (!name) return null;
-  const message = field === "phone" ? t("clients.form.samePhone", { name }) : t("clients.form.sameId", { name });
-  return <Notice tone="warning" message={message} />;
+function RepeatOfField({ control, ...warning }: RepeatOfFieldProps): ReactElement {
+  return <RepeatWarning {...warning} typed={useWatch({ control, name: warning.field })} />;
 }

@@ -56,7 +56,7 @@ export function ClientScreen(): ReactElement {
         <Columns>
           <>
             <ClientLoans clientId={id} loans={history.loans} onPay={setPayingLoanId} />
-            {history.loans.length > 0 && <PaymentHistory payments={history.payments} />}
+            {history.loans.length > 0 && <PaymentHistory payments={history.payments} loans={history.loans} />}
           </>
           <>
             <PayingHabitCard habit={history.habit} />

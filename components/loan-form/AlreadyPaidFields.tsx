@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Chips, FormField, InsetAmounts, MoneyField } from "@/components/ui";
+import { FormField, InsetAmounts, MoneyField } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { LoanForm } from "@/hooks/useLoanForm";
 import { useToday } from "@/hooks/useToday";
-import { PAID_AS } from "@/lib/loans/formValues";
 import { stateOnceSaved } from "@/lib/loans/readForm";
+import { ChoiceField } from "./ChoiceField";
 
 /** What a loan from a notebook has had paid, and the figures to check against its page. */
 export function AlreadyPaidFields({ form }: { form: LoanForm }): ReactElement {
@@ -15,11 +15,7 @@ export function AlreadyPaidFields({ form }: { form: LoanForm }): ReactElement {
   const state = form.proposed && stateOnceSaved(form.proposed, today);
   return (
     <>
-      <Chips
-        {...form.choice("paidAs")}
-        label={t("loanForm.paid.by")}
-        options={PAID_AS.map((value) => ({ value, label: t(`loanForm.paid.as.${value}`) }))}
-      />
+      <ChoiceField name="paidAs" value={form.values.paidAs} set={form.set} label={t("loanForm.paid.by")} />
       {form.values.paidAs === "paidCount" && (
         <FormField
           {...form.text("paidCount")}

@@ -1,6 +1,17 @@
 import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, Column, ErrorNotice, FormField, IconButton, ListRow, PhoneField, Select } from "@/components/ui";
+import { RepeatWarning } from "@/components/clients/RepeatWarning";
+import {
+  Avatar,
+  Column,
+  ErrorNotice,
+  FoldOut,
+  FormField,
+  IconButton,
+  ListRow,
+  PhoneField,
+  Select,
+} from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import type { LoanForm } from "@/hooks/useLoanForm";
 import { searchClients } from "@/lib/search";
@@ -59,7 +70,20 @@ function NewClientFields({ form }: { form: LoanForm }): ReactElement {
     <>
       <ErrorNotice message={form.errors.clientId} />
       <FormField {...form.text("phone")} input={PhoneField} label={t("terms.phone")} optional />
+      <RepeatWarning field="phone" typed={form.values.phone} />
       {areas.length > 0 && <Select {...form.choice("areaId")} label={t("terms.area")} options={options} />}
+      <FoldOut title={t("loanForm.client.more")} forceOpen={Boolean(form.errors.idNumber ?? form.errors.addressText)}>
+        <FormField
+          {...form.text("idNumber")}
+          label={t("clients.idNumber")}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          optional
+        />
+        <RepeatWarning field="idNumber" typed={form.values.idNumber} />
+        <FormField {...form.text("addressText")} label={t("clients.address")} autoComplete="off" optional />
+      </FoldOut>
     </>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Chips, DateField, FormField, SwitchRow } from "@/components/ui";
+import { DateField, FormField, SwitchRow } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import type { LoanForm } from "@/hooks/useLoanForm";
 import { useToday } from "@/hooks/useToday";
-import { FREQUENCIES } from "@/shared/lending";
 import { can } from "@/shared/permissions";
 import type { Day } from "@/shared/primitives";
 import { AlreadyPaidFields } from "./AlreadyPaidFields";
+import { ChoiceField } from "./ChoiceField";
 import { CustomDates } from "./CustomDates";
 
 export function InstalmentFields({ form }: { form: LoanForm }): ReactElement {
@@ -25,21 +25,19 @@ export function InstalmentFields({ form }: { form: LoanForm }): ReactElement {
 
   return (
     <>
-      <Chips
-        {...form.choice("frequency")}
-        label={t("loans.facts.frequency")}
-        options={FREQUENCIES.map((value) => ({ value, label: t(`loans.frequency.${value}`) }))}
-      />
+      <ChoiceField name="frequency" value={values.frequency} set={form.set} label={t("loans.facts.frequency")} />
       {values.frequency !== "custom" && (
         <FormField {...form.text("count")} label={t("loans.facts.count")} inputMode="numeric" autoComplete="off" />
       )}
       <DateField
         label={t("loans.facts.startDate")}
-        value={values.startDate}
+        hint={mayBringIn && !startsInPast ? t("loanForm.startHint") : undefined}
+        error={form.errors.startDate}
+        value={values.startDate || undefined}
         onChange={changeStart}
         min={manages || purpose.kind === "simulate" ? undefined : today}
       />
-      {values.frequency === "custom" && <CustomDates form={form} />}
+      {values.frequency === "custom" && values.startDate !== "" && <CustomDates form={form} />}
       <SwitchRow
         {...form.choice("skipHolidays")}
         label={t("loans.facts.skipHolidays")}

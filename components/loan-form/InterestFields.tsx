@@ -1,36 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Chips, FormField, MoneyField } from "@/components/ui";
+import { FormField, MoneyField } from "@/components/ui";
 import type { LoanForm } from "@/hooks/useLoanForm";
-import { QUOTES } from "@/lib/loans/formValues";
-import { METHODS } from "@/shared/lending";
-import { PercentField, RatePeriodChips } from "./RateFields";
+import { ChoiceField } from "./ChoiceField";
+import { PercentField } from "./PercentField";
 
-export function InterestFields({ form }: { form: LoanForm }): ReactElement {
+export function InterestFields({ form: { values, set, text } }: { form: LoanForm }): ReactElement {
   const { t } = useTranslation();
-  const { quote, method } = form.values;
+  const { quote, ratePeriod, method } = values;
   return (
     <>
-      <Chips
-        label={t("loanForm.quoteLabel")}
-        options={QUOTES.map((value) => ({ value, label: t(`loanForm.quote.${value}`) }))}
-        value={quote}
-        onChange={(chosen) => form.set({ quote: chosen, fixedTotal: chosen !== "rate" })}
-      />
+      <ChoiceField name="quote" value={quote} set={set} label={t("loanForm.quoteLabel")} />
       <FormField
         key={quote}
-        {...form.text(quote)}
+        {...text(quote)}
         input={quote === "rate" || quote === "pctOfWhole" ? PercentField : MoneyField}
         label={quote === "rate" ? t("loans.facts.rate") : t(`loanForm.${quote}`)}
       />
       {quote === "rate" && (
         <>
-          <RatePeriodChips {...form.choice("ratePeriod")} label={t("loanForm.ratePeriod")} />
-          <Chips
-            {...form.choice("method")}
+          <ChoiceField name="ratePeriod" value={ratePeriod} set={set} label={t("loanForm.ratePeriod")} hideLabel />
+          <ChoiceField
+            name="method"
+            value={method}
+            set={set}
             label={t("loans.facts.method")}
             hint={t(`loanForm.methodHint.${method}`)}
-            options={METHODS.map((value) => ({ value, label: t(`loans.method.${value}`) }))}
           />
         </>
       )}

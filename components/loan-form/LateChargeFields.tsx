@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Chips, FormField, MoneyField } from "@/components/ui";
+import { FormField, MoneyField } from "@/components/ui";
 import type { LoanForm } from "@/hooks/useLoanForm";
-import { FEE_KINDS } from "@/lib/loans/formValues";
-import { PercentField, RatePeriodChips } from "./RateFields";
+import { ChoiceField } from "./ChoiceField";
+import { PercentField } from "./PercentField";
 
 export function LateChargeFields({ form }: { form: LoanForm }): ReactElement {
   const { t } = useTranslation();
-  const { feeKind, lateRate } = form.values;
+  const { feeKind, lateRate, lateRatePeriod } = form.values;
   return (
     <>
       <FormField
@@ -16,11 +16,11 @@ export function LateChargeFields({ form }: { form: LoanForm }): ReactElement {
         inputMode="numeric"
         autoComplete="off"
       />
-      <Chips
-        label={t("loans.facts.lateFee")}
-        options={FEE_KINDS.map((value) => ({ value, label: t(`loanForm.late.fee.${value}`) }))}
+      <ChoiceField
+        name="feeKind"
         value={feeKind}
-        onChange={(kind) => kind !== feeKind && form.set({ feeKind: kind, fee: "" })}
+        set={form.set}
+        label={t("loans.facts.lateFee")}
         error={form.errors.feeKind}
       />
       {feeKind !== "none" && (
@@ -31,7 +31,15 @@ export function LateChargeFields({ form }: { form: LoanForm }): ReactElement {
         />
       )}
       <FormField {...form.text("lateRate")} label={t("loans.facts.lateInterest")} input={PercentField} optional />
-      {lateRate !== "" && <RatePeriodChips {...form.choice("lateRatePeriod")} label={t("loanForm.late.period")} />}
+      {lateRate !== "" && (
+        <ChoiceField
+          name="lateRatePeriod"
+          value={lateRatePeriod}
+          set={form.set}
+          hideLabel
+          label={t("loanForm.late.period")}
+        />
+      )}
     </>
   );
 }

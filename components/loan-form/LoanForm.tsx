@@ -51,6 +51,9 @@ export function LoanForm({ purpose, onLend }: LoanFormProps): ReactElement {
           {purpose.kind === "renew" && (
             <Notice icon="refresh" message={t("loanForm.renewal.owed", { amount: format.money(purpose.balance) })} />
           )}
+          {purpose.kind === "create" && purpose.fromNotebook && form.savedCount === 0 && (
+            <Notice icon="book-outline" message={t("loanForm.notebookHint")} />
+          )}
           <Card>
             <Column gap={space.lg}>
               {!simulates && <ClientPicker form={form} />}

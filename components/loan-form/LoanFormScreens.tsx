@@ -23,10 +23,15 @@ function FormOnLoan({ kind, file, state }: { kind: "edit" | "renew"; file: LoanF
 }
 
 export function NewLoanScreen(): ReactElement {
-  const { clientId, renews } = useLocalSearchParams<{ clientId?: string; renews?: string }>();
-  const lends = useBook((book) => can(book.me, "lend"));
+  const { clientId, renews, underWay } = useLocalSearchParams<{
+    clientId?: string;
+    renews?: string;
+    underWay?: string;
+  }>();
+  const me = useBook((book) => book.me);
   if (renews) return <WithLoan id={renews}>{(loan) => <FormOnLoan kind="renew" {...loan} />}</WithLoan>;
-  return lends ? <LoanForm purpose={{ kind: "create", clientId }} /> : <Redirect href="/simulator" />;
+  if (!can(me, "lend")) return <Redirect href="/simulator" />;
+  return <LoanForm purpose={{ kind: "create", clientId, fromNotebook: Boolean(underWay) && can(me, "manage") }} />;
 }
 
 export function EditLoanScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { HandsFields } from "@/components/loans/HandsFields";
 import { Chips, DateField, FoldOut, SwitchRow } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { LoanForm } from "@/hooks/useLoanForm";
-import { isInterestOnly } from "@/lib/loans/readTerms";
+import { isInterestOnly, mayRound } from "@/lib/loans/readTerms";
 import { LateChargeFields } from "./LateChargeFields";
 
 const CASH_UNITS = [0, 1, 5, 10, 50, 100, 500, 1000].map((units) => units * 100);
@@ -20,7 +20,7 @@ export function RareOptions({ form }: { form: LoanForm }): ReactElement {
   const inUse = [
     values.firstDueDate && `${t("loans.facts.firstDueDate")} ${format.day(values.firstDueDate)}`,
     hasTotal && values.fixedTotal && t("loans.facts.fixedTotal"),
-    hasTotal && values.cashUnit && `${t("loans.facts.cashUnit")} ${format.money(values.cashUnit)}`,
+    mayRound(values) && values.cashUnit && `${t("loans.facts.cashUnit")} ${format.money(values.cashUnit)}`,
     values.chargesLate && t("documents.charges"),
     handsOver && values.tender === "transfer" && t("documents.tender.transfer"),
   ];
@@ -42,24 +42,24 @@ export function RareOptions({ form }: { form: LoanForm }): ReactElement {
           onClear={() => form.set({ firstDueDate: "" })}
         />
       )}
+      {mayRound(values) && (
+        <Chips
+          {...form.choice("cashUnit")}
+          label={t("loans.facts.cashUnit")}
+          hint={t("loanForm.cashUnitHint")}
+          error={errors.cashUnit}
+          options={[...new Set([...CASH_UNITS, values.cashUnit])].map((value) => ({
+            value,
+            label: value ? format.number(value / 100) : t("loanForm.noRounding"),
+          }))}
+        />
+      )}
       {hasTotal && (
-        <>
-          <Chips
-            {...form.choice("cashUnit")}
-            label={t("loans.facts.cashUnit")}
-            hint={t("loanForm.cashUnitHint")}
-            error={errors.cashUnit}
-            options={CASH_UNITS.map((value) => ({
-              value,
-              label: value ? format.number(value / 100) : t("loanForm.noRounding"),
-            }))}
-          />
-          <SwitchRow
-            {...form.choice("fixedTotal")}
-            label={t("loans.facts.fixedTotal")}
-            hint={t("loanForm.fixedTotalHint")}
-          />
-        </>
+        <SwitchRow
+          {...form.choice("fixedTotal")}
+          label={t("loans.facts.fixedTotal")}
+          hint={t("loanForm.fixedTotalHint")}
+        />
       )}
       <SwitchRow {...form.choice("chargesLate")} label={t("documents.charges")} hint={t("loanForm.late.hint")} />
       {values.chargesLate && <LateChargeFields form={form} />}

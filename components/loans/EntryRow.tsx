@@ -9,13 +9,12 @@ interface EntryRowProps {
   entry: MoneyEntry;
   title: string;
   lines: (string | undefined)[];
-  value?: string;
   action?: ReactNode;
   children?: ReactNode;
 }
 
 /** One entry of a loan with what has become of it. It opens the client's copy, where there is one. */
-export function EntryRow({ entry, title, lines, value, action, children }: EntryRowProps): ReactElement {
+export function EntryRow({ entry, title, lines, action, children }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const hasSlip = "amount" in entry && entry.kind !== "opening";
   return (
@@ -23,7 +22,6 @@ export function EntryRow({ entry, title, lines, value, action, children }: Entry
       <ListRow
         title={title}
         subtitle={lines.filter(Boolean).join("\n")}
-        value={value}
         trailing={action}
         onPress={hasSlip ? () => router.push(`/receipts/${entry.loanId}/${entry.id}`) : undefined}
       />

@@ -48,15 +48,17 @@ export const LoanCard = memo(function LoanCard({ summary, showClient, onPay }: L
 
   return (
     <Card white edge={status.tone} onPress={() => router.push(`/loans/${summary.id}`)} actions={pay}>
-      <Row wrap align="flex-start">
-        <Column gap={2} style={styles.names}>
-          <Text variant="title">{name ?? lent.amount}</Text>
-          <Text variant="small">{name ? t("loans.card.lentOn", lent) : lent.day}</Text>
-        </Column>
-        <Pill {...status} />
-      </Row>
+      <Column gap={2}>
+        <Row wrap align="flex-start">
+          <Text variant="title" style={styles.name}>
+            {name ?? lent.amount}
+          </Text>
+          <Pill {...status} />
+        </Row>
+        <Text variant="small">{name ? t("loans.card.lentOn", lent) : lent.day}</Text>
+      </Column>
       {!summary.closed && <InsetAmounts amounts={owedAmounts(standing, t, format)} />}
-      <LoanProgress summary={summary} standing={standing} />
+      <LoanProgress frequency={summary.frequency} closedBy={summary.closedBy} standing={standing} />
       {standing.credit > 0 && (
         <Pill tone="warning" label={t("loans.card.credit", { amount: format.money(standing.credit) })} />
       )}
@@ -66,5 +68,5 @@ export const LoanCard = memo(function LoanCard({ summary, showClient, onPay }: L
 });
 
 const styles = StyleSheet.create({
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -12,6 +12,7 @@ export function LoanNotices({ file, state, onRefund }: ReplayedLoan & { onRefund
   const standing = file.entries.filter((entry) => !entry.voidedAt);
   const renewal = standing.find((entry): entry is Settlement => entry.kind === "renewal");
   const cancellation = standing.find((entry): entry is Cancellation => entry.kind === "cancellation");
+  const writeOffs = standing.filter((entry): entry is Settlement => entry.kind === "writeOff");
   const { renews } = file.loan;
 
   return (
@@ -32,6 +33,13 @@ export function LoanNotices({ file, state, onRefund }: ReplayedLoan & { onRefund
           message={t("loans.detail.cancelled", { day: format.day(cancellation.paidOn), reason: cancellation.reason })}
         />
       )}
+      {writeOffs.map(({ id, amount, paidOn, reason }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          message={t("loans.detail.writtenOff", { amount: format.money(amount), day: format.day(paidOn), reason })}
+        />
+      ))}
       {renewal && (
         <Notice
           message={t("loans.detail.renewed", { day: format.day(renewal.paidOn) })}

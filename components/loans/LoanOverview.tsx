@@ -1,14 +1,13 @@
 import { router } from "expo-router";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PendingMark } from "@/components/clients/PendingMark";
 import { StatementButton } from "@/components/reports/StatementButton";
 import { Button, Row, TopCard } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
-import { useToday } from "@/hooks/useToday";
-import { standingOf, summaryOf } from "@/shared/digest";
-import { sumOf } from "@/shared/lending";
+import { paidSoFar } from "@/lib/loans/paidSoFar";
+import { openCount } from "@/shared/lending";
 import { owedAmounts } from "./LoanCard";
 import { LoanProgress } from "./LoanProgress";
 import { statusPill } from "./statusPill";
@@ -17,13 +16,11 @@ import type { ReplayedLoan } from "./WithLoan";
 export function LoanOverview({ file, state }: ReplayedLoan): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const { id, clientId, terms } = file.loan;
   const client = useBook((book) => book.clients.get(clientId));
-  const summary = useMemo(() => summaryOf(file), [file]);
-  const paid = sumOf(
-    state.movements.map(({ event }) => (event.kind === "payment" || event.kind === "opening" ? event.amount : 0)),
-  );
+  const paid = paidSoFar(file);
+  const count = state.instalments.length;
+  const standing = { ...state, count, paidCount: count - openCount(state) };
 
   return (
     <TopCard
@@ -35,7 +32,7 @@ export function LoanOverview({ file, state }: ReplayedLoan): ReactElement {
         { label: t("loans.detail.paidSoFar"), value: format.money(paid), tone: paid > 0 ? "success" : "ink" },
       ]}
     >
-      <LoanProgress summary={summary} standing={standingOf(summary, today)} />
+      <LoanProgress frequency={terms.frequency} closedBy={state.closed?.by} standing={standing} />
       <PendingMark id={id} />
       <Row wrap align="flex-start">
         {client && (

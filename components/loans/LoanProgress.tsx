@@ -4,21 +4,21 @@ import { Column, ProgressBar, Row, Text } from "@/components/ui";
 import { statusTones } from "@/constants/theme";
 import type { LoanStanding, LoanSummary } from "@/shared/digest";
 
-interface LoanProgressProps {
-  summary: LoanSummary;
-  standing: LoanStanding;
+interface LoanProgressProps extends Pick<LoanSummary, "frequency" | "closedBy"> {
+  standing: Pick<LoanStanding, "status" | "progress" | "paidCount" | "count">;
 }
 
-export function LoanProgress({ summary, standing }: LoanProgressProps): ReactElement | null {
+/** A loan that ended unpaid owes nothing either, but a full bar would say that it was paid. */
+export function LoanProgress({ frequency, closedBy, standing }: LoanProgressProps): ReactElement | null {
   const { t } = useTranslation();
-  if (summary.closedBy === "cancellation" || summary.closedBy === "writeOff") return null;
+  if (closedBy === "cancellation" || closedBy === "writeOff" || closedBy === "renewal") return null;
   const label = t("loans.card.progress", { paid: standing.paidCount, total: standing.count });
   return (
     <Column gap={6}>
       <ProgressBar value={standing.progress} label={label} tone={statusTones[standing.status]} />
       <Row between wrap>
         <Text variant="small">{label}</Text>
-        <Text variant="small">{t(`loans.frequency.${summary.frequency}`)}</Text>
+        <Text variant="small">{t(`loans.frequency.${frequency}`)}</Text>
       </Row>
     </Column>
   );

@@ -22,7 +22,7 @@ export function LoanRecords({ file, state }: ReplayedLoan): ReactElement {
   return (
     <>
       <Tabs options={options} value={tab} onChange={setTab} />
-      {shown === "schedule" && <LoanSchedule instalments={state.instalments} />}
+      {shown === "schedule" && <LoanSchedule state={state} />}
       {shown === "payments" && <LoanEntries file={file} state={state} />}
       {shown === "history" && <AuditTrail loanId={file.loan.id} />}
     </>

@@ -12,16 +12,15 @@ interface PaymentRowProps {
   payment: Payment;
   /** Where the replay put the money. A voided payment has none. */
   split?: Pick<Movement, "toPrincipal" | "toInterest" | "toCharges" | "toCredit">;
-  /** Goes before the amount, as a client's name does in a list of several clients. */
-  title?: string;
+  /** Which loan it went to, in a list of several. */
+  loanName?: string;
   action?: ReactNode;
 }
 
-export function PaymentRow({ payment, split, title, action }: PaymentRowProps): ReactElement {
+export function PaymentRow({ payment, split, loanName, action }: PaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const collector = useBook((book) => book.members.find((member) => member.id === payment.collectorId)?.name);
-  const amount = format.money(payment.amount);
   const transfer = payment.tender === "transfer" && t("documents.tender.transfer");
   const facts = [format.day(payment.paidOn), receiptNumberOf(payment), collector, transfer];
   const parts = [
@@ -34,9 +33,8 @@ export function PaymentRow({ payment, split, title, action }: PaymentRowProps): 
   return (
     <EntryRow
       entry={payment}
-      title={title ?? amount}
-      value={title && amount}
-      lines={[facts, parts].map((line) => line.filter(Boolean).join(" · "))}
+      title={format.money(payment.amount)}
+      lines={[facts, parts, [loanName]].map((line) => line.filter(Boolean).join(" · "))}
       action={action}
     >
       {awaitsOwner(payment) && <Pill tone="warning" icon="flag-outline" label={t("loans.payment.awaitingOwner")} />}

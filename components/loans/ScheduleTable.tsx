@@ -2,20 +2,23 @@ import { startTransition, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Table, Text, type TableColumn } from "@/components/ui";
-import { statusTones } from "@/constants/theme";
+import { statusTones, type Tone } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useWide } from "@/hooks/useWide";
-import { unpaidOf, type Instalment, type ScheduledInstalment } from "@/shared/lending";
+import { fateText, type Fate, type ScheduleLine } from "@/lib/loans/schedule";
+import { unpaidOf, type ScheduledInstalment } from "@/shared/lending";
 
-type Line = ScheduledInstalment | Instalment;
+type Line = ScheduledInstalment | ScheduleLine;
 
+const TONES: Record<Fate, Tone> = { ...statusTones, dueToday: "info", renewed: "info", writtenOff: "warning" };
 const DATE_WIDTH = 96;
 const STACKED_WIDTH = 150;
-const FIRST_ROWS = 12;
+/** On a phone the table starts below the first screenful. */
+const FIRST_ROWS = { wide: 12, narrow: 4 };
 const PAUSE_MS = 400;
 
-/** A screenful comes at once and the rest after a pause, so that neither typing nor opening waits for a long table. */
-function useRowsInSteps(lines: readonly Line[]): readonly Line[] {
+/** What is in sight comes at once and the rest after a pause, so that neither typing nor opening waits for a long table. */
+function useRowsInSteps(lines: readonly Line[], atFirst: number): readonly Line[] {
   // A running loan's rows change by sync, which must not shorten the page under its reader.
   const version = "status" in lines[0] || lines;
   const [settled, setSettled] = useState<typeof version>();
@@ -23,7 +26,7 @@ function useRowsInSteps(lines: readonly Line[]): readonly Line[] {
     const timer = setTimeout(() => startTransition(() => setSettled(version)), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [version]);
-  return settled === version ? lines : lines.slice(0, FIRST_ROWS);
+  return settled === version ? lines : lines.slice(0, atFirst);
 }
 
 /** A new loan's schedule or, with each instalment's status under its date, a running loan's. */
@@ -31,7 +34,7 @@ export function ScheduleTable({ instalments }: { instalments: readonly Line[] })
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
-  const rows = useRowsInSteps(instalments);
+  const rows = useRowsInSteps(instalments, wide ? FIRST_ROWS.wide : FIRST_ROWS.narrow);
   const totalOf = (line: Line): string => format.amount(line.principalDue + line.interestDue);
 
   function dateCell(line: Line): ReactElement | string {
@@ -40,8 +43,8 @@ export function ScheduleTable({ instalments }: { instalments: readonly Line[] })
     return (
       <>
         <Text style={styles.main}>{format.day(line.dueDate)}</Text>
-        <Text variant="strong" tone={statusTones[line.status]} style={styles.under}>
-          {t(`instalmentStatus.${line.status}`)}
+        <Text variant="strong" tone={TONES[line.fate]} style={styles.under}>
+          {fateText(line, t)}
           {isPartPaid && `\n${t("loans.detail.left", { amount: format.amount(unpaidOf(line)) })}`}
         </Text>
       </>

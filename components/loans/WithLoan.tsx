@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState, ErrorState, LoadingState, Screen } from "@/components/ui";
+import { EmptyState, ErrorState, Screen } from "@/components/ui";
 import { useLoanFile } from "@/hooks/useLoanFile";
 import { useToday } from "@/hooks/useToday";
 import { errorText } from "@/lib/i18n/errorText";
@@ -20,13 +20,15 @@ interface WithLoanProps {
   children(loan: ReplayedLoan): ReactElement;
 }
 
-/** Reads and replays a loan for a screen, and is the screen until there is one to show. */
-export function WithLoan({ id, children }: WithLoanProps): ReactElement {
+/** Reads and replays a loan for a screen, and is the screen when there is none to show. */
+export function WithLoan({ id, children }: WithLoanProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   const { data: file, error, isLoading, refetch } = useLoanFile(id);
   const loan = useMemo(() => file && !file.loan.deletedAt && { file, state: replayToday(file, today) }, [file, today]);
   if (loan) return children(loan);
+  // The read is local and takes less time than drawing a spinner would.
+  if (isLoading) return null;
 
   const missing = (
     <EmptyState
@@ -38,7 +40,7 @@ export function WithLoan({ id, children }: WithLoanProps): ReactElement {
   );
   return (
     <Screen title={t("terms.loan")} back="/loans">
-      {isLoading ? <LoadingState /> : error ? <ErrorState message={errorText(error, t)} onRetry={refetch} /> : missing}
+      {error ? <ErrorState message={errorText(error, t)} onRetry={refetch} /> : missing}
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
+import { newestFirst } from "@/lib/loans/list";
+import { paidSoFar } from "@/lib/loans/paidSoFar";
 import { payingHabit, paymentsOf, promisesOf, replayFile, summaryOf } from "@/shared/digest";
 import type { LoanSummary, PayingHabit, PromiseToPay } from "@/shared/digest";
 import { visitsOf } from "@/shared/digest/promises";
-import type { Movement } from "@/shared/lending";
-import { compareEvents } from "@/shared/lending/run";
+import { compareEvents, sumOf, type Movement } from "@/shared/lending";
 import type { Cents, Day } from "@/shared/primitives";
 import type { LoanFile, Payment, Visit } from "@/shared/records";
 import { debtOf, type Debt } from "./debt";
@@ -28,8 +29,6 @@ export interface ClientHistory {
   habit: PayingHabit;
 }
 
-const newestFirst = (one: string, other: string): number => (one > other ? -1 : one < other ? 1 : 0);
-
 function paymentLines(file: LoanFile): PaymentLine[] {
   const splits = new Map(replayFile(file).payments.map((movement) => [movement.id, movement]));
   return paymentsOf(file).map((payment) => ({ payment, split: splits.get(payment.id) }));
@@ -38,15 +37,6 @@ function paymentLines(file: LoanFile): PaymentLine[] {
 function visitLines(file: LoanFile, today: Day): VisitLine[] {
   const promises = new Map(promisesOf(file, today).map((promise) => [promise.visit.id, promise]));
   return visitsOf(file).map((visit) => ({ visit, promise: promises.get(visit.id) }));
-}
-
-/** Counts what was paid before a loan came into Ronda, and not what was handed back. */
-function paidOn({ entries }: LoanFile): Cents {
-  return entries.reduce((sum, entry) => {
-    if (entry.voidedAt) return sum;
-    if (entry.kind === "refund") return sum - entry.amount;
-    return entry.kind === "payment" || entry.kind === "opening" ? sum + entry.amount : sum;
-  }, 0);
 }
 
 export function historyOf(clientFiles: readonly LoanFile[], today: Day): ClientHistory {
@@ -59,7 +49,7 @@ export function historyOf(clientFiles: readonly LoanFile[], today: Day): ClientH
       .flatMap((file) => visitLines(file, today))
       .sort((a, b) => newestFirst(a.visit.day + a.visit.at, b.visit.day + b.visit.at)),
     debt: debtOf(loans, today),
-    paid: files.reduce((sum, file) => sum + paidOn(file), 0),
+    paid: sumOf(files.map(paidSoFar)),
     habit: payingHabit(files, today),
   };
 }

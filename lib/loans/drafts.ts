@@ -1,8 +1,9 @@
+import { clientFormSchema } from "@/lib/clients/form";
 import { nextRouteOrder } from "@/lib/route";
 import type { BookStore } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
 import type { Id } from "@/shared/primitives";
-import type { LoanFormValues } from "./formValues";
+import { newClientOf, type LoanFormValues } from "./formValues";
 import { openingOf, type Purpose } from "./purpose";
 import type { ProposedLoan } from "./readForm";
 
@@ -34,11 +35,7 @@ export function loanDrafts(
     body: { ...scheduled, clientId, ...(values.underWay ? opening : { handedOver }) },
   };
   if (!values.isNewClient) return [loan];
-  const details = {
-    name: values.clientName.trim(),
-    phone: values.phone.trim() || undefined,
-    areaId: values.areaId || undefined,
-  };
+  const details = clientFormSchema.parse(newClientOf(values));
   return [
     { name: "client.create", body: { ...details, id: clientId, routeOrder: nextRouteOrder(clients.values()) } },
     loan,

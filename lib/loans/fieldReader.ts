@@ -1,4 +1,5 @@
 import type { Translate } from "@/lib/i18n";
+import { unreadableAmount } from "@/lib/i18n/unreadableAmount";
 import { LAST_DAY } from "@/shared/days";
 import type { Format } from "@/shared/format";
 import { MAX_INSTALMENTS, MAX_RATE_PCT, percentSchema, type TermsProblem } from "@/shared/lending";
@@ -12,6 +13,7 @@ export interface FieldReader {
   errors: FormErrors;
   fail(field: Field, message: string): undefined;
   breaks(field: Field, problem: TermsProblem): undefined;
+  required(field: Field): string;
   amount(field: Field): Cents | undefined;
   percent(field: Field): string | undefined;
   whole(field: Field, least: number, most: number): number | undefined;
@@ -44,7 +46,12 @@ export function fieldReader(values: LoanFormValues, t: Translate, format: Format
     errors,
     fail,
     breaks,
-    amount: (field) => amountSchema.safeParse(format.readAmount(required(field))).data ?? breaks(field, "principal"),
+    required,
+    amount(field) {
+      const cents = format.readAmount(required(field));
+      if (cents === undefined) return fail(field, unreadableAmount(t, format));
+      return amountSchema.safeParse(cents).data ?? breaks(field, "principal");
+    },
     percent: (field) => percentSchema.safeParse(format.readRate(required(field))).data ?? breaks(field, "rate"),
     whole(field, least, most) {
       const number = /^\d+$/.test(required(field)) ? Number(textOf(field)) : NaN;

@@ -3,7 +3,7 @@ import type { Format } from "@/shared/format";
 import { loanTermsSchema, type Frequency, type LoanTerms, type Method, type RatePeriod } from "@/shared/lending";
 import { remainderOf } from "@/shared/lending/exact";
 import type { Cents, Day, Id } from "@/shared/primitives";
-import type { Tender } from "@/shared/records";
+import type { ClientDetails, Tender } from "@/shared/records";
 
 /** The ways to give a loan's interest. Each is also the name of the field that holds it. */
 export const QUOTES = ["rate", "pctOfWhole", "instalment", "total"] as const;
@@ -21,7 +21,7 @@ export interface TermValues extends Record<QuoteKind, string> {
   frequency: Frequency;
   count: string;
   customDates: Day[];
-  startDate: Day;
+  startDate: Day | "";
   firstDueDate: Day | "";
   skipHolidays: boolean;
   fixedTotal: boolean;
@@ -41,6 +41,8 @@ export interface LoanFormValues extends TermValues {
   clientName: string;
   isNewClient: boolean;
   phone: string;
+  idNumber: string;
+  addressText: string;
   areaId: Id | "";
   underWay: boolean;
   paidAs: (typeof PAID_AS)[number];
@@ -51,6 +53,16 @@ export interface LoanFormValues extends TermValues {
 }
 
 export type FormErrors = Partial<Record<keyof LoanFormValues, string>>;
+
+/** A quote turns the fixed total on, and a fee typed as money means nothing as a percentage. */
+export function withConsequences(changes: Partial<LoanFormValues>): Partial<LoanFormValues> {
+  const { quote, feeKind } = changes;
+  return { ...changes, ...(quote && { fixedTotal: quote !== "rate" }), ...(feeKind && { fee: "" }) };
+}
+
+export function newClientOf({ clientName, phone, idNumber, addressText, areaId }: LoanFormValues): ClientDetails {
+  return { name: clientName, phone, idNumber, addressText, areaId };
+}
 
 export const LAST_TERMS = "lastLoanTerms";
 export const lastTermsSchema = z.object({ terms: loanTermsSchema, quote: z.enum(QUOTES) });
@@ -87,7 +99,7 @@ function quoteValues(terms: LoanTerms, format: Format, preferred?: QuoteKind): P
   const ways = {
     rate: "",
     pctOfWhole: isPlainPercent ? format.typedRate(String((agreedInterest * 100) / principal)) : "",
-    instalment: total % count === 0 ? format.typed(total / count) : "",
+    instalment: total % count === 0 && !terms.cashUnit ? format.typed(total / count) : "",
     total: format.typed(total),
   };
   return { ...ways, quote: preferred ?? QUOTES.find((quote) => ways[quote]) };

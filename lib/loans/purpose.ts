@@ -15,7 +15,7 @@ import {
 /** What the loan form was opened for. A renewal's `balance` is the old loan's payoff today. */
 export type Purpose =
   | { kind: "simulate" }
-  | { kind: "create"; clientId?: Id }
+  | { kind: "create"; clientId?: Id; fromNotebook?: boolean }
   | { kind: "edit"; file: LoanFile }
   | { kind: "renew"; file: LoanFile; balance: Cents };
 
@@ -44,23 +44,32 @@ function startingTerms(purpose: Purpose, { preferences, calendar }: Book, today:
   };
 }
 
-/** What "save and add another" clears. The terms, the start and the area often repeat down a notebook's page. */
-export const NEXT_LOAN = {
+const BLANK_LOAN = {
   ...BLANK_AMOUNTS,
   clientId: "",
   clientName: "",
   isNewClient: false,
   phone: "",
+  idNumber: "",
+  addressText: "",
   paidCount: "",
   paidAmount: "",
 } satisfies Partial<LoanFormValues>;
+
+/** A start left at today, or at the last loan's, would silently give a notebook's loan the wrong arrears. */
+const FROM_NOTEBOOK = { underWay: true, startDate: "" };
+
+/** What "save and add another" leaves: the terms and the area, which often repeat down a notebook's page. */
+export function valuesForAnother(values: LoanFormValues): LoanFormValues {
+  return { ...values, ...BLANK_LOAN, ...FROM_NOTEBOOK };
+}
 
 export function startingValues(purpose: Purpose, book: Book, today: Day, format: Format): LoanFormValues {
   const { me } = book;
   const opening = openingOf(purpose);
   const clientId = "file" in purpose ? purpose.file.loan.clientId : purpose.kind === "create" && purpose.clientId;
   return {
-    ...NEXT_LOAN,
+    ...BLANK_LOAN,
     ...startingTerms(purpose, book, today, format),
     clientId: clientId && book.clients.has(clientId) ? clientId : "",
     areaId: (me.role === "collector" && me.areaIds[0]) || "",
@@ -69,5 +78,6 @@ export function startingValues(purpose: Purpose, book: Book, today: Day, format:
     paidAmount: opening ? format.typed(opening.amount) : "",
     memberId: me.id,
     tender: "cash",
+    ...(purpose.kind === "create" && purpose.fromNotebook && FROM_NOTEBOOK),
   };
 }

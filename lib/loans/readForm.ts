@@ -1,4 +1,6 @@
+import { clientFormSchema } from "@/lib/clients/form";
 import type { Translate } from "@/lib/i18n";
+import { unreadableAmount } from "@/lib/i18n/unreadableAmount";
 import type { Format } from "@/shared/format";
 import {
   buildSchedule,
@@ -11,9 +13,9 @@ import {
 } from "@/shared/lending";
 import { can } from "@/shared/permissions";
 import type { Cents, Day } from "@/shared/primitives";
-import { clientDetailsSchema, type Member } from "@/shared/records";
+import type { Member } from "@/shared/records";
 import { fieldReader, type FieldReader } from "./fieldReader";
-import type { FormErrors, LoanFormValues } from "./formValues";
+import { newClientOf, type FormErrors, type LoanFormValues } from "./formValues";
 import { keptBack, type Purpose } from "./purpose";
 import { readTerms } from "./readTerms";
 
@@ -21,6 +23,7 @@ export interface FormContext {
   purpose: Purpose;
   me: Member;
   calendar: Calendar;
+  today: Day;
   t: Translate;
   format: Format;
 }
@@ -39,8 +42,23 @@ export interface FormReading {
 
 function checkClient(values: LoanFormValues, read: FieldReader, t: Translate): void {
   if (!values.isNewClient) return values.clientId ? undefined : read.fail("clientId", t("loanForm.error.client"));
-  const { error } = clientDetailsSchema.safeParse({ name: values.clientName, phone: values.phone });
-  for (const { path, message } of error?.issues ?? []) read.fail(path[0] === "phone" ? "phone" : "clientId", message);
+  for (const {
+    path: [field],
+    message,
+  } of clientFormSchema.safeParse(newClientOf(values)).error?.issues ?? []) {
+    read.fail(field === "name" ? "clientId" : (field as keyof LoanFormValues), message);
+  }
+}
+
+/** The picker keeps a collector from back-dating, but a simulation that becomes a loan may start on any day. */
+function checkStart(
+  { startDate }: LoanFormValues,
+  read: FieldReader,
+  { purpose, me, today, t, format }: FormContext,
+): void {
+  if (purpose.kind === "create" && !can(me, "manage") && startDate < today) {
+    read.fail("startDate", t("invalid.tooEarly", { day: format.day(today) }));
+  }
 }
 
 function checkPrincipal(principal: Cents, read: FieldReader, { purpose, me, t, format }: FormContext): void {
@@ -62,7 +80,7 @@ function readAlreadyPaid(
   }
   const amount = format.readAmount(values.paidAmount);
   const { total } = scheduleTotals(schedule);
-  if (amount === undefined) return read.fail("paidAmount", t("invalid.value"));
+  if (amount === undefined) return read.fail("paidAmount", unreadableAmount(t, format));
   return amount <= total
     ? amount
     : read.fail("paidAmount", t("loanForm.error.overPaid", { total: format.money(total) }));
@@ -75,6 +93,7 @@ export function readLoanForm(values: LoanFormValues, context: FormContext): Form
   const principal = read.amount("principal");
   if (saves && principal) checkPrincipal(principal, read, context);
   const terms = readTerms(values, read);
+  checkStart(values, read, context);
   if (!terms) return { errors: read.errors };
 
   const schedule = buildSchedule(terms, context.calendar);

@@ -16,6 +16,11 @@ export function isInterestOnly({ quote, method }: TermValues): boolean {
   return quote === "rate" && method === "interest_only";
 }
 
+/** A quoted instalment is kept exactly, also when the last loan's terms had a cash unit. */
+export function mayRound(values: TermValues): boolean {
+  return values.quote !== "instalment" && !isInterestOnly(values);
+}
+
 function readLateCharges(values: TermValues, read: FieldReader): LateCharges {
   const amount = values.feeKind === "amount" && read.amount("fee");
   const pct = values.feeKind === "pct" && read.percent("fee");
@@ -32,7 +37,7 @@ function readOptions(values: TermValues, read: FieldReader): Partial<LoanTerms> 
   if (values.frequency === "custom") options.customDates = values.customDates;
   else if (values.firstDueDate) options.firstDueDate = values.firstDueDate;
   if (values.fixedTotal && !isInterestOnly(values)) options.fixedTotal = true;
-  if (values.cashUnit && !isInterestOnly(values)) options.cashUnit = values.cashUnit;
+  if (values.cashUnit && mayRound(values)) options.cashUnit = values.cashUnit;
   if (values.chargesLate) options.lateCharges = readLateCharges(values, read);
   return options;
 }
@@ -60,15 +65,16 @@ function fieldOf(problem: TermsProblem, values: TermValues): keyof TermValues {
 }
 
 export function readTerms(values: TermValues, read: FieldReader): LoanTerms | undefined {
-  const { method, ratePeriod, frequency, startDate, skipHolidays } = values;
+  const { method, ratePeriod, frequency, skipHolidays } = values;
   const principal = read.amount("principal");
   const interest = readInterest(values, read);
   const count =
     frequency === "custom"
       ? values.customDates.length || read.breaks("customDates", "customDates")
       : read.whole("count", 1, MAX_INSTALMENTS);
+  const startDate = read.required("startDate");
   const options = readOptions(values, read);
-  if (!principal || !interest || !count) return undefined;
+  if (!principal || !interest || !count || !startDate) return undefined;
 
   const basics = { principal, frequency, count, startDate, skipHolidays };
   const priced: LoanTerms | undefined =

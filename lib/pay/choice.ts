@@ -24,14 +24,28 @@ export interface Proposal {
   covers: number;
 }
 
+/** Once an interest-only loan asks for its principal, most clients keep it and go on paying the interest. */
+function mayKeepPrincipal({ interestOnly, instalments, dueCount }: LoanState): boolean {
+  const open = interestOnly ? instalments.filter(({ status }) => status !== "paid") : [];
+  return open.slice(0, Math.max(1, dueCount)).some(({ principalDue, paidPrincipal }) => principalDue > paidPrincipal);
+}
+
+/** The interest due or, for a client who keeps the principal and comes early, the running period's. */
+function interestOffered(state: LoanState): Cents {
+  if (state.interestDue > 0 || !mayKeepPrincipal(state)) return state.interestDue;
+  return state.balance - state.outstandingPrincipal - state.charges;
+}
+
 /** The second of the three taps. With a fixed total, paying early changes nothing, so there is nothing to choose. */
 export function mainOffers(state: LoanState): Offer[] {
-  if (state.amountDue > 0) return state.dueCount > 1 ? ["due", "one"] : ["due"];
-  return state.fixedTotal ? ["next"] : ["next", "lower"];
+  const keeps = mayKeepPrincipal(state);
+  const interest: Offer[] = keeps && interestOffered(state) > 0 ? ["interest"] : [];
+  if (state.amountDue > 0) return state.dueCount > 1 && !keeps ? ["due", "one"] : ["due", ...interest];
+  return state.fixedTotal ? ["next"] : ["next", ...interest, "lower"];
 }
 
 export function foldedOffers(state: LoanState): Offer[] {
-  return state.interestDue > 0 ? ["interest", "payoff"] : ["payoff"];
+  return state.interestDue > 0 && !mayKeepPrincipal(state) ? ["interest", "payoff"] : ["payoff"];
 }
 
 export function isTyped(offer: PayChoice["offer"]): offer is "lower" | "other" {
@@ -55,7 +69,7 @@ function instalmentsReachedBy(amount: Cents, state: LoanState): number {
 
 export function amountOffered(offer: Exclude<Offer, "lower" | "other"> | number, state: LoanState): Cents {
   if (offer === "due") return state.amountDue;
-  if (offer === "interest") return state.interestDue;
+  if (offer === "interest") return interestOffered(state);
   if (offer === "payoff") return state.payoff;
   return amountForInstalments(state, typeof offer === "number" ? offer : 1);
 }
@@ -64,6 +78,7 @@ function coversOf(choice: PayChoice, amount: Cents, state: LoanState): number {
   const { offer, surplus } = choice;
   if (typeof offer === "number") return Math.min(offer, openCount(state));
   if (offer === "one" || offer === "next") return 1;
+  if (offer === "interest" && state.interestDue === 0) return openCount(state);
   if (surplus === "instalments" && asksAboutSurplus(choice, state)) return instalmentsReachedBy(amount, state);
   return state.dueCount;
 }

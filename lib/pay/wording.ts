@@ -31,9 +31,11 @@ function clausesOf({ receipt, laterInstalment }: PaymentEffect, t: Translate, fo
   return clauses;
 }
 
-/** One sentence on what the money will do. */
+/** One line on what the money will do. */
 export function effectText(effect: PaymentEffect, t: Translate, format: Format): string {
-  return effect.closes ? t("pay.effect.closes") : `${clausesOf(effect, t, format).join("; ")}.`;
+  if (!effect.closes) return `${clausesOf(effect, t, format).join("; ")}.`;
+  const amount = format.money(effect.abovePayoff);
+  return effect.abovePayoff > 0 ? t("pay.effect.closesAbovePayoff", { amount }) : t("pay.effect.closes");
 }
 
 export function refusalText(

@@ -18,18 +18,22 @@ function duplicatesAmong(payments: readonly Payment[]): Concern[] {
     .map((group) => ({ kind: "duplicate", paymentIds: group.map((payment) => payment.id) }));
 }
 
+/** The Owner is asked about each thing once, so a question that another one covers is left out or waits its turn. */
 export function concernsOf({ account, movements }: Run<MoneyEntry>): Concern[] {
-  const concerns: Concern[] = account.credit > 0 ? [{ kind: "credit", amount: account.credit }] : [];
-  const undecided: Payment[] = [];
+  const concerns: Concern[] = [];
+  const mayBeRepeats: Payment[] = [];
   let cancelled = false;
-  for (const { event } of movements) {
+  let isCreditInDoubt = false;
+  for (const { event, toCredit } of movements) {
     if (event.kind === "cancellation") cancelled = true;
     if (event.kind !== "payment" || event.keptAt) continue;
-    undecided.push(event);
+    if (toCredit < event.amount) mayBeRepeats.push(event);
     const { id: paymentId, flags } = event;
     if (event.voidRequest) concerns.push({ kind: "voidRequest", paymentId });
     if (flags) concerns.push(...flags.map((kind) => ({ kind, paymentId })));
     if (cancelled && !flags?.includes("loanCancelled")) concerns.push({ kind: "loanCancelled", paymentId });
+    isCreditInDoubt ||= cancelled;
   }
-  return concerns.concat(duplicatesAmong(undecided));
+  if (account.credit > 0 && !isCreditInDoubt) concerns.unshift({ kind: "credit", amount: account.credit });
+  return concerns.concat(duplicatesAmong(mayBeRepeats));
 }

@@ -4,6 +4,7 @@ export { payingHabit, type PayingHabit } from "./habit";
 export { ledgerOf } from "./ledger";
 export * from "./preview";
 export { promisesOf, type PromiseStatus, type PromiseToPay } from "./promises";
+export { runningOnTotals } from "./runningOn";
 export * from "./scope";
 export { comingInstalments, standingOf, summaryOf } from "./summary";
 export { addLine, addTotals, emptyTotals, isEmptyTotal, TOTAL_FIELDS } from "./totals";

@@ -1,9 +1,9 @@
 import { mostThatCanBeTaken, unpaidOf, type LoanEvent, type Movement, type PaymentEvent } from "@/shared/lending";
 import { stateOf, type LoanState } from "@/shared/lending/replay";
 import { applyEvent, runLoan, type Run } from "@/shared/lending/run";
-import { MAX_CENTS, type Cents } from "@/shared/primitives";
+import { MAX_CENTS, type Cents, type Day } from "@/shared/primitives";
 import type { LoanFile, ReceiptFigures } from "@/shared/records";
-import { datedTermsOf, moneyEntriesOf, presentDayOf, runFile } from "./file";
+import { datedTermsOf, moneyEntriesOf, presentDayOf } from "./file";
 
 export type ProposedPayment = Pick<PaymentEvent, "paidOn" | "amount" | "allocation" | "covers">;
 
@@ -18,6 +18,8 @@ export interface PaymentEffect {
   closes: boolean;
   /** After an extra payment, what the first rebuilt instalment falls to. */
   laterInstalment?: Cents;
+  /** How much more this is than the payoff: interest not yet earned, on instalments that the client chose to cover. */
+  abovePayoff: Cents;
   after: LoanState;
 }
 
@@ -28,6 +30,16 @@ const LATEST = "9999";
 
 function eventOf(proposal: ProposedPayment): PaymentEvent {
   return { ...proposal, kind: "payment", id: "", paidAt: LATEST };
+}
+
+/** An opening amount was paid before the loan came in, so a payment of any day finds it there. */
+function runBeforePayment(file: LoanFile, paidOn: Day): Run {
+  const events = moneyEntriesOf(file).map((entry) => (entry.kind === "opening" ? { ...entry, paidOn } : entry));
+  return runLoan<LoanEvent>(datedTermsOf(file.loan), events, paidOn);
+}
+
+export function stateBeforePayment(file: LoanFile, paidOn: Day): LoanState {
+  return stateOf(runBeforePayment(file, paidOn));
 }
 
 function receiptOf(movement: Movement, after: LoanState): ReceiptFigures {
@@ -70,9 +82,10 @@ function mostBeforeLaterEntries(file: LoanFile, proposal: ProposedPayment, ceili
 /** Why a payment cannot be taken, or what it would do. Amounts are checked here only: cash once taken always stands. */
 export function previewPayment(file: LoanFile, proposal: ProposedPayment): PaymentPreview {
   const { paidOn, amount, allocation, covers = 0 } = proposal;
-  const run: Run = runFile(file, paidOn);
+  const run = runBeforePayment(file, paidOn);
   if (run.closed) return { refusal: "closed", most: 0 };
-  let most = mostThatCanBeTaken(stateOf(run), allocation, covers);
+  const before = stateOf(run);
+  let most = mostThatCanBeTaken(before, allocation, covers);
   if (!Number.isInteger(amount) || amount <= 0) return { refusal: "nothing", most };
   if (presentDayOf(file, paidOn) > paidOn) most = mostBeforeLaterEntries(file, proposal, most);
   if (amount > most) return { refusal: "tooMuch", most };
@@ -82,5 +95,6 @@ export function previewPayment(file: LoanFile, proposal: ProposedPayment): Payme
   const receipt = receiptOf(movement, after);
   const rebuilt = after.instalments.find(({ status, dueDate }) => status === "pending" && dueDate > paidOn);
   const laterInstalment = receipt.extra && rebuilt ? unpaidOf(rebuilt) : undefined;
-  return { refusal: undefined, receipt, closes: after.closed !== undefined, laterInstalment, after };
+  const abovePayoff = Math.max(0, amount - before.payoff);
+  return { refusal: undefined, receipt, closes: after.closed !== undefined, laterInstalment, abovePayoff, after };
 }

@@ -57,6 +57,9 @@ export function pay(
   const coversEnd = endOfCovers(account, principalOnly ? 0 : covers);
   if (movement.left >= payoffOf(account)) return payOff(account, movement, coversEnd);
 
+  // Past an interest-only loan's last date its principal is always due, and would swallow interest paid a day early.
+  const coversRunningOn = coversEnd > pricing.terms.count && coversEnd === account.rows.length;
+  if (coversRunningOn && allocation === "interest_first") payInterest(account, movement, account.interest);
   payDue(account, movement, allocation, coversEnd);
   if (!principalOnly) payCharges(account, movement);
   payInOrder(account, movement, allocation, account.dueEnd, account.fixedTotal ? account.rows.length : coversEnd);

@@ -16,6 +16,7 @@ export interface Instalment extends ScheduledInstalment, Amounts {
 
 export interface LoanState extends Balances {
   fixedTotal: boolean;
+  interestOnly: boolean;
   /** Refunded beyond the credit, as when a payment is voided after its refund. */
   overRefunded: Cents;
   closed?: Run["closed"];
@@ -36,6 +37,7 @@ export function stateOf({ account, rows, movements, closed }: Run): LoanState {
   return {
     ...balancesOf(account, cancelled),
     fixedTotal: account.fixedTotal,
+    interestOnly: account.runningOn !== undefined,
     overRefunded: Math.max(0, -account.credit),
     closed,
     instalments: rows.map((row) => instalmentOf(row, !cancelled && row.due < account.day)),

@@ -102,11 +102,13 @@ test("loans under way are copied from a notebook, one after another", async ({ s
   const owner = await server.newBusiness();
   const book = await setUpBook(owner);
   const page = await openDevice(owner);
-  await page.goto("/loans");
-  await button(page, "New loan").first().click();
+  await page.goto("/loans/new?underWay=1");
+  await expect(button(page, "Save and add another")).toBeVisible();
 
   await field(page, "Client").fill("Rosa Díaz");
   await button(page, /as a new client/).click();
+  await button(page, "ID and address").click();
+  await fillIn(page, { Phone: "3005550101", "ID number": "00123", Address: "Calle 5" });
   await choose(page, "Instalment");
   await fillIn(page, { "Amount lent": "500000", "Each instalment": "25000", "Number of instalments": "24" });
   await page.getByLabel("Start date").fill(book.day(-12));
@@ -116,8 +118,13 @@ test("loans under way are copied from a notebook, one after another", async ({ s
 
   await expect(field(page, "Client")).toBeFocused();
   await expect(field(page, "Amount lent")).toHaveValue("");
+  await expect(page.getByLabel("Start date")).toHaveValue("");
+  await expect.poll(() => book.records("client")).toMatchObject([{ idNumber: "00123", addressText: "Calle 5" }]);
   await field(page, "Client").fill("Luis Mora");
   await button(page, /as a new client/).click();
+  await fillIn(page, { Phone: "3005550101" });
+  await expect(shownText(page, /Rosa Díaz.* phone/)).toBeVisible();
+  await page.getByLabel("Start date").fill(book.day(-12));
   await choose(page, "Rate", "Per week", "Interest only", "Weekly", "As an amount");
   await fillIn(page, {
     "Amount lent": "1000",

@@ -6,6 +6,7 @@ import {
   payingHabit,
   previewPayment,
   promisesOf,
+  runningOnTotals,
   scopeOf,
   standingOf,
   summaryOf,
@@ -39,8 +40,15 @@ describe("concerns", () => {
     expect(concernsOf(disputed)).toEqual(["voidRequest", "futureDate"]);
     expect(concernsOf({ ...disputed, keptAt: NOW })).toEqual([]);
     for (const flags of [undefined, ["loanCancelled"]]) {
-      expect(concernsOf(entry("cancellation", "2027-02-01"), { ...first, flags })).toEqual(["credit", "loanCancelled"]);
+      expect(concernsOf(entry("cancellation", "2027-02-01"), { ...first, flags })).toEqual(["loanCancelled"]);
     }
+  });
+
+  test("a payment after a cancellation is credit once kept, and the same last payment twice is only credit", () => {
+    expect(concernsOf(entry("cancellation", "2027-02-01"), { ...first, keptAt: NOW })).toEqual(["credit"]);
+    const twice = ["AAA", "BBB"].map((receiptPrefix) => payment("2027-01-15", 100_000, { receiptPrefix }));
+    expect(concernsOf(...twice)).toEqual(["credit"]);
+    expect(concernsOf(...twice, entry("refund", "2027-01-16", 100_000))).toEqual([]);
   });
 });
 
@@ -111,6 +119,15 @@ describe("a preview", () => {
     });
   });
 
+  test("dated before the day a loan was brought in, still counts what it had already paid", () => {
+    const file = fileOf({}, [entry("opening", "2027-04-20", 70_000)]);
+    expect(preview(file, "2027-04-15", 35_000, 1).receipt).toMatchObject({
+      covered: [3, 3],
+      stillDue: 0,
+      balance: 35_000,
+    });
+  });
+
   test("says what later instalments fall to", () => {
     const effect = preview(fileOf({ method: "declining" }), "2027-02-15", 50_000, 1);
     expect(effect).toMatchObject({
@@ -155,6 +172,14 @@ describe("totals", () => {
       lost: 50_000,
       closing: 0,
     });
+  });
+
+  test("an interest-only loan goes on falling due after its last entry", () => {
+    const running = digestLoan(
+      fileOf({ method: "interest_only" }, [payment("2027-05-20", 40_000, { allocation: "interest_first" })]),
+    );
+    const range = { from: "2027-06-01", to: "2027-08-31" };
+    expect(sumTotals([...running.totals, ...runningOnTotals(running.summary, range)], range).scheduled).toBe(30_000);
   });
 
   test("a deleted loan counts in none", () => {

@@ -41,6 +41,8 @@ test.each(["es", "pt"])("reads amounts and rates as they are typed in %s", (lang
 
 test.each([
   [{ count: "1201" }, { count: "Enter a whole number from 1 to 1,200." }],
+  [{ principal: "1.2.3" }, { principal: expect.stringContaining("1,250.75") }],
+  [{ underWay: true, startDate: "" }, { startDate: "Fill this in." }],
   [{ rate: "1001" }, { rate: "Enter a rate from 0 to 1,000%, with up to 4 decimals." }],
   [{ principal: "90000000000" }, { principal: "The total to repay cannot pass $99,999,999,999.99." }],
   [{ quote: "instalment", instalment: "200" }, { instalment: "That repays less than the amount lent." }],
@@ -61,6 +63,17 @@ test("a collector's limit and a renewal's balance bound the amount, but not a si
   expect(read({}, { purpose: { kind: "renew", file: fileOf(), balance: 100_001 } }).errors.principal).toContain(
     "$1,000.01",
   );
+});
+
+test("a collector cannot back-date a loan by way of the simulator", () => {
+  const context = { me: { role: "collector", active: true, lendingLimit: 100_000 }, today: "2027-01-16" };
+  expect(read({}, { ...context, purpose: { kind: "simulate" } }).errors).toEqual({});
+  expect(read({}, context).errors).toEqual({ startDate: expect.stringContaining("16 Jan 2027") });
+});
+
+test("a quoted instalment is not rounded to the cash unit of the last loan", () => {
+  const { schedule } = read({ quote: "instalment", instalment: "325", cashUnit: 100_00 }).proposed;
+  expect(schedule.map((row) => row.principalDue + row.interestDue)).toEqual([325_00, 325_00, 325_00, 325_00]);
 });
 
 test("the 15th and the last day follow each month's length", () => {

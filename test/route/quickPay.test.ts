@@ -16,6 +16,9 @@ const USUAL = { surplus: "principal", allocation: "both" } as const;
 const flat = loan("loan", "ana");
 const declining = loan("loan", "ana", { method: "declining" });
 const fixed = loan("loan", "ana", { fixedTotal: true });
+const pawn = { method: "interest_only", count: 1 } as const;
+const pawned = loan("loan", "ana", pawn);
+const kept = loan("loan", "ana", pawn, [payment("2027-02-15", 100_00, { allocation: "interest_first" })]);
 
 function lineFor(file, paidOn, choice: Partial<PayChoice>) {
   const proposal = proposalOf({ ...USUAL, ...choice }, replayFile(file, paidOn))!;
@@ -29,6 +32,10 @@ describe("Quick Pay's second tap", () => {
     ["for a client who is behind", flat, "2027-03-15", ["due", "one"]],
     ["when nothing is due", flat, "2027-02-01", ["next", "lower"]],
     ["when nothing is due on a fixed total", fixed, "2027-02-01", ["next"]],
+    ["just before an interest-only loan's principal is due", pawned, "2027-02-14", ["next", "interest", "lower"]],
+    ["when that principal is due", pawned, "2027-02-15", ["due", "interest"]],
+    ["when its interest has just been paid", kept, "2027-02-15", ["due"]],
+    ["when the client has kept it another month", kept, "2027-03-15", ["due", "interest"]],
   ])("%s", (_, file, day, offers) => expect(mainOffers(replayFile(file, day))).toEqual(offers));
 
   it("asks what a surplus is for only where the answer matters", () => {
@@ -67,6 +74,10 @@ describe("the line before Confirm", () => {
   it.each([
     ["Pays instalments 1 and 2.", flat, "2027-03-15", { offer: "due" }],
     ["Pays instalment 1; $325 is still due.", declining, "2027-03-15", { offer: "one" }],
+    ["Pays only interest, on instalment 1.", pawned, "2027-02-14", { offer: "interest" }],
+    ["Pays instalment 2; $1,000 is still due.", kept, "2027-03-14", { offer: "interest" }],
+    ["Pays instalment 2; $1,000 is still due.", kept, "2027-03-16", { offer: "interest" }],
+    ["Pays off the loan. “Pay off” would cost $50 less.", flat, "2027-01-15", { offer: 3 }],
     ["Pays instalment 1.", flat, "2027-02-01", { offer: "next" }],
     ["Pays instalments 1 to 3.", flat, "2027-02-15", { offer: 3 }],
     ["Pays only interest, on instalments 1 and 2; $500 is still due.", flat, "2027-03-15", { offer: "interest" }],

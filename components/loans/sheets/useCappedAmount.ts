@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextFieldProps } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
+import { unreadableAmount } from "@/lib/i18n/unreadableAmount";
 import type { Cents } from "@/shared/primitives";
 
 interface CappedAmount {
@@ -19,7 +20,11 @@ export function useCappedAmount(most: Cents, startsFull: boolean): CappedAmount 
   const [insisted, setInsisted] = useState(false);
   const typed = format.readAmount(text);
   const amount = typed && typed <= most ? typed : undefined;
-  const error = !amount && (text || insisted) ? t("loans.sheet.amountRange", { most: format.money(most) }) : undefined;
+  const problem =
+    text && typed === undefined
+      ? unreadableAmount(t, format)
+      : t("loans.sheet.amountRange", { most: format.money(most) });
+  const error = !amount && (text || insisted) ? problem : undefined;
   return {
     amount,
     field: { label: t("terms.amount"), value: text, onChangeText: setText, error },

@@ -21,6 +21,7 @@ export const loanForm = {
       es: "Cliente nuevo, se guarda con el préstamo",
       pt: "Cliente novo, salvo com o empréstimo",
     },
+    more: { en: "ID and address", es: "Documento y dirección", pt: "Documento e endereço" },
     change: { en: "Change client", es: "Cambiar de cliente", pt: "Trocar de cliente" },
   },
   quoteLabel: { en: "Set the interest by", es: "Fijar el interés por", pt: "Definir os juros por" },
@@ -113,6 +114,16 @@ export const loanForm = {
       pt: "Multa por parcela atrasada",
     },
     period: { en: "Late interest period", es: "Periodo del interés de mora", pt: "Período dos juros de mora" },
+  },
+  startHint: {
+    en: "For a loan already under way, choose the day it began.",
+    es: "Si el préstamo ya estaba en curso, elige el día en que empezó.",
+    pt: "Se o empréstimo já estava em andamento, escolha o dia em que começou.",
+  },
+  notebookHint: {
+    en: "Copy each loan as it was agreed. Then give the day it began and what is already paid.",
+    es: "Copia cada préstamo tal como se pactó. Luego indica el día en que empezó y lo ya pagado.",
+    pt: "Copie cada empréstimo como foi combinado. Depois informe o dia em que começou e o que já foi pago.",
   },
   underWay: { en: "Already under way", es: "Ya estaba en curso", pt: "Já estava em andamento" },
   underWayHint: {

@@ -51,6 +51,12 @@ export const loans = {
     late_one: { en: "Overdue {{count}} day", es: "{{count}} día en mora", pt: "{{count}} dia em atraso" },
     late_other: { en: "Overdue {{count}} days", es: "{{count}} días en mora", pt: "{{count}} dias em atraso" },
   },
+  fate: {
+    dueToday: { en: "Due today", es: "Vence hoy", pt: "Vence hoje" },
+    renewed: { en: "In the new loan", es: "Renovada", pt: "Renovada" },
+    writtenOff: { en: "Written off", es: "Castigada", pt: "Baixa por perda" },
+    cancelled: { en: "Cancelled", es: "Sin efecto", pt: "Cancelada" },
+  },
   card: {
     lentOn: {
       en: "{{amount}} lent on {{day}}",
@@ -76,6 +82,7 @@ export const loans = {
       open: { en: "Open", es: "Vigentes", pt: "Em aberto" },
       overdue: { en: "Overdue", es: "En mora", pt: "Em atraso" },
       paid: { en: "Paid", es: "Pagados", pt: "Quitados" },
+      writtenOff: { en: "Written off", es: "Castigados", pt: "Perdas" },
       cancelled: { en: "Cancelled", es: "Cancelados", pt: "Cancelados" },
     },
     empty: {
@@ -86,6 +93,7 @@ export const loans = {
         es: "Aún no hay préstamos pagados",
         pt: "Ainda não há empréstimos quitados",
       },
+      writtenOff: { en: "No loan is written off", es: "No hay préstamos castigados", pt: "Nenhuma baixa por perda" },
       cancelled: { en: "No cancelled loans", es: "No hay préstamos cancelados", pt: "Nenhum empréstimo cancelado" },
     },
     noMatch: { en: "No loan matches", es: "Ningún préstamo coincide", pt: "Nenhum empréstimo encontrado" },
@@ -167,6 +175,11 @@ export const loans = {
       en: "Cancelled on {{day}}: {{reason}}",
       es: "Cancelado el {{day}}: {{reason}}",
       pt: "Cancelado em {{day}}: {{reason}}",
+    },
+    writtenOff: {
+      en: "{{amount}} was written off on {{day}}: {{reason}}",
+      es: "Se castigaron {{amount}} el {{day}}: {{reason}}",
+      pt: "{{amount}} baixados por perda em {{day}}: {{reason}}",
     },
     more: { en: "More actions", es: "Más acciones", pt: "Mais ações" },
   },

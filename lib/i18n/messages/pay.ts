@@ -65,6 +65,11 @@ export const pay = {
   },
   effect: {
     closes: { en: "Pays off the loan.", es: "Liquida el préstamo.", pt: "Quita o empréstimo." },
+    closesAbovePayoff: {
+      en: "Pays off the loan. “Pay off” would cost {{amount}} less.",
+      es: "Liquida el préstamo. Con “Liquidar” costaría {{amount}} menos.",
+      pt: "Quita o empréstimo. Com “Quitar” custaria {{amount}} a menos.",
+    },
     whole: { en: "Pays {{whole}}", es: "Paga {{whole}}", pt: "Paga {{whole}}" },
     wholeAndPart: {
       en: "Pays {{whole}} and part of {{part}}",

@@ -1,0 +1,70 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text, Touchable, type Option } from "@/components/ui";
+import { textWidth } from "@/components/ui/textWidth";
+import { colors, radius, TOUCH } from "@/constants/theme";
+import { tapFeedback } from "@/lib/device/haptics";
+
+const FONT_SIZE = 13;
+const PADDING = 3;
+
+interface SegmentsProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A few choices on one line of a phone, where chips would take two. Each is as wide as its longest word, or wider. */
+export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const widthOf = (text: string): number =>
+    Math.max(...text.split(" ").map((word) => textWidth(word, FONT_SIZE * fontScale))) + PADDING;
+
+  function choose(chosen: Value): void {
+    tapFeedback();
+    if (chosen !== value) onChange(chosen);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => choose(option.value)}
+            style={[styles.segment, { flexBasis: widthOf(option.label) }, selected && styles.selected]}
+          >
+            <Text variant="strong" align="center" style={[styles.text, selected && styles.selectedText]}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: PADDING,
+    borderRadius: radius.field,
+    backgroundColor: colors.inset,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    justifyContent: "center",
+    padding: PADDING,
+    borderRadius: radius.field - PADDING,
+  },
+  selected: { backgroundColor: colors.ink },
+  text: { fontSize: FONT_SIZE },
+  selectedText: { color: colors.onInk },
+});
