@@ -4,8 +4,10 @@ import type { Id } from "@/shared/primitives";
 import {
   BUSINESS_HEADER,
   MAX_CHANGES_PER_PUSH,
+  unpackPage,
   type Me,
   type NewBusiness,
+  type PackedPage,
   type PullPage,
   type PushReply,
   type PushResult,
@@ -128,7 +130,7 @@ export function actAs(user: User, businessId: Id): Actor {
       let cursor = since ?? "";
       const pages: PullPage[] = [];
       for (let more = true; more;) {
-        const page = await succeeded(call<PullPage>("GET", `/sync/pull?since=${cursor}`));
+        const page = unpackPage(await succeeded(call<PackedPage>("GET", `/sync/pull?since=${cursor}`)));
         pages.push(page);
         ({ cursor, more } = page);
       }

@@ -1,7 +1,7 @@
 import { concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import type { Picture } from "@/lib/store/types";
 import type { Id } from "@/shared/primitives";
-import { BUSINESS_HEADER, DEVICE_HEADER, type PictureType } from "@/shared/protocol";
+import { BUSINESS_HEADER, DEVICE_HEADER, unpackPage, type PictureType } from "@/shared/protocol";
 import type { Call, Connection } from "./connection";
 import type { Api } from "./types";
 
@@ -54,8 +54,10 @@ export function createApi(connection: Connection, scope?: ApiScope): Api {
 
     registerDevice: (device, signal) => send(post("/devices", device, { expects: "nothing", signal })),
     push: (changes, signal) => send(post("/sync/push", { changes }, { signal, timeout: pushTimeout(changes.length) })),
-    pull: (params, signal) =>
-      send(get("/sync/pull", { params, signal, timeout: params.wait ? (params.wait + 15) * 1000 : transfer.timeout })),
+    async pull(params, signal) {
+      const timeout = params.wait ? (params.wait + 15) * 1000 : transfer.timeout;
+      return unpackPage(await send(get("/sync/pull", { params, signal, timeout })));
+    },
     uploadPicture: (key, picture, signal) =>
       send(post("/media", undefined, { ...pictureForm(key, picture), ...transfer, signal })),
     async picture(key, signal) {

@@ -1,11 +1,17 @@
 import type { Id } from "@/shared/primitives";
 import type { Loan, LoanEntry, LoanFile } from "@/shared/records";
+import { packRecord, unpackRecord, type Packed } from "@/shared/records/packing";
 import type { Database } from "./database";
 
 /** A loan's file as stored. Entries can arrive a page before their loan. */
 export interface Folder {
   loan?: Loan;
   entries: LoanEntry[];
+}
+
+interface PackedFolder {
+  loan?: Loan;
+  entries: Packed<LoanEntry>[];
 }
 
 export interface FolderEdit {
@@ -28,6 +34,14 @@ export function recordsIn({ loan, entries }: Folder): (Loan | LoanEntry)[] {
   return loan ? [loan, ...entries] : entries;
 }
 
+function packed({ loan, entries }: Folder): PackedFolder | undefined {
+  return loan || entries.length > 0 ? { loan, entries: entries.map(packRecord) } : undefined;
+}
+
+function unpacked(stored: PackedFolder | undefined): Folder {
+  return stored ? { loan: stored.loan, entries: stored.entries.map(unpackRecord) } : NO_FOLDER;
+}
+
 /** Each loan with its history is one stored value, read when it is opened or changed. */
 export class Folders {
   private readonly inMemory = new Map<Id, Folder>();
@@ -41,9 +55,9 @@ export class Folders {
   async load(loanIds: Iterable<Id>): Promise<void> {
     const missing = [...new Set(loanIds)].filter((id) => !this.inMemory.has(id));
     const toRead = missing.filter(this.mayExist);
-    const stored = await this.db.read<Folder>(toRead.map(keyOf));
+    const stored = await this.db.read<PackedFolder>(toRead.map(keyOf));
     for (const id of missing) this.inMemory.set(id, NO_FOLDER);
-    toRead.forEach((id, index) => this.inMemory.set(id, stored[index] ?? NO_FOLDER));
+    toRead.forEach((id, index) => this.inMemory.set(id, unpacked(stored[index])));
   }
 
   async read(loanIds: readonly Id[]): Promise<Folder[]> {
@@ -73,7 +87,7 @@ export class Folders {
       const folder = this.current(id);
       this.inMemory.delete(id);
       this.inMemory.set(id, folder);
-      this.db.write(keyOf(id), () => (folder.loan || folder.entries.length > 0 ? folder : undefined));
+      this.db.write(keyOf(id), () => packed(folder));
       befores.set(id, before);
     }
     this.edits.clear();

@@ -27,6 +27,14 @@ export function getOrMake<Value>(map: Map<string, Value>, key: string, make: () 
   return value;
 }
 
+function sumByHands(cells: readonly Cell[]): Cell[] {
+  const wholes = new Map<string, Cell>();
+  for (const { day, takenBy, sums } of cells) {
+    addTotals(getOrMake(wholes, takenBy, () => ({ day, takenBy, sums: {} })).sums, sums);
+  }
+  return [...wholes.values()];
+}
+
 /** What some loans' new shares of the day totals differ by from their old ones. */
 export class TotalsDifference {
   private readonly byGroup = new Map<string, Map<string, Map<Day, Sums>>>();
@@ -41,7 +49,7 @@ export class TotalsDifference {
   }
 
   /** Days on which nothing differs are left out, so a payment touches one month however long its loan. */
-  byMonth(): { group: string; month: string; cells: Cell[] }[] {
+  byMonth(): { group: string; month: string; cells: Cell[]; wholes: Cell[] }[] {
     return [...this.byGroup].flatMap(([group, byHands]) => {
       const months = new Map<string, Cell[]>();
       for (const [takenBy, byDay] of byHands) {
@@ -49,7 +57,7 @@ export class TotalsDifference {
           if (!isEmptyTotal(sums)) getOrMake(months, monthOf(day), () => []).push({ day, takenBy, sums });
         }
       }
-      return [...months].map(([month, cells]) => ({ group, month, cells }));
+      return [...months].map(([month, cells]) => ({ group, month, cells, wholes: sumByHands(cells) }));
     });
   }
 }

@@ -34,10 +34,10 @@ export class TotalsShelf {
     const names = months.flatMap(({ group, month }) => pagesAbove(group, month));
     const [groups] = await Promise.all([this.loadGroups(), this.load(names)]);
     const add = (sign: number) => {
-      for (const { group, month, cells } of months) {
+      for (const { group, month, cells, wholes } of months) {
         pagesAbove(group, month).forEach((name, level) => {
           const page = this.page(name);
-          for (const { day, takenBy, sums } of cells) {
+          for (const { day, takenBy, sums } of name[1] === month ? cells : wholes) {
             const byHands = (page[day.slice(0, LEVELS[level].period)] ??= {});
             addTotals((byHands[takenBy] ??= {}), sums, sign);
           }

@@ -1,6 +1,7 @@
 import { cashLineOf } from "@/shared/cashLines";
 import type { Id } from "@/shared/primitives";
 import type { BookRecord, Loan, Payment, RecordOf, RecordType, Refund, Settlement, Visit } from "@/shared/records";
+import { packRecord, unpackRecord } from "@/shared/records/packing";
 import type { Db } from "./database";
 import type { records } from "./schema";
 
@@ -20,19 +21,20 @@ const IMPERSONAL_FIELDS = new Set<string>([
 ]);
 
 export function bodyOf({ sealer }: Db, record: BookRecord): string {
-  const json = JSON.stringify(record);
+  const json = JSON.stringify(packRecord(record));
   const impersonal =
     (record.type === "loan" || record.type === "entry") &&
     Object.keys(record).every((field) => IMPERSONAL_FIELDS.has(field));
   return impersonal ? json : sealer.seal(json);
 }
 
+/** As a pull sends it: an ordinary payment is a row. */
 export function jsonFrom({ sealer }: Db, body: string): string {
-  return body.startsWith("{") ? body : sealer.open(body);
+  return body.startsWith("{") || body.startsWith("[") ? body : sealer.open(body);
 }
 
 export function recordFrom<Type extends RecordType>(db: Db, body: string): RecordOf<Type> {
-  return JSON.parse(jsonFrom(db, body));
+  return unpackRecord(JSON.parse(jsonFrom(db, body)));
 }
 
 /** The columns that follow from the record alone. */

@@ -2,7 +2,7 @@ import { and, eq, gt, isNull, sql } from "drizzle-orm";
 import type { Id } from "@/shared/primitives";
 import type { Business, RecordOf, RecordType } from "@/shared/records";
 import type { Db } from "./database";
-import { jsonFrom, recordFrom } from "./recordRows";
+import { recordFrom } from "./recordRows";
 import { businesses, records } from "./schema";
 
 const BATCH_ROWS = 1000;
@@ -47,7 +47,7 @@ export async function* allJsonOf(db: Db, businessId: Id, type: RecordType): Asyn
             .where(and(inBusiness, sql`${records.loanId} in ${ids}`))
             .orderBy(records.loanId, records.stamp)
         : rows;
-    yield batch.map((row) => jsonFrom(db, row.body));
+    yield batch.map((row) => JSON.stringify(recordFrom(db, row.body)));
     after = ids[ids.length - 1];
   }
 }

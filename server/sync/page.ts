@@ -1,13 +1,13 @@
 import type { Db } from "@/server/storage/database";
 import type { PageRow } from "@/server/storage/pages";
-import { jsonFrom } from "@/server/storage/recordRows";
+import { jsonFrom, recordFrom } from "@/server/storage/recordRows";
 import { seesArea } from "@/shared/permissions";
 import type { PullPage } from "@/shared/protocol";
 import type { Member } from "@/shared/records";
 import { COLLECTOR_READS, viewOf } from "@/shared/visibility";
 
 /** A page stops at the record or loan that takes it past this many stored bytes. */
-export const PAGE_BYTES = 1_500_000;
+export const PAGE_BYTES = 750_000;
 
 /** A page whose records are still the JSON that they were stored as. */
 export interface Page extends Omit<PullPage, "records" | "serverTime"> {
@@ -22,10 +22,9 @@ export function pageJson({ records, ...rest }: Page, now: Date): string {
 export function visibleJson(db: Db, member: Member, rows: PageRow[]): string[] {
   return rows.flatMap(({ type, body, areaId }) => {
     if (type === "departure") return [];
-    const json = jsonFrom(db, body);
     // Nearly all of a book is under a client in sight, and goes out unparsed.
-    if (COLLECTOR_READS[type] === "areas" && seesArea(member, areaId ?? undefined)) return json;
-    const view = viewOf(JSON.parse(json), member, areaId ?? undefined);
+    if (COLLECTOR_READS[type] === "areas" && seesArea(member, areaId ?? undefined)) return jsonFrom(db, body);
+    const view = viewOf(recordFrom(db, body), member, areaId ?? undefined);
     return view ? JSON.stringify(view) : [];
   });
 }

@@ -4,8 +4,10 @@ import type { Run } from "@/shared/lending/run";
 import type { Day, Id } from "@/shared/primitives";
 import type { DayTotal, LedgerLine, Totals } from "./types";
 
+type Fields = ReadonlySet<keyof Totals>;
+
 /** Money through someone's hands. A collector filter takes these by who held it. */
-export const CASH_FIELDS = [
+export const CASH_FIELDS: Fields = new Set([
   "handedOver",
   "paymentCount",
   "collected",
@@ -16,11 +18,12 @@ export const CASH_FIELDS = [
   "credit",
   "refunded",
   "netCash",
-] as const;
+]);
 /** A collector filter takes these by whose route the client is on. */
-export const BOOK_FIELDS = ["lent", "settledPrincipal", "renewedIncome", "lostPrincipal", "scheduled"] as const;
+export const BOOK_FIELDS: Fields = new Set(["lent", "settledPrincipal", "renewedIncome", "lostPrincipal", "scheduled"]);
 export const TOTAL_FIELDS: readonly (keyof Totals)[] = [...CASH_FIELDS, ...BOOK_FIELDS];
 
+const EVERY_FIELD: Fields = new Set(TOTAL_FIELDS);
 const ZEROS = Object.fromEntries(TOTAL_FIELDS.map((field) => [field, 0])) as Record<keyof Totals, number>;
 
 export function emptyTotals(): Totals {
@@ -36,13 +39,14 @@ export function addTotals<Into extends Partial<Totals>>(
   into: Into,
   from: Partial<Totals>,
   sign: number = 1,
-  fields: readonly (keyof Totals)[] = TOTAL_FIELDS,
+  fields: Fields = EVERY_FIELD,
 ): Into {
   const sums: Partial<Totals> = into;
-  for (let index = 0; index < fields.length; index++) {
-    const field = fields[index];
+  // A row has few of the fields, and asking it for one that it lacks is slow.
+  let field: keyof Totals;
+  for (field in from) {
     const amount = from[field];
-    if (amount) sums[field] = (sums[field] ?? 0) + sign * amount;
+    if (amount && fields.has(field)) sums[field] = (sums[field] ?? 0) + sign * amount;
   }
   return into;
 }

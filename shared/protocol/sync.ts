@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { daySchema, idSchema, type Id, type Instant } from "@/shared/primitives";
 import type { AuditEntry, BookRecord } from "@/shared/records";
+import { unpackRecord, type Packed } from "@/shared/records/packing";
 import type { Refusal } from "@/shared/rules/refusal";
 
 export const MAX_CHANGES_PER_PUSH = 500;
@@ -49,6 +50,13 @@ export interface PullPage extends ServerMark {
    * the device held that the copy did not bring is dropped. `counter` is 0 until the last page.
    */
   copy?: { first: boolean; openLoansDone: boolean; last: boolean };
+}
+
+/** A page as it travels, with its ordinary payments as rows. */
+export type PackedPage = Omit<PullPage, "records"> & { records: Packed[] };
+
+export function unpackPage(page: PackedPage): PullPage {
+  return { ...page, records: page.records.map(unpackRecord) };
 }
 
 /** GET /audit → AuditPage, newest first. A collector must name a loan or a client in their areas. */

@@ -5,7 +5,7 @@ import { createLog } from "@/server/log";
 import { readSettings } from "@/server/settings";
 import { startServer } from "@/server/start";
 import { PAGE_BYTES } from "@/server/sync/page";
-import { BUSINESS_HEADER } from "@/shared/protocol";
+import { BUSINESS_HEADER, unpackPage } from "@/shared/protocol";
 import { change, startTestServer } from "@/test/support/server";
 import { lendTo, newArea, newClient, newLoan, newPayment, ofType } from "./drafts";
 
@@ -74,7 +74,7 @@ test("a long copy comes in bounded pages of whole loans, and misses none that re
   await owner.save([client, ...loans]);
   await owner.save(payments);
 
-  const { body: first } = await owner.call("GET", "/sync/pull");
+  const first = unpackPage((await owner.call("GET", "/sync/pull")).body);
   expect(first).toMatchObject({ counter: 0, more: true, copy: { first: true, openLoansDone: false, last: false } });
   expect(first.records.map(({ id }) => id)).not.toContain(paidLoanId);
   const payoff = payments.find(({ body }) => body.loanId === paidLoanId);
@@ -107,7 +107,8 @@ test("more pulls than there are connections wait on one server and hear of a pay
 
   const payment = newPayment(owner, loanId);
   await owner.save([payment]);
-  for (const { body } of await Promise.all(waiting)) expect(body.records).toMatchObject([{ id: payment.id }]);
+  for (const { body } of await Promise.all(waiting))
+    expect(unpackPage(body).records).toMatchObject([{ id: payment.id }]);
   await second.close();
 });
 

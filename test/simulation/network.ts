@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { unpackPage } from "@/shared/protocol";
 import type { Interceptor } from "@/test/support/device";
 import type { Dice } from "./dice";
 
@@ -63,7 +64,7 @@ export const PLANTED_FAULTS: Record<string, Interceptor> = {
     const reply = JSON.parse(response.data);
     return {
       ...response,
-      data: JSON.stringify({ ...reply, records: reply.records.filter(({ type }) => type !== "entry") }),
+      data: JSON.stringify({ ...reply, records: unpackPage(reply).records.filter(({ type }) => type !== "entry") }),
     };
   },
 };
