@@ -1,8 +1,9 @@
 import type { BodyOf, ChangeOf } from "@/shared/changes";
+import { dayOf } from "@/shared/days";
 import { isOpen } from "@/shared/digest";
 import { termsProblem } from "@/shared/lending";
 import { can } from "@/shared/permissions";
-import type { Id, Instant } from "@/shared/primitives";
+import type { Day, Id, Instant } from "@/shared/primitives";
 import type { Loan, LoanEntry, Settlement } from "@/shared/records";
 import { broughtBack, patched } from "./edits";
 import { aboutLoan, entryParts } from "./entryParts";
@@ -61,6 +62,14 @@ function entriesUnderNewTerms(
   ];
 }
 
+/** The Owner's correction of a start date moves the day that the money left, as if it had been typed so at first. */
+function handOverUnder(loan: Loan, startDate: Day, { authority, business }: RuleContext): Loan["handedOver"] {
+  const { handedOver } = loan;
+  if (!handedOver || loan.renews || startDate === loan.terms.startDate || !can(authority, "manage")) return handedOver;
+  const enteredOn = dayOf(loan.createdAt, business.timeZone);
+  return { ...handedOver, day: startDate < enteredOn ? startDate : enteredOn };
+}
+
 function standingRenewal(entries: LoanEntry[]): Settlement | undefined {
   return entries.find((entry): entry is Settlement => entry.kind === "renewal" && !entry.voidedAt);
 }
@@ -108,7 +117,7 @@ export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loa
     const { changed } = patched(before, { ...cleared, ...terms, alreadyPaid: alreadyPaid?.amount ?? null });
     return {
       records: [
-        { ...loan, terms, dueDates, revision: loan.revision + 1 },
+        { ...loan, terms, dueDates, revision: loan.revision + 1, handedOver: handOverUnder(loan, terms.startDate, context) },
         ...entriesUnderNewTerms(change, entries, context),
       ],
       facts: aboutLoan({ loan, client }, { amount: terms.principal, changed }),

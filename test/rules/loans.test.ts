@@ -86,6 +86,15 @@ describe("editing a loan", () => {
     expect(replayFile(book.file(id)).balance).toBe(2200_00 - 440_00);
   });
 
+  it("moves the hand-over with a corrected start date, but never past the day it was entered", async () => {
+    const { book, newLoan, submit } = openOffice();
+    const id = await newLoan();
+    await submit(OWNER, "loan.edit", { id, ...scheduled({ startDate: "2027-02-01" }) });
+    expect(book.file(id).loan.handedOver.day).toBe("2027-02-01");
+    await submit(OWNER, "loan.edit", { id, ...scheduled({ startDate: "2027-04-01" }) });
+    expect(book.file(id).loan.handedOver.day).toBe(TODAY);
+  });
+
   it("waits until no payment stands", async () => {
     const { newLoan, pay, submit } = openOffice();
     const id = await newLoan();
