@@ -117,7 +117,13 @@ export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loa
     const { changed } = patched(before, { ...cleared, ...terms, alreadyPaid: alreadyPaid?.amount ?? null });
     return {
       records: [
-        { ...loan, terms, dueDates, revision: loan.revision + 1, handedOver: handOverUnder(loan, terms.startDate, context) },
+        {
+          ...loan,
+          terms,
+          dueDates,
+          revision: loan.revision + 1,
+          handedOver: handOverUnder(loan, terms.startDate, context),
+        },
         ...entriesUnderNewTerms(change, entries, context),
       ],
       facts: aboutLoan({ loan, client }, { amount: terms.principal, changed }),
