@@ -5,6 +5,7 @@ import {
   balanceMovement,
   digestLoan,
   ledgerOf,
+  runningOnTotals,
   scopeOf,
   sumTotals,
   type BookFilter,
@@ -98,7 +99,8 @@ async function periodRows(
 
   function addLoan(file: LoanFile): void {
     const { principal, startDate } = file.loan.terms;
-    addRow(file, file.loan.id, digestLoan(file).totals, { principal, startDate });
+    const { summary, totals } = digestLoan(file);
+    addRow(file, file.loan.id, [...totals, ...runningOnTotals(summary, query)], { principal, startDate });
   }
 
   function addMovements(file: LoanFile): void {

@@ -2,6 +2,7 @@ import type { Book, BookStore } from "@/lib/store/types";
 import { addDays, daysBetween, endOfMonth, isWithin, startOfWeek } from "@/shared/days";
 import {
   balanceMovement,
+  runningOnTotals,
   scopeOf,
   sumTotals,
   type BalanceMovement,
@@ -51,7 +52,15 @@ export async function readSnapshot(store: BookStore, period: DayRange, today: Da
   const upToToday = (day: Day) => (day < today ? day : today);
   const range = { from: upToToday(period.from), to: upToToday(period.to) };
   const totals = await Promise.all([store.totalsBefore(range.from), store.dayTotals(range)]);
-  return { book: store.book(), today, range, totals: totals.flat() };
+  const book = store.book();
+  // Stored totals have no clock, so they lack the instalments that an interest-only loan has added since its last entry.
+  const runningOn = Array.from(book.loans.values()).flatMap((loan) =>
+    runningOnTotals(loan, range).map((total) => {
+      const { areaId, collectorId } = book.clients.get(loan.clientId) ?? {};
+      return { ...total, areaId, collectorId };
+    }),
+  );
+  return { book, today, range, totals: [...totals, runningOn].flat() };
 }
 
 const END_OF: Record<Step, (day: Day) => Day> = {

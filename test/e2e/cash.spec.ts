@@ -1,5 +1,4 @@
 import { setUpBook } from "@/test/support/book";
-import { zoneAtMidday } from "@/test/support/midday";
 import { expectAccessible, tap } from "./support/collecting";
 import { button, expectToRead, filterBy, openFromMenu, submit, typeAmount } from "./support/figures";
 import { expect, test } from "./support/fixtures";
@@ -8,7 +7,7 @@ test("a lender who works alone turns cash on, mends their slips and closes yeste
   server,
   openDevice,
 }) => {
-  const owner = await server.newBusiness({ timeZone: zoneAtMidday() });
+  const owner = await server.newBusiness();
   const book = await setUpBook(owner);
   await book.loan(await book.client("Inés"));
   const page = await openDevice(owner);

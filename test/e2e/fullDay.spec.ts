@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import { setUpBook } from "@/test/support/book";
 import { columnCents, csvRows, pdfText } from "@/test/support/documents";
-import { zoneAtMidday } from "@/test/support/midday";
 import { confirmThat, stopCards, syncedPayments, tap } from "./support/collecting";
 import { downloadFrom } from "./support/downloads";
 import { button, expectToRead, filterBy, openFromMenu, submit, typeAmount } from "./support/figures";
@@ -43,7 +42,7 @@ async function openDayOf(page: Page, member: string) {
 }
 
 test("a full day", async ({ server, openDevice }) => {
-  const owner = await server.newBusiness({ premium: true, ownerName: "Olga", timeZone: zoneAtMidday() });
+  const owner = await server.newBusiness({ premium: true, ownerName: "Olga" });
   const book = await setUpBook(owner);
   const [north, south] = [await book.area("North"), await book.area("South")];
   const collectors = [

@@ -1,5 +1,4 @@
 import { setUpBook } from "@/test/support/book";
-import { zoneAtMidday } from "@/test/support/midday";
 import { expectAccessible, receiptOn, stopCards } from "./support/collecting";
 import { button, expectToRead, filterBy } from "./support/figures";
 import { expect, test } from "./support/fixtures";
@@ -8,7 +7,7 @@ test("Home grows from empty to figures that filter, answer a touch and open thei
   server,
   openDevice,
 }) => {
-  const owner = await server.newBusiness({ timeZone: zoneAtMidday() });
+  const owner = await server.newBusiness();
   const book = await setUpBook(owner);
   const page = await openDevice(owner);
   await expect(button(page, "Add your first client")).toBeVisible();
