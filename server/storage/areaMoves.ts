@@ -26,15 +26,15 @@ function departureOf({ id, fromAreaId }: Move, stamp: number): RecordRow {
 const RESTAMP = `
   with loans as materialized (
     select loan.id, moved.area_id
-    from unnest($2::text[], $3::text[]) as moved (client_id, area_id)
-    join records loan on loan.client_id = moved.client_id and loan.business_id = $1
+    from unnest($2::text[], $3::text[]) as moved (client_id, area_id),
+      lateral (select id from records where client_id = moved.client_id and business_id = $1 offset 0) loan
   ), under as materialized (
     select *, $4::bigint + row_number() over (order by loan_id, type desc, id) as stamp
     from (
       select 'loan' as type, id, id as loan_id, area_id from loans
       union all
       select 'entry', entry.id, loans.id, loans.area_id
-      from loans join records entry on entry.loan_id = loans.id and entry.business_id = $1
+      from loans, lateral (select id from records where loan_id = loans.id and business_id = $1 offset 0) entry
     ) found
   ), restamped as (
     update records set area_id = under.area_id, stamp = under.stamp

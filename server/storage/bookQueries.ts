@@ -13,6 +13,12 @@ const SELECT = `select ${COLUMNS} from records where business_id = $1`;
 const ofType = (type: string): string => `${SELECT} and loan_id is null and type = ${type}`;
 const byColumn = (column: string): Statement => ({ name: `by-${column}`, text: `${ofType("$2")} and ${column} = $3` });
 
+/** One lookup for each id. Asked with `= any`, PostgreSQL may read every record instead; `offset 0` keeps this shape. */
+function underEach(column: string): Statement {
+  const text = `select found.* from unnest($2::text[]) wanted, lateral (${SELECT} and ${column} = wanted offset 0) found`;
+  return { name: `under-${column}`, text };
+}
+
 export const PREFETCH = {
   name: "prefetch",
   text: `
@@ -30,8 +36,8 @@ export const BY_FIELD = {
   collectorId: byColumn("member_id"),
   importId: byColumn("import_id"),
 };
-export const LOANS_OF_CLIENTS = { name: "loans-of-clients", text: `${SELECT} and client_id = any($2)` };
-export const ENTRIES_OF_LOANS = { name: "entries-of-loans", text: `${SELECT} and loan_id = any($2)` };
+export const LOANS_OF_CLIENTS = underEach("client_id");
+export const ENTRIES_OF_LOANS = underEach("loan_id");
 export const LIVE = {
   name: "live",
   text: `${ofType("$2")} and live_since is not null and id > $3 order by id limit $4`,

@@ -1,6 +1,7 @@
-import { and, eq, gt, isNull, sql } from "drizzle-orm";
+import { and, eq, gt, isNull } from "drizzle-orm";
 import type { Id } from "@/shared/primitives";
 import type { Business, RecordOf, RecordType } from "@/shared/records";
+import { ENTRIES_OF_LOANS } from "./bookQueries";
 import type { Db } from "./database";
 import { recordFrom } from "./recordRows";
 import { businesses, records } from "./schema";
@@ -41,12 +42,7 @@ export async function* allJsonOf(db: Db, businessId: Id, type: RecordType): Asyn
       .limit(limit);
     if (rows.length === 0) return;
     const ids = rows.map((row) => row.id);
-    const batch =
-      type === "entry"
-        ? await select()
-            .where(and(inBusiness, sql`${records.loanId} in ${ids}`))
-            .orderBy(records.loanId, records.stamp)
-        : rows;
+    const batch = type === "entry" ? await db.rows<{ body: string }>(ENTRIES_OF_LOANS, [businessId, ids]) : rows;
     yield batch.map((row) => JSON.stringify(recordFrom(db, row.body)));
     after = ids[ids.length - 1];
   }
