@@ -1,10 +1,11 @@
 import { documentContext, type DocumentContext } from "@/lib/documents/context";
 import { useBook } from "./useBook";
 import { useBookStore } from "./useBookStore";
-import { useFormat } from "./useFormat";
+import { useLanguage } from "./useLanguage";
 
-/** For a document shown on screen, which follows the book as it changes. */
-export function useDocumentContext(): DocumentContext {
-  const records = useBook(({ business, me, members, areas, clients }) => ({ business, me, members, areas, clients }));
-  return { ...documentContext(useBookStore()), ...records, format: useFormat() };
+/** For a document shown on screen. A client reads it in the business's language, and a member in their own. */
+export function useDocumentContext(reader: "client" | "member" = "client"): DocumentContext {
+  const records = useBook(({ business, me, members, areas }) => ({ business, me, members, areas }));
+  const ownLanguage = useLanguage();
+  return { ...documentContext(useBookStore(), reader === "member" ? ownLanguage : undefined), ...records };
 }

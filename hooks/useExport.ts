@@ -9,6 +9,7 @@ import type { Progress } from "@/lib/documents/progress";
 import type { ExportJob } from "@/lib/documents/reports";
 import { toast } from "@/lib/overlays";
 import { useBookStore } from "./useBookStore";
+import { useLanguage } from "./useLanguage";
 
 export type MakeFile = (job: ExportJob) => Promise<OutputFile>;
 
@@ -31,6 +32,7 @@ const useJobs = create<Record<string, Job | undefined>>(() => ({}));
 export function useExport(subject: string): Export {
   const { t } = useTranslation();
   const store = useBookStore();
+  const language = useLanguage();
   const session = useContext(SessionContext);
   const name = `${store.book().me.id} ${subject}`;
   const job = useJobs((jobs) => jobs[name]);
@@ -47,7 +49,8 @@ export function useExport(subject: string): Export {
     };
     try {
       report(0);
-      const file = await make({ store, progress: report, draw: (content, drawn) => makePdf(content, store, drawn) });
+      const draw: ExportJob["draw"] = (content, drawn) => makePdf(content, store, drawn);
+      const file = await make({ store, language, progress: report, draw });
       report(1);
       await deliverFile(file);
     } catch {

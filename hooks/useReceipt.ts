@@ -24,12 +24,11 @@ export function useReceipt(loanId: Id, entryId: Id): BookQuery<Receipt> {
     const entry = file?.entries.find(({ id }) => id === entryId);
     if (!file || !entry || !(entry.kind === "payment" || hasVoucher(entry))) return undefined;
     const opened = entry.kind === "renewal" && entry.renewedAs ? await store.loanFile(entry.renewedAs) : undefined;
-    return { loan: file.loan, entry, opened: opened?.loan };
+    return { terms: file.loan.terms, client: store.client(file.loan.clientId), entry, opened: opened?.loan };
   });
   if (!query.data) return { ...query, data: undefined };
 
-  const { loan, entry, opened } = query.data;
-  const account = { client: context.clients.get(loan.clientId), terms: loan.terms };
+  const { entry, opened, ...account } = query.data;
   const slip =
     entry.kind === "payment" ? receiptSlip(context, account, entry) : voucherSlip(context, account, entry, opened);
   const hands = cashLineOf(entry)?.memberId ?? opened?.handedOver?.memberId;

@@ -11,7 +11,7 @@ import { PrinterProblemNotice } from "./PrinterProblemNotice";
 
 export function PrinterScreen(): ReactElement {
   const { t } = useTranslation();
-  const context = useDocumentContext();
+  const context = useDocumentContext("member");
   const { supported, chosen, remember, print } = usePrinter();
   const [error, setError] = useState<unknown>();
 

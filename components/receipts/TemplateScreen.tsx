@@ -8,10 +8,9 @@ import {
   Columns,
   ErrorNotice,
   FormField,
+  MultiChips,
   Notice,
   Screen,
-  Section,
-  SwitchRow,
   Text,
   toast,
 } from "@/components/ui";
@@ -24,6 +23,8 @@ import { useUpgrade } from "@/hooks/useUpgrade";
 import { exampleReceipt } from "@/lib/documents/exampleSlips";
 import { RECEIPT_FIELDS, receiptTemplateSchema, type ReceiptField, type ReceiptTemplate } from "@/shared/records";
 import { SlipPaper } from "./SlipPaper";
+
+const allBut = (fields: ReceiptField[]): ReceiptField[] => RECEIPT_FIELDS.filter((field) => !fields.includes(field));
 
 export function TemplateScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,9 +39,6 @@ export function TemplateScreen(): ReactElement {
   const [header, footer] = useWatch({ control, name: ["header", "footer"] });
   const { value: hiddenFields, onChange: setHiddenFields } = useController({ control, name: "hiddenFields" }).field;
   const allowLeaving = useLeaveGuard(formState.isDirty);
-
-  const show = (field: ReceiptField, shown: boolean): void =>
-    setHiddenFields(RECEIPT_FIELDS.filter((each) => (each === field ? !shown : hiddenFields.includes(each))));
 
   const submit = handleSubmit(async (receiptTemplate) => {
     if (!premium) return offer("receiptTemplate");
@@ -83,16 +81,12 @@ export function TemplateScreen(): ReactElement {
             multiline
             optional
           />
-          <Section title={t("documents.template.show")}>
-            {RECEIPT_FIELDS.map((field) => (
-              <SwitchRow
-                key={field}
-                label={t(`documents.template.fields.${field}`)}
-                value={!hiddenFields.includes(field)}
-                onChange={(shown) => show(field, shown)}
-              />
-            ))}
-          </Section>
+          <MultiChips
+            label={t("documents.template.show")}
+            options={RECEIPT_FIELDS.map((value) => ({ value, label: t(`documents.template.fields.${value}`) }))}
+            values={allBut(hiddenFields)}
+            onChange={(shown) => setHiddenFields(allBut(shown))}
+          />
         </Column>
         <Column gap={space.sm}>
           <Text variant="label" align="center">

@@ -4,10 +4,10 @@ import { Button, Column, ListRow, Pill, ProgressBar } from "@/components/ui";
 import { useExport } from "@/hooks/useExport";
 import { useFormat } from "@/hooks/useFormat";
 import { useUpgrade } from "@/hooks/useUpgrade";
-import { collectionsCsv, collectionsPdf, loansCsv } from "@/lib/documents/reports";
+import { collectionsCsv, collectionsPdf, loansCsv, movementsCsv } from "@/lib/documents/reports";
 import type { Selection } from "@/lib/documents/reports/collections";
 
-const FILES = { collectionsPdf, collectionsCsv, loansCsv };
+const FILES = { collectionsPdf, collectionsCsv, loansCsv, movementsCsv };
 
 export function ExportRow({ file, selection }: { file: keyof typeof FILES; selection: Selection }): ReactElement {
   const { t } = useTranslation();

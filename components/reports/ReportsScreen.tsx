@@ -19,7 +19,8 @@ import { usePeriod } from "@/hooks/usePeriod";
 import { readSummary } from "@/lib/documents/reports/collections";
 import type { Id } from "@/shared/primitives";
 import { ExportRow } from "./ExportRow";
-import { CollectedCards, SummaryLists, TotalsTables } from "./SummarySections";
+import { CollectedCards, SummaryLists } from "./SummarySections";
+import { TotalsTables } from "./TotalsTables";
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +47,10 @@ export function ReportsScreen(): ReactElement {
           <Columns>
             <ExportRow file="collectionsPdf" selection={selection} />
             <ExportRow file="collectionsCsv" selection={selection} />
+          </Columns>
+          <Columns>
             <ExportRow file="loansCsv" selection={selection} />
+            <ExportRow file="movementsCsv" selection={selection} />
           </Columns>
         </Section>
         <SummaryLists summary={summary} />

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { chunked } from "@/lib/store/chunked";
 import type { Cents, Language } from "@/shared/primitives";
 import { safeFileName, type OutputFile } from "./file";
 import { mapInTurns, type Progress } from "./progress";
@@ -33,10 +34,9 @@ export async function csvFile<Row>(
   const lines = (cells: unknown[][]): string =>
     `${Papa.unparse(cells, { delimiter, escapeFormulae: FORMULA_START })}\r\n`;
 
-  const starts = Array.from({ length: Math.ceil(rows.length / ROWS_PER_PART) }, (_, part) => part * ROWS_PER_PART);
   const body = await mapInTurns(
-    starts,
-    (start) => lines(rows.slice(start, start + ROWS_PER_PART).map((row) => columns.map((column) => cell(column, row)))),
+    chunked(rows, ROWS_PER_PART),
+    (part) => lines(part.map((row) => columns.map((column) => cell(column, row)))),
     progress,
   );
   return {

@@ -1,3 +1,5 @@
+import { breathe } from "@/lib/store/chunked";
+
 /** Told the share of the work that is done, from 0 to 1. It stops the work by throwing. */
 export type Progress = (share: number) => void;
 
@@ -20,7 +22,7 @@ export async function mapInTurns<Item, Result>(
     results.push(work(items[index], index));
     if (Date.now() < turnEnds) continue;
     progress(index / items.length);
-    await new Promise((resolve) => setTimeout(resolve));
+    await breathe();
     turnEnds = Date.now() + TURN_MS;
   }
   progress(1);

@@ -1,5 +1,7 @@
+import { replayFile } from "@/shared/digest";
+import { unpaidOf } from "@/shared/lending";
 import type { Loan, LoanEntry, Refund, Settlement } from "@/shared/records";
-import { nameIn, type DocumentContext } from "./context";
+import { moneyFacts, nameIn, type DocumentContext } from "./context";
 import { accountFacts, letterhead, templateInForce, type Account } from "./receipt";
 import { present, type Fact, type Slip } from "./slip";
 
@@ -7,6 +9,23 @@ const VOUCHER_KINDS: LoanEntry["kind"][] = ["refund", "renewal", "writeOff", "di
 
 export function hasVoucher(entry: LoanEntry): entry is Refund | Settlement {
   return VOUCHER_KINDS.includes(entry.kind);
+}
+
+/** How the cash was worked out, and what the client has now agreed to pay. */
+function renewalSections(context: DocumentContext, entry: Refund | Settlement, opened: Loan): Fact[][] {
+  const { t, format } = context;
+  const money = moneyFacts(context);
+  const { principal, count, frequency } = opened.terms;
+  const { balance, instalments } = replayFile({ loan: opened, entries: [] });
+  return [
+    [money(t("documents.receipt.newLoan"), principal), money(t("documents.receipt.oldBalance"), entry.amount)],
+    [
+      { ...money(t("reports.simulation.total"), balance), strong: true },
+      { label: t("reports.schedule.title"), value: `${count} · ${t(`loans.frequency.${frequency}`)}` },
+      money(t("reports.simulation.first"), unpaidOf(instalments[0])),
+      { label: t("reports.schedule.dueDate"), value: format.day(instalments[0].dueDate) },
+    ],
+  ];
 }
 
 /** The client's proof of money that moved without a payment. `opened` is the loan that a renewal began. */
@@ -19,12 +38,6 @@ export function voucherSlip(
   const { t, format, members } = context;
   const title = t(`documents.entry.${entry.kind}`);
   const tender = entry.kind === "refund" ? entry.tender : opened?.handedOver?.tender;
-  const renewal: Fact[] = opened
-    ? [
-        { label: t("documents.receipt.newLoan"), value: format.money(opened.terms.principal) },
-        { label: t("documents.receipt.oldBalance"), value: format.money(entry.amount) },
-      ]
-    : [];
 
   return {
     ...letterhead(context, templateInForce(context)),
@@ -39,7 +52,7 @@ export function voucherSlip(
         { label: t("documents.receipt.recordedBy"), value: nameIn(members, entry.createdBy) },
         tender && { label: t("documents.receipt.tender"), value: t(`documents.tender.${tender}`) },
       ]),
-      renewal,
+      ...(opened ? renewalSections(context, entry, opened) : []),
     ],
     fileName: `${title} ${entry.paidOn} ${account.client?.name ?? ""}`,
   };

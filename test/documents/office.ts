@@ -7,7 +7,7 @@ import { isWithin } from "@/shared/days";
 import { digestLoan, previewPayment, replayFile, summaryOf } from "@/shared/digest";
 import { dueDatesOf, NO_HOLIDAYS } from "@/shared/lending";
 import { NEW_BUSINESS } from "@/shared/records";
-import { ringPicture } from "@/test/support/documents";
+import { csvRows, pdfText, ringPicture } from "@/test/support/documents";
 
 const font = (family, file) =>
   readFileSync(
@@ -57,6 +57,7 @@ export function openOffice(settings = {}) {
   const pictures = { logo: ringPicture(320, 320), signature: ringPicture(480, 200) };
   const clients = new Map();
   const files = [];
+  const cashEntries = [];
   let serial = 0;
   let receiptNo = 0;
 
@@ -83,6 +84,7 @@ export function openOffice(settings = {}) {
     loanFile: async (id) => files.find(({ loan }) => loan.id === id),
     loanFilesOf: async (id) => files.filter(({ loan }) => loan.clientId === id),
     scanLoans: async (_range, visit) => files.forEach((file, index) => visit([file], index + 1, files.length)),
+    cashHeadings: async (range) => ({ entries: cashEntries.filter(({ day }) => isWithin(day, range)) }),
     dayTotals: async (range) => dayTotals().filter(({ day }) => isWithin(day, range)),
     totalsBefore: async (first) => dayTotals().filter(({ day }) => day < first),
   };
@@ -111,6 +113,10 @@ export function openOffice(settings = {}) {
     return file.entries.at(-1);
   }
 
+  function visit(file, day, outcome, more = {}) {
+    file.entries.push({ id: `visit-${++serial}`, kind: "visit", day, at: `${day}T14:00:00.000Z`, outcome, ...more });
+  }
+
   function pay(file, amount, paidOn, more = {}) {
     const choice = { allocation: "both", covers: replayFile(file, paidOn).dueCount };
     const { receipt } = previewPayment(file, { paidOn, amount, ...choice });
@@ -122,15 +128,61 @@ export function openOffice(settings = {}) {
     store,
     business,
     pictures,
+    cashEntries,
     lend,
     record,
+    visit,
     pay,
     context: () => documentContext(store),
     receipt: ({ loan }, payment) =>
       receiptSlip(documentContext(store), { client: clients.get(loan.clientId), terms: loan.terms }, payment),
     slipPdf: async (slip) => (await slipPdf(slip, supplies)).parts[0],
-    job: (progress = () => {}) => ({ store, progress, draw: (report, drawn) => reportPdf(report, supplies, drawn) }),
+    job: (progress = () => {}) => ({
+      store,
+      language: business.language,
+      progress,
+      draw: (report, drawn) => reportPdf(report, supplies, drawn),
+    }),
   };
 }
 
 export const VOIDED = { voidedAt: "2026-03-20T15:00:00.000Z", voidReason: "Wrong client" };
+
+export const textOf = async (file) => pdfText((await file).parts[0]);
+export const rowsOf = async (file) => csvRows((await file).parts.join(""));
+
+/** Every kind of movement. Each loan is 1,000.00 in ten daily instalments of 110.00 unless it says otherwise. */
+export function busyMonth() {
+  const office = openOffice();
+  const brought = office.lend("Ana", { startDate: "2026-02-26" });
+  office.record(brought, "opening", 220_00, "2026-02-28");
+  office.pay(brought, 110_00, "2026-03-01");
+  office.record(brought, "renewal", 700_00, "2026-03-01");
+  office.lend("Ana", { principal: 2_000_00 }).loan.renews = { loanId: brought.loan.id, balance: 700_00 };
+
+  const late = office.lend(
+    "Bruno",
+    { count: 1, lateCharges: { graceDays: 0, fee: { amount: 5_00 } } },
+    { areaId: "south" },
+  );
+  office.pay(late, 1_015_00, "2026-03-05", { collectorId: "dora", tender: "transfer" });
+  office.pay(late, 40_00, "2026-03-05");
+  office.record(late, "refund", 40_00, "2026-03-06", { memberId: "olga", tender: "cash" });
+
+  const lost = office.lend("Célia");
+  office.record(lost, "writeOff", 1_100_00, "2026-03-20", { reason: "Left town" });
+  return { office, late };
+}
+
+/** Brought in with two instalments paid. The next two draw a fee of 5.00 each, and the last six move to April. */
+export function troubledLoan() {
+  const office = openOffice();
+  const file = office.lend("Ana", { lateCharges: { graceDays: 0, fee: { amount: 5_00 } } });
+  const dates = [5, 6, 7, 8, 9, 10].map((seq) => ({ seq, dueDate: `2026-04-${seq + 10}` }));
+  office.record(file, "datesMoved", undefined, "2026-03-05", { dates });
+  office.pay(file, 110_00, "2026-03-06");
+  office.record(file, "opening", 220_00, "2026-03-08");
+  office.record(file, "waiver", 5_00, "2026-03-09");
+  office.visit(file, "2026-03-10", "noMoney", { note: "Was rude", promise: { day: "2026-03-12", amount: 50_00 } });
+  return { office, loanId: file.loan.id };
+}

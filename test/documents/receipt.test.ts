@@ -138,14 +138,20 @@ describe("a receipt", () => {
   });
 });
 
-test("a renewal's slip shows the cash handed over", () => {
+test("a renewal's slip shows the cash handed over and the new instalments", () => {
   const office = openOffice();
   const old = office.lend("Ana", { principal: 100_000_00, ratePct: "0" });
   const renewal = office.record(old, "renewal", 100_000_00, "2026-03-05");
   const opened = office.lend("Ana", { principal: 500_000_00 }).loan;
   const slip = voucherSlip(office.context(), { client: { name: "Ana" }, terms: old.loan.terms }, renewal, opened);
   expect(slip.headline).toEqual({ label: "Handed to the client", value: "$400,000.00" });
-  expect(factsOf(slip)).toMatchObject({ "New loan": "$500,000.00", "Old balance settled": "$100,000.00" });
+  expect(factsOf(slip)).toMatchObject({
+    "New loan": "$500,000.00",
+    "Old balance settled": "$100,000.00",
+    "Total to repay": "$550,000.00",
+    Instalments: "10 · Daily",
+    "First instalment": "$55,000.00",
+  });
 });
 
 test("a chat is addressed only to a number that has its country code, and an SMS to any", () => {

@@ -1,42 +1,15 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { collectionsCsv, collectionsPdf, loansCsv, routeSheetPdf, statementPdf } from "@/lib/documents/reports";
+import { collectionsCsv, collectionsPdf, loansCsv, movementsCsv, statementPdf } from "@/lib/documents/reports";
 import { readCollections, readSummary } from "@/lib/documents/reports/collections";
-import { simulationMessage, simulationReport } from "@/lib/documents/reports/simulation";
-import { slipText } from "@/lib/documents/slipText";
 import { addDays } from "@/shared/days";
-import { buildSchedule, METHODS, NO_HOLIDAYS } from "@/shared/lending";
-import { columnCents, csvRows, pdfPages, pdfText } from "@/test/support/documents";
-import { MARCH, openOffice, VOIDED } from "./office";
+import { METHODS } from "@/shared/lending";
+import { columnCents, pdfPages } from "@/test/support/documents";
+import { busyMonth, MARCH, openOffice, rowsOf, textOf, troubledLoan, VOIDED } from "./office";
 
 const month = { range: MARCH };
 const withoutScheduled = (summary) =>
   JSON.parse(JSON.stringify(summary, (key, value) => (key === "scheduled" ? undefined : value)));
-const textOf = async (file) => pdfText((await file).parts[0]);
-const rowsOf = async (file) => csvRows((await file).parts.join(""));
-
-/** Every kind of movement. Each loan is 1,000.00 in ten daily instalments of 110.00 unless it says otherwise. */
-function busyMonth() {
-  const office = openOffice();
-  const brought = office.lend("Ana", { startDate: "2026-02-26" });
-  office.record(brought, "opening", 220_00, "2026-02-28");
-  office.pay(brought, 110_00, "2026-03-01");
-  office.record(brought, "renewal", 700_00, "2026-03-01");
-  office.lend("Ana", { principal: 2_000_00 }).loan.renews = { loanId: brought.loan.id, balance: 700_00 };
-
-  const late = office.lend(
-    "Bruno",
-    { count: 1, lateCharges: { graceDays: 0, fee: { amount: 5_00 } } },
-    { areaId: "south" },
-  );
-  office.pay(late, 1_015_00, "2026-03-05", { collectorId: "dora", tender: "transfer" });
-  office.pay(late, 40_00, "2026-03-05");
-  office.record(late, "refund", 40_00, "2026-03-06", { memberId: "olga", tender: "cash" });
-
-  const lost = office.lend("Célia");
-  office.record(lost, "writeOff", 1_100_00, "2026-03-20");
-  return { office, late };
-}
 
 describe("collections", () => {
   test("paying 50 and 30 and voiding the 50 makes every total 30, with the void in sight", async () => {
@@ -82,10 +55,10 @@ describe("collections", () => {
       { client: "Bruno", amount: "40.00", toCredit: "40.00" },
     ]);
     expect(await rowsOf(loansCsv(office.job(), month))).toMatchObject([
-      { client: "Ana", status: "Paid", alreadyPaid: "220.00", paid: "110.00", renewed: "700.00" },
+      { client: "Ana", status: "Renewed", alreadyPaid: "220.00", paid: "110.00", renewed: "700.00" },
       { client: "Ana", status: "Overdue", outstandingPrincipal: "2000.00", renewsLoanId: "loan-1" },
       { client: "Bruno", refunded: "40.00", credit: "0.00" },
-      { client: "Célia", writtenOff: "1100.00", balance: "0.00" },
+      { client: "Célia", status: "Written off", writtenOff: "1100.00", balance: "0.00" },
     ]);
   });
 
@@ -151,9 +124,10 @@ describe("collections", () => {
         ),
       ).toEqual([collected, principal, interest, charges, credit]);
       expect(principal + interest + charges + credit).toBe(collected);
-      expect(columnCents(await rowsOf(loansCsv(office.job(), selection)), "outstandingPrincipal")).toBe(
-        screen.balance.closing,
-      );
+      const loanRows = await rowsOf(loansCsv(office.job(), selection));
+      const owed = (heading) => columnCents(loanRows, heading);
+      expect(owed("outstandingPrincipal")).toBe(screen.balance.closing);
+      expect(owed("outstandingPrincipal") + owed("accruedInterest") + owed("charges")).toBe(owed("payoff"));
     };
     await fc.assert(fc.asyncProperty(fc.array(loan, { maxLength: 6 }), fc.tuple(day, day), filter, agrees), {
       seed: 5,
@@ -190,6 +164,63 @@ describe("collections", () => {
   });
 });
 
+test("the loans CSV follows moved dates and visits, and shows no arrears on what an opening amount covers", async () => {
+  const { office } = troubledLoan();
+  const on = async (to) => (await rowsOf(loansCsv(office.job(), { range: { from: MARCH.from, to } })))[0];
+  const arrears = { overdueAmount: "120.00", charges: "10.00", missedVisits: "0", promisesBroken: "0" };
+  expect(await on("2026-03-07")).toMatchObject({ ...arrears, alreadyPaid: "0.00", balance: "1000.00" });
+  expect(await on("2026-03-08")).toMatchObject({ ...arrears, alreadyPaid: "220.00", balance: "780.00" });
+  expect(await on(MARCH.to)).toMatchObject({
+    nextDueDate: "2026-04-15",
+    lastDueDate: "2026-04-20",
+    missedVisits: "1",
+    promisesBroken: "1",
+  });
+});
+
+test("the movements CSV holds all that is not a payment, with the money that came in or went out", async () => {
+  const { office } = busyMonth();
+  const fuel = { kind: "expense", memberId: "caio", day: "2026-03-21", category: "fuel" };
+  office.cashEntries.push(
+    { kind: "capitalIn", memberId: "olga", day: "2026-03-01", amount: 9_000_00 },
+    { kind: "float", memberId: "caio", day: "2026-03-21", amount: 200_00 },
+    { ...fuel, amount: 12_50 },
+    { ...fuel, amount: 125_00, ...VOIDED },
+  );
+  const rows = await rowsOf(movementsCsv(office.job(), month));
+  expect(rows).toMatchObject([
+    { movement: "Money put in", moneyIn: "9000.00" },
+    { movement: "Renewal", client: "Ana", amount: "700.00", moneyOut: "0.00" },
+    { movement: "Loan made", client: "Ana", amount: "2000.00", moneyOut: "1300.00", member: "Olga" },
+    { movement: "Loan made", client: "Bruno" },
+    { movement: "Loan made", client: "Célia" },
+    { movement: "Refund", moneyOut: "40.00", tender: "Cash" },
+    { movement: "Write-off", principal: "1000.00", interest: "100.00", note: "Left town" },
+    { movement: "Float", amount: "200.00", moneyOut: "0.00" },
+    { movement: "Expense", category: "Fuel", member: "Caio", moneyOut: "12.50" },
+    { status: "Voided", amount: "0.00", voidedAmount: "125.00" },
+  ]);
+  const paidOut = async (filter) =>
+    columnCents(await rowsOf(movementsCsv(office.job(), { ...month, ...filter })), "moneyOut");
+  expect(await paidOut({})).toBe(3_352_50);
+  expect(await paidOut({ collectorId: "caio" })).toBe(12_50);
+  expect(await paidOut({ areaId: "south" })).toBe(1_040_00);
+});
+
+test("cents are hidden only in a column that has none", async () => {
+  const office = openOffice({ hideZeroCents: true });
+  office.pay(office.lend("Ana"), 110_00, "2026-03-02");
+  office.pay(office.lend("Bruno"), 50_00, "2026-03-02");
+  expect(await textOf(collectionsPdf(office.job(), month))).toMatch(/Ana Caio 110 100\.00 10\.00 .* 50 45\.45 4\.55/);
+});
+
+test("a member's own language is for their reports, and never for a client's statement", async () => {
+  const job = { ...busyMonth().office.job(), language: "es" };
+  expect(await textOf(collectionsPdf(job, month))).toMatch(/COBRADO \$\s1\.165,00/);
+  expect((await collectionsCsv(job, month)).parts.join("")).toContain("Bruno;1015,00;");
+  expect(await textOf(statementPdf(job, { clientId: "Ana" }))).toContain("LENT $3,000.00");
+});
+
 test("a CSV in Portuguese opens right in Excel, with no formula", async () => {
   const office = openOffice({ language: "pt" });
   for (const name of ["Silva; Ana", "João", "=1+1", '@SUM(A1)\n"x"']) {
@@ -205,48 +236,4 @@ test("a CSV in Portuguese opens right in Excel, with no formula", async () => {
     `2026-03-31;"'=1+1"`,
     `2026-03-31;"'@SUM(A1)\n""x"""`,
   ]);
-});
-
-describe("a statement", () => {
-  test("of a loan follows its principal down, and shows charges, credit and the refund", async () => {
-    const { office, late } = busyMonth();
-    const text = await textOf(statementPdf(office.job(), { loanId: late.loan.id }));
-    expect(text).toContain("K7Q-0002 · Transfer 1,015.00 1,000.00 10.00 5.00 0.00 0.00");
-    expect(text).toContain("K7Q-0003 40.00 0.00 0.00 0.00 40.00 0.00 6 Mar 2026 Refund 40.00");
-    expect(text).toContain("1 2 Mar 2026 1,000.00 10.00 1,010.00 1,010.00 Paid");
-  });
-
-  test("of a client holds each of their loans and nobody else's", async () => {
-    const text = await textOf(statementPdf(busyMonth().office.job(), { clientId: "Ana" }));
-    expect(text).toContain("LENT $3,000.00 PAID $110.00 DUE NOW $2,200.00 BALANCE $2,200.00");
-    expect(text).toMatch(/Loan of \$2,000\.00.*Old balance settled \$700\.00.*Loan of \$1,000\.00/);
-    expect(text).toContain("Already paid 220.00 200.00 20.00 800.00");
-    expect(text).toContain("Renewal 700.00 700.00 0.00 0.00");
-    expect(text).not.toContain("Bruno");
-  });
-});
-
-test("the route sheet lists one collector's stops in order, with what each owes", async () => {
-  const office = openOffice();
-  office.lend("Zoe", { startDate: "2026-03-29" }, { addressText: "Calle 4\n# 12", phone: "300 111" });
-  office.pay(office.lend("Ana", { startDate: "2026-03-30" }), 60_00, "2026-03-31");
-  office.lend("Bruno", {}, { areaId: "south" });
-  const text = await textOf(routeSheetPdf(office.job(), "caio"));
-  expect(text).toContain("STOPS 2 TO COLLECT $330.00 COLLECTED $60.00");
-  expect(text).toContain("1 Zoe Calle 4 # 12 300 111 1 1,100.00 220.00 2 Ana 1,040.00 110.00 60.00 Total");
-});
-
-test("a simulation gives its schedule as a PDF, and a long one stays short as a message", async () => {
-  const office = openOffice();
-  const quote = { principal: 1_200_00, ratePct: "12", ratePeriod: "year", method: "compound", frequency: "monthly" };
-  const simulate = (count) => {
-    const terms = { ...quote, count, startDate: "2026-03-31", skipHolidays: false };
-    return { terms, schedule: buildSchedule(terms, NO_HOLIDAYS) };
-  };
-  const message = (count) => slipText(simulationMessage(office.context(), simulate(count)));
-  const pdf = await textOf(office.job().draw(simulationReport(office.context(), simulate(12)), () => {}));
-  expect(pdf).toContain("FIRST INSTALMENT $106.62");
-  expect(pdf).toContain("1 30 Apr 2026 94.62 12.00 106.62");
-  expect(message(12)).toContain("Instalment 11 · 28 Feb 2027: $106.62");
-  expect(message(360).match(/^Instalment \d+/gm)).toEqual([1, 2, 3, 360].map((seq) => `Instalment ${seq}`));
 });

@@ -162,7 +162,7 @@ test("the Owner's logo is scaled down, and their template is previewed live and 
 
   await page.getByRole("button", { name: /^Receipt template/ }).click();
   await page.getByRole("textbox", { name: "Header" }).fill("NIT 900.123");
-  await page.getByRole("switch", { name: "Balance" }).click();
+  await page.getByRole("checkbox", { name: "Balance" }).click();
   await expect(receiptOn(page)).toContainText("NIT 900.123");
   await expect(receiptOn(page)).not.toContainText("Balance");
   await expectAccessible(page);

@@ -1,7 +1,7 @@
 import { addDays, addMonths, startOfMonth } from "@/shared/days";
 import { setUpBook } from "@/test/support/book";
 import { columnCents, csvRows, pdfText } from "@/test/support/documents";
-import { expectAccessible } from "./support/collecting";
+import { expectAccessible, receiptOn } from "./support/collecting";
 import { downloadFrom } from "./support/downloads";
 import { DESK, expect, goOffline, test } from "./support/fixtures";
 
@@ -23,7 +23,8 @@ test("acceptance 10: a month's CSV has one row per payment, and agrees with the 
   await book.pay(running, 55_55, { paidOn: day(2) });
   await book.pay(running, 20_00);
   const former = await book.client("Silva, João");
-  await book.pay(await book.loan(former, { startDate: day(2), count: 1 }), 1010_00, { paidOn: day(3) });
+  const closed = await book.loan(former, { startDate: day(2), count: 1 });
+  const lastPayment = await book.pay(closed, 1010_00, { paidOn: day(3) });
   await book.save("client.delete", { id: former });
 
   const page = await openDevice(await server.addMember(owner, { role: "viewer" }), { viewport: DESK });
@@ -51,10 +52,14 @@ test("acceptance 10: a month's CSV has one row per payment, and agrees with the 
   expect(pdf).toContain("Opening balance $1,000.00 Lent $1,000.00 Principal repaid -$1,150.50 Closing balance $849.50");
   await expect(page.getByText("$849.50")).toBeVisible();
   expect(columnCents(await csvFrom(page, "Loans CSV"), "outstandingPrincipal")).toBe(849_50);
+  expect(await csvFrom(page, "Other movements CSV")).toMatchObject([{ client: "Silva, João", moneyOut: "1000.00" }]);
 
   await button(page, "Area").click();
   await page.getByRole("radio", { name: "Centro" }).click();
   expect(columnCents(await csvFrom(page, "Collections CSV"), "amount")).toBe(165_55);
+
+  await page.goto(`/receipts/${closed}/${lastPayment}`);
+  await expect(receiptOn(page), "a deleted client is still named").toContainText("Silva, João");
 });
 
 test("a free business gets every PDF, and is offered Premium for CSV", async ({ server, openDevice }) => {
@@ -62,7 +67,7 @@ test("a free business gets every PDF, and is offered Premium for CSV", async ({ 
   const book = await setUpBook(owner);
   const client = await book.client("Inés Muñoz", { addressText: "Calle 4 # 12" });
   const loan = await book.loan(client);
-  await book.pay(loan, 55_00);
+  const payment = await book.pay(loan, 55_00);
   const page = await openDevice(owner);
 
   await page.goto("/reports");
@@ -75,4 +80,15 @@ test("a free business gets every PDF, and is offered Premium for CSV", async ({ 
   }
   await page.goto("/route");
   expect(await pdfFrom(page, "Route sheet")).toContain("1 Inés Muñoz Calle 4 # 12");
+
+  await test.step("a member's own language reaches their reports, and not the client's receipt", async () => {
+    await page.goto("/settings");
+    await button(page, "My language").click();
+    await page.getByRole("dialog").getByRole("radio", { name: "Español" }).click();
+    await expect(button(page, "Mi idioma")).toBeVisible();
+    await page.goto("/reports");
+    await expect(page.getByText(/Pagos:.1 · Capital:.50,00/).first()).toBeVisible();
+    await page.goto(`/receipts/${loan}/${payment}`);
+    await expect(receiptOn(page)).toContainText("$55.00Amount paid");
+  });
 });

@@ -1,7 +1,7 @@
 import type { ColumnLayout } from "@/lib/documents/report";
 
-/** Words are not squeezed into less than this many points: the whole table is set smaller instead. */
-const NARROWEST_WORDS = 72;
+/** In points, enough for the longest amount in a remark. Sooner than squeeze words further, the table is set smaller. */
+const NARROWEST_WORDS = 86;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 

@@ -2,6 +2,7 @@ import type { OutputFile } from "@/lib/documents/file";
 import { stage, type Progress } from "@/lib/documents/progress";
 import type { Block, Report } from "@/lib/documents/report";
 import type { Fact } from "@/lib/documents/slip";
+import { breathe } from "@/lib/store/chunked";
 import { INKS, openPdf, type PdfSupplies } from "./document";
 import { layOutFacts } from "./facts";
 import { BLOCK_GAP, CONTENT_WIDTH, Flow } from "./flow";
@@ -10,7 +11,7 @@ import { drawTable } from "./table";
 
 const LOGO = { width: 110, height: 52 };
 const FIGURE = { height: 44, gap: 8, padding: 9 };
-const LIST = { gap: 28, titleHeight: 19 };
+const LIST = { gap: 22, titleHeight: 19 };
 const DRAWING_SHARE = 0.92;
 
 async function drawLetterhead(flow: Flow, report: Report): Promise<void> {
@@ -92,6 +93,7 @@ export async function reportPdf(report: Report, supplies: PdfSupplies, progress:
   let done = 0;
   for (const block of report.blocks) {
     const share = (DRAWING_SHARE * workOf(block)) / allWork;
+    await breathe();
     flow.y += BLOCK_GAP;
     await drawBlock(flow, block, stage(progress, done, done + share));
     done += share;

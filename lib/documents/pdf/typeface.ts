@@ -1,5 +1,6 @@
 import type { PDFDocument, PDFFont } from "@cantoo/pdf-lib";
 import { plainSpelling } from "@/lib/documents/plainSpelling";
+import { breathe } from "@/lib/store/chunked";
 
 /** Glyph codes in one font. */
 interface Run {
@@ -26,11 +27,14 @@ export class Typeface {
   private constructor(private readonly fonts: { font: PDFFont; has: Set<number> }[]) {}
 
   static async embed(pdf: PDFDocument, files: Uint8Array[]): Promise<Typeface> {
-    // Digits of one width line up in columns.
-    const fonts = await Promise.all(
-      files.map((file) => pdf.embedFont(file, { subset: true, features: { tnum: true } })),
-    );
-    return new Typeface(fonts.map((font) => ({ font, has: new Set(font.getCharacterSet()) })));
+    const fonts = [];
+    for (const file of files) {
+      await breathe();
+      // Digits of one width line up in columns.
+      const font = await pdf.embedFont(file, { subset: true, features: { tnum: true } });
+      fonts.push({ font, has: new Set(font.getCharacterSet()) });
+    }
+    return new Typeface(fonts);
   }
 
   shape(text: string): ShapedText {

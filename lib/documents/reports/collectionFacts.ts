@@ -2,7 +2,7 @@ import { moneyFacts, type DocumentContext } from "@/lib/documents/context";
 import type { Column } from "@/lib/documents/report";
 import { present, type Fact } from "@/lib/documents/slip";
 import type { CollectionSummary, Sums } from "./collections";
-import { sumOf, summedColumns } from "./frame";
+import { sumOf, amountColumns } from "./frame";
 import { splitColumns } from "./history";
 
 // The Reports screen and the PDF both show what is worded here, so they cannot differ.
@@ -73,7 +73,7 @@ export function totalsTables(context: DocumentContext, { byCollector, byDay }: C
         cell: ({ paymentCount }) => format.number(paymentCount),
         total: format.number(sumOf(items, ({ paymentCount }) => paymentCount)),
       },
-      summedColumns(context, items)(t("reports.collections.collected"), ({ collected }) => collected),
+      amountColumns(context, items)(t("reports.collections.collected"), ({ collected }) => collected),
       ...splitColumns(context, items),
     ],
   });

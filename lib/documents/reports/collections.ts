@@ -13,7 +13,8 @@ import {
   type Totals,
 } from "@/shared/digest";
 import type { Day, DayRange } from "@/shared/primitives";
-import type { Client, Member } from "@/shared/records";
+import type { Client, LoanFile, Member } from "@/shared/records";
+import { sortedBy } from "./frame";
 import { historyOf, isVoided, type HistoryLine } from "./history";
 
 export type ReportSource = Pick<BookStore, "book" | "today" | "client" | "scanLoans" | "dayTotals" | "totalsBefore">;
@@ -37,7 +38,7 @@ export type ClientLine = HistoryLine & { client?: Client };
 export interface Collections extends CollectionSummary {
   /** In the order in which they were taken, voided ones included. */
   payments: ClientLine[];
-  /** Refunds, renewals, opening amounts, cancellations and what was forgiven. */
+  /** Loans made, refunds, renewals, opening amounts, cancellations and what was forgiven. */
   others: ClientLine[];
 }
 
@@ -71,10 +72,16 @@ export async function readSummary(store: ReportSource, selection: Selection): Pr
   return summarise(before, during, selection, store.book().members);
 }
 
-function inOrderTaken(one: HistoryLine, other: HistoryLine): number {
-  const [first, second] = [one.payment?.paidAt ?? "", other.payment?.paidAt ?? ""];
-  if (first !== second) return first < second ? -1 : 1;
-  return one.id < other.id ? -1 : 1;
+/** Replaying a batch of long loans in one go would hold the screen still, so a batch too is taken in turns. */
+export function forEachLoan(
+  store: ReportSource,
+  range: DayRange | undefined,
+  progress: Progress,
+  visit: (file: LoanFile) => void,
+): Promise<void> {
+  return store.scanLoans(range, async (files, done, count) => {
+    await mapInTurns(files, visit, stage(progress, (done - files.length) / count, done / count));
+  });
 }
 
 /** Replays the period's loans. The totals are summed from those same lines, so they agree even if the book changes. */
@@ -100,19 +107,18 @@ export async function readCollections(
     totals.set(key, total);
     if (!isVoided(line)) addLine(total, line);
     const selected = takenBy ? scope.took(total, takenBy) : scope.holds(total);
-    if (selected && line.kind !== "lent") (linesByDay[day] ??= []).push(line);
+    if (selected) (linesByDay[day] ??= []).push(line);
   }
 
-  await store.scanLoans(range, (files, done, count) => {
-    for (const file of files) historyOf(file).forEach(take);
-    progress((0.9 * done) / count);
-  });
-  const days = Object.keys(linesByDay).sort();
-  const lines = (await mapInTurns(days, (day) => linesByDay[day].sort(inOrderTaken), stage(progress, 0.9, 1))).flat();
+  await forEachLoan(store, range, stage(progress, 0, 0.9), (file) => historyOf(file).forEach(take));
 
-  return {
-    ...summarise(before, [...totals.values()], selection, members),
-    payments: lines.filter((line) => line.payment),
-    others: lines.filter((line) => !line.payment),
+  const payments: ClientLine[] = [];
+  const others: ClientLine[] = [];
+  const listDay = (day: Day): void => {
+    for (const line of sortedBy(linesByDay[day], ({ payment, id }) => (payment?.paidAt ?? "") + id)) {
+      (line.payment ? payments : others).push(line);
+    }
   };
+  await mapInTurns(Object.keys(linesByDay).sort(), listDay, stage(progress, 0.9, 1));
+  return { ...summarise(before, [...totals.values()], selection, members), payments, others };
 }

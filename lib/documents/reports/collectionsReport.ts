@@ -3,7 +3,7 @@ import { tableOf, type Column, type Report, type Table } from "@/lib/documents/r
 import { receiptNumberOf } from "@/shared/records";
 import { collectedFigures, summaryLists, totalsTables } from "./collectionFacts";
 import type { ClientLine, Collections, Selection } from "./collections";
-import { framed, joined, summedColumns } from "./frame";
+import { framed, joined, amountColumns } from "./frame";
 import { isVoided, remarkOn, splitColumns } from "./history";
 
 /** Says which part of the book a file holds, so that two exports do not get one name. */
@@ -12,9 +12,9 @@ export function selectionFileName({ areas, members }: DocumentContext, title: st
   return joined([title, range.from, range.to, nameIn(areas, areaId), nameIn(members, collectorId)]);
 }
 
-function amountColumns(context: DocumentContext, lines: ClientLine[]): Column<ClientLine>[] {
+function moneyColumns(context: DocumentContext, lines: ClientLine[]): Column<ClientLine>[] {
   return [
-    summedColumns(context, lines)(context.t("terms.amount"), ({ amount }) => amount),
+    amountColumns(context, lines)(context.t("terms.amount"), ({ amount }) => amount),
     ...splitColumns(context, lines),
   ];
 }
@@ -38,7 +38,7 @@ function paymentsTable(context: DocumentContext, payments: ClientLine[]): Table 
         cell: (line) => joined([line.client?.name, remarkOn(context, line)], "\n"),
       },
       { heading: t("terms.collector"), holds: "words", cell: ({ takenBy }) => nameIn(members, takenBy) },
-      ...amountColumns(context, payments),
+      ...moneyColumns(context, payments),
     ],
   });
 }
@@ -59,7 +59,7 @@ function othersTable(context: DocumentContext, others: ClientLine[]): Table {
         cell: (line) => joined([t(`documents.entry.${line.kind}`), remarkOn(context, line)]),
       },
       { heading: t("terms.client"), holds: "words", cell: ({ client }) => client?.name ?? "" },
-      ...amountColumns(context, others),
+      ...moneyColumns(context, others),
     ],
   });
 }
@@ -67,7 +67,8 @@ function othersTable(context: DocumentContext, others: ClientLine[]): Table {
 export function collectionsReport(context: DocumentContext, selection: Selection, collections: Collections): Report {
   const { t, format, areas, members } = context;
   const { range, areaId, collectorId } = selection;
-  const { payments, others } = collections;
+  const { payments } = collections;
+  const others = collections.others.filter(({ kind }) => kind !== "lent");
   const title = t("reports.collections.title");
   return framed(context, {
     title,

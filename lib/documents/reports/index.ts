@@ -7,45 +7,55 @@ import type { Slip } from "@/lib/documents/slip";
 import { stopsOf } from "@/lib/route";
 import type { BookStore } from "@/lib/store/types";
 import { can } from "@/shared/permissions";
-import type { Id } from "@/shared/primitives";
+import type { Id, Language } from "@/shared/primitives";
 import { RefusalError } from "@/shared/rules/refusal";
 import { readCollections, type Selection } from "./collections";
 import { paymentColumns } from "./collectionsCsv";
 import { collectionsReport, selectionFileName } from "./collectionsReport";
 import { loanColumns, readLoanRows } from "./loansCsv";
+import { movementColumns, movementRows } from "./movementsCsv";
 import { routeSheetReport } from "./routeSheet";
 import { statementReport } from "./statement";
 
 /** What making a file takes. Drawing is handed in, because its fonts come from the device. */
 export interface ExportJob {
   store: BookStore;
+  /** The member's own. What is meant for a client is in the business's language instead. */
+  language: Language;
   progress: Progress;
   draw(content: Slip | Report, progress?: Progress): Promise<OutputFile>;
 }
 
 export type StatementOf = { loanId: Id; clientId?: undefined } | { clientId: Id; loanId?: undefined };
 
-export async function collectionsPdf({ store, progress, draw }: ExportJob, selection: Selection): Promise<OutputFile> {
+export async function collectionsPdf(job: ExportJob, selection: Selection): Promise<OutputFile> {
+  const { store, language, progress, draw } = job;
   const collections = await readCollections(store, selection, stage(progress, 0, 0.4));
-  return draw(collectionsReport(documentContext(store), selection, collections), stage(progress, 0.4, 1));
+  return draw(collectionsReport(documentContext(store, language), selection, collections), stage(progress, 0.4, 1));
 }
 
-export async function collectionsCsv({ store, progress }: ExportJob, selection: Selection): Promise<OutputFile> {
-  const context = documentContext(store);
+export async function collectionsCsv(job: ExportJob, selection: Selection): Promise<OutputFile> {
+  const { store, language, progress } = job;
+  const context = documentContext(store, language);
   const { payments: rows } = await readCollections(store, selection, stage(progress, 0, 0.7));
   const fileName = selectionFileName(context, context.t("reports.collections.title"), selection);
-  return csvFile(
-    { fileName, columns: paymentColumns(context), rows },
-    context.business.language,
-    stage(progress, 0.7, 1),
-  );
+  return csvFile({ fileName, columns: paymentColumns(context), rows }, language, stage(progress, 0.7, 1));
 }
 
-export async function loansCsv({ store, progress }: ExportJob, selection: Selection): Promise<OutputFile> {
-  const context = documentContext(store);
+export async function loansCsv({ store, language, progress }: ExportJob, selection: Selection): Promise<OutputFile> {
+  const context = documentContext(store, language);
   const rows = await readLoanRows(store, selection, stage(progress, 0, 0.9));
   const fileName = selectionFileName(context, context.t("reports.files.loans"), selection);
-  return csvFile({ fileName, columns: loanColumns(context), rows }, context.business.language, stage(progress, 0.9, 1));
+  return csvFile({ fileName, columns: loanColumns(context), rows }, language, stage(progress, 0.9, 1));
+}
+
+export async function movementsCsv(job: ExportJob, selection: Selection): Promise<OutputFile> {
+  const { store, language, progress } = job;
+  const context = documentContext(store, language);
+  const { others } = await readCollections(store, selection, stage(progress, 0, 0.9));
+  const rows = movementRows(context, selection, others, (await store.cashHeadings(selection.range)).entries);
+  const fileName = selectionFileName(context, context.t("reports.statement.movements"), selection);
+  return csvFile({ fileName, columns: movementColumns(context), rows }, language, stage(progress, 0.9, 1));
 }
 
 export async function statementPdf(
@@ -60,8 +70,8 @@ export async function statementPdf(
 }
 
 /** A collector always gets their own route. For anyone else, no `collectorId` means every route. */
-export function routeSheetPdf({ store, progress, draw }: ExportJob, collectorId?: Id): Promise<OutputFile> {
-  const context = documentContext(store);
+export function routeSheetPdf({ store, language, progress, draw }: ExportJob, collectorId?: Id): Promise<OutputFile> {
+  const context = documentContext(store, language);
   const whose = can(context.me, "readAll") ? collectorId : context.me.id;
   return draw(routeSheetReport(context, stopsOf(store.book(), context.today, whose), whose), progress);
 }

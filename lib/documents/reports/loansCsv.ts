@@ -1,12 +1,14 @@
 import { nameIn, type DocumentContext } from "@/lib/documents/context";
 import type { CsvColumn } from "@/lib/documents/csv";
 import type { Progress } from "@/lib/documents/progress";
-import { ledgerOf, replayFile, replayToday, scopeOf } from "@/shared/digest";
+import { promisesOf, replayFile, replayToday, scopeOf } from "@/shared/digest";
+import { visitsOf } from "@/shared/digest/promises";
 import type { LoanEvent, LoanState } from "@/shared/lending";
 import type { Cents, Day } from "@/shared/primitives";
 import type { Client, Loan, LoanFile } from "@/shared/records";
-import type { ReportSource, Selection } from "./collections";
-import { sumOf } from "./frame";
+import { forEachLoan, type ReportSource, type Selection } from "./collections";
+import { sortedBy, sumOf } from "./frame";
+import { statusOf } from "./history";
 
 const BALANCES = [
   "outstandingPrincipal",
@@ -27,29 +29,50 @@ const MOVED = {
   refund: "refunded",
 } as const;
 
-export interface LoanRow extends Pick<LoanState, (typeof BALANCES)[number] | "status" | "daysLate"> {
+export interface LoanRow extends Omit<LoanState, "instalments" | "payments" | "movements"> {
   loan: Loan;
   client?: Client;
   moved: Partial<Record<LoanEvent["kind"], Cents>>;
+  lastDueDate: Day;
+  missedVisits: number;
+  promisesBroken: number;
 }
 
 // Leaves the instalments and payments behind: those of a whole book would not fit a small phone's memory.
-function rowOf(
-  loan: Loan,
-  client: Client | undefined,
-  { instalments, payments, movements, ...balances }: LoanState,
-): LoanRow {
+function rowOf(file: LoanFile, { instalments, payments, movements, ...balances }: LoanState, day: Day): LoanRow {
   const moved: LoanRow["moved"] = {};
   for (const { event } of movements) if ("amount" in event) moved[event.kind] = (moved[event.kind] ?? 0) + event.amount;
-  return { ...balances, loan, client, moved };
+  const missedVisits = visitsOf(file).filter((visit) => visit.day <= day).length;
+  const promises = missedVisits > 0 ? promisesOf(file, day) : [];
+  const promisesBroken = promises.filter(({ status }) => status === "broken").length;
+  const lastDueDate = instalments[instalments.length - 1].dueDate;
+  return { ...balances, loan: file.loan, moved, lastDueDate, missedVisits, promisesBroken };
 }
 
+/**
+ * An opening amount comes off the book on the day it was entered, yet what it covers was never late. Before that day
+ * it is therefore still owed, with no arrears or charges on it.
+ */
 function pastState(file: LoanFile, day: Day): LoanState {
-  const state = replayFile(file, day);
-  if (!file.entries.some((entry) => entry.kind === "opening" && entry.paidOn > day)) return state;
-  // An opening amount replays first, so it changes the split of payments dated before it. Only the ledger knows how.
-  const repaid = ledgerOf(file).filter((line) => line.kind !== "lent" && line.day <= day);
-  return { ...state, outstandingPrincipal: file.loan.terms.principal - sumOf(repaid, (line) => line.principal) };
+  const later = file.entries.filter((entry) => entry.kind === "opening" && !entry.voidedAt && entry.paidOn > day);
+  if (later.length === 0) return replayFile(file, day);
+
+  const entries = file.entries.map((entry) => (later.includes(entry) ? { ...entry, paidOn: day } : entry));
+  const state = replayFile({ ...file, entries }, day);
+  const early = state.movements.filter((movement) => later.some(({ id }) => id === movement.id));
+  const toPrincipal = sumOf(early, (movement) => movement.toPrincipal);
+  const toInterest = sumOf(early, (movement) => movement.toInterest);
+  const toCredit = sumOf(early, (movement) => movement.toCredit);
+  return {
+    ...state,
+    ...(state.status === "paid" && { status: "active", closed: undefined }),
+    movements: state.movements.filter((movement) => !early.includes(movement)),
+    outstandingPrincipal: state.outstandingPrincipal + toPrincipal,
+    accruedInterest: state.accruedInterest + toInterest,
+    balance: state.balance + toPrincipal + toInterest,
+    payoff: state.payoff + toPrincipal + toInterest,
+    credit: Math.max(0, state.credit - toCredit),
+  };
 }
 
 /** Every loan that was open or moved money in the period, as it stood at the period's end, oldest first. */
@@ -59,31 +82,33 @@ export async function readLoanRows(store: ReportSource, selection: Selection, pr
   const scope = scopeOf(selection, store.book().members);
   const rows: LoanRow[] = [];
 
-  await store.scanLoans(undefined, (files, done, count) => {
-    for (const file of files) {
-      const { loan } = file;
-      const client = store.client(loan.clientId);
-      if (loan.deletedAt || (loan.handedOver?.day ?? loan.terms.startDate) > to || !scope.holds(client ?? {})) continue;
-      const state = to < today ? pastState(file, to) : replayToday(file, today);
-      const open = !state.closed || state.outstandingPrincipal > 0;
-      if (open || state.movements.some(({ event }) => event.paidOn >= from)) rows.push(rowOf(loan, client, state));
-    }
-    progress(done / count);
+  await forEachLoan(store, undefined, progress, (file) => {
+    const { loan } = file;
+    const client = store.client(loan.clientId);
+    if ((loan.handedOver?.day ?? loan.terms.startDate) > to || !scope.holds(client ?? {})) return;
+    const state = to < today ? pastState(file, to) : replayToday(file, today);
+    const open = !state.closed || state.outstandingPrincipal > 0;
+    if (!open && state.movements.every(({ event }) => event.paidOn < from)) return;
+    rows.push({ ...rowOf(file, state, to < today ? to : today), client });
   });
-  const order = ({ loan }: LoanRow): string => loan.terms.startDate + loan.createdAt + loan.id;
-  return rows.sort((one, other) => (order(one) < order(other) ? -1 : 1));
+  return sortedBy(rows, ({ loan }) => loan.terms.startDate + loan.createdAt + loan.id);
 }
 
-export function loanColumns({ t, areas, members }: DocumentContext): CsvColumn<LoanRow>[] {
+export function loanColumns(context: DocumentContext): CsvColumn<LoanRow>[] {
+  const { areas, members } = context;
   const rated = ({ loan }: LoanRow): Loan["terms"] | undefined =>
     loan.terms.agreedInterest === undefined ? loan.terms : undefined;
   return [
     { heading: "startDate", text: ({ loan }) => loan.terms.startDate },
     { heading: "client", text: ({ client }) => client?.name },
     { heading: "principal", cents: ({ loan }) => loan.terms.principal },
-    { heading: "status", text: ({ status }) => t(`status.${status}`) },
+    { heading: "status", text: (row) => statusOf(context, row) },
     ...BALANCES.map((heading) => ({ heading, cents: (row: LoanRow) => row[heading] })),
     { heading: "daysLate", text: ({ daysLate }) => daysLate },
+    { heading: "nextDueDate", text: ({ nextDue }) => nextDue?.day },
+    { heading: "lastDueDate", text: ({ lastDueDate }) => lastDueDate },
+    { heading: "missedVisits", text: ({ missedVisits }) => missedVisits },
+    { heading: "promisesBroken", text: ({ promisesBroken }) => promisesBroken },
     ...Object.entries(MOVED).map(([kind, heading]) => ({
       heading,
       cents: ({ moved }: LoanRow) => moved[kind as keyof typeof MOVED] ?? 0,

@@ -2,17 +2,23 @@ import { moneyFacts, nameIn, type DocumentContext } from "@/lib/documents/contex
 import { tableOf, type Report, type Table } from "@/lib/documents/report";
 import { stopNumbers, tallyOf, type Stop } from "@/lib/route";
 import type { Id } from "@/shared/primitives";
-import { framed, joined, summedColumns } from "./frame";
+import { framed, joined, amountColumns } from "./frame";
 
 /** In points: room for an amount written by hand. */
 const HANDWRITING = { width: 76, height: 24 };
 
 function stopsTable(context: DocumentContext, stops: Stop[]): Table {
-  const { t, format, today } = context;
+  const { t, format, areas } = context;
   const numbers = stopNumbers(stops);
-  const summed = summedColumns(context, stops);
-  const promised = ({ standing: { promise } }: Stop): string | false =>
-    promise?.day === today && t("reports.routeSheet.promised", { amount: format.amount(promise.amount) });
+  const summed = amountColumns(context, stops);
+  const news = ({ standing: { promise, visited } }: Stop): string =>
+    joined([
+      visited && t(`visits.outcome.${visited}`),
+      promise && t("visits.promisedFor", { amount: format.amount(promise.amount), day: format.day(promise.day) }),
+    ]);
+  const severalAreas = stops.some(({ client }) => client.areaId !== stops[0].client.areaId);
+  const place = ({ client }: Stop): string =>
+    joined([severalAreas && nameIn(areas, client.areaId), client.addressText?.replace(/\s+/g, " ")]);
   return tableOf({
     items: stops,
     minRowHeight: HANDWRITING.height,
@@ -21,13 +27,13 @@ function stopsTable(context: DocumentContext, stops: Stop[]): Table {
       {
         heading: t("terms.client"),
         holds: "words",
-        cell: (stop) => joined([stop.client.name, promised(stop)], "\n"),
+        cell: (stop) => joined([stop.client.name, news(stop)], "\n"),
         total: t("terms.total"),
       },
       {
         heading: t("reports.routeSheet.contact"),
         holds: "words",
-        cell: ({ client }) => joined([client.addressText?.replace(/\s+/g, " "), client.phone], "\n"),
+        cell: (stop) => joined([place(stop), stop.client.phone], "\n"),
       },
       {
         heading: t("reports.routeSheet.late"),

@@ -2,7 +2,7 @@ import type { DocumentContext } from "@/lib/documents/context";
 import type { Column } from "@/lib/documents/report";
 import type { ScheduledInstalment } from "@/shared/lending";
 import type { Cents } from "@/shared/primitives";
-import { summedColumns } from "./frame";
+import { amountColumns } from "./frame";
 
 export const amountOf = (instalment: ScheduledInstalment): Cents => instalment.principalDue + instalment.interestDue;
 
@@ -11,7 +11,7 @@ export function scheduleColumns(
   schedule: readonly ScheduledInstalment[],
 ): Column<ScheduledInstalment>[] {
   const { t, format } = context;
-  const summed = summedColumns(context, schedule);
+  const summed = amountColumns(context, schedule);
   return [
     { heading: t("reports.number"), holds: "code", cell: ({ seq }) => String(seq), total: t("terms.total") },
     { heading: t("reports.schedule.dueDate"), holds: "code", cell: ({ dueDate }) => format.day(dueDate) },

@@ -4,7 +4,7 @@ import { present, type Fact } from "@/lib/documents/slip";
 import type { Message } from "@/lib/documents/slipText";
 import { termFacts } from "@/lib/loans/termFacts";
 import { scheduleTotals, trueYearlyRate, type LoanTerms, type ScheduledInstalment } from "@/shared/lending";
-import { framed, joined } from "./frame";
+import { amountColumns, framed, joined } from "./frame";
 import { amountOf, scheduleColumns } from "./schedule";
 
 export interface Simulation {
@@ -59,7 +59,7 @@ export function simulationReport(context: DocumentContext, simulation: Simulatio
         items: rows,
         columns: [
           ...scheduleColumns(context, rows),
-          { heading: t("reports.schedule.left"), holds: "figure", cell: (row) => format.amount(row.left) },
+          amountColumns(context, rows)(t("reports.schedule.left"), (row) => row.left),
         ],
       }),
     ],

@@ -1,13 +1,16 @@
 import { moneyFacts, type DocumentContext } from "@/lib/documents/context";
-import { tableOf, type Block, type Report, type Table } from "@/lib/documents/report";
+import type { Block, Report } from "@/lib/documents/report";
 import { present, type Fact } from "@/lib/documents/slip";
 import { termFacts } from "@/lib/loans/termFacts";
-import { replayToday } from "@/shared/digest";
+import { ledgerOf, replayToday, type LedgerLine } from "@/shared/digest";
 import type { LoanState } from "@/shared/lending";
-import { receiptNumberOf, type Client, type LoanFile } from "@/shared/records";
-import { framed, joined, sumOf, summedColumns } from "./frame";
-import { historyOf, isVoided, remarkOn, splitColumns } from "./history";
-import { scheduleColumns } from "./schedule";
+import type { Cents } from "@/shared/primitives";
+import type { Client, LoanFile } from "@/shared/records";
+import { framed, joined, sortedBy, sumOf } from "./frame";
+import { statusOf } from "./history";
+import { arrangementsTable, instalmentsTable, movementsTable } from "./statementTables";
+
+const SETTLED_WITHOUT_CASH = ["opening", "waiver", "discount", "renewal", "writeOff", "cancellation"] as const;
 
 interface Replayed {
   file: LoanFile;
@@ -19,7 +22,7 @@ function figures(context: DocumentContext, loans: Replayed[]): Block {
   const total = (label: string, cents: (loan: Replayed) => number): Fact =>
     moneyFacts(context)(label, sumOf(loans, cents));
   const paid = ({ state }: Replayed): number =>
-    sumOf(state.payments, ({ event }) => ("amount" in event ? event.amount : 0));
+    sumOf(state.movements, ({ event }) => (event.kind === "payment" || event.kind === "opening" ? event.amount : 0));
   return {
     kind: "figures",
     figures: [
@@ -36,12 +39,10 @@ function standingFacts(context: DocumentContext, state: LoanState): Fact[] {
   const money = moneyFacts(context);
   const { nextDue } = state;
   return present([
-    { label: t("reports.status"), value: t(`status.${state.status}`) },
+    { label: t("reports.status"), value: statusOf(context, state) },
     state.daysLate > 0 && { label: t("reports.statement.daysLate"), value: format.number(state.daysLate) },
-    nextDue && {
-      label: t("documents.receipt.nextAmount"),
-      value: joined([format.day(nextDue.day), format.money(nextDue.amount)]),
-    },
+    nextDue && money(t("documents.receipt.nextAmount"), nextDue.amount),
+    nextDue && { label: t("documents.receipt.nextDate"), value: format.day(nextDue.day) },
     money(t("reports.balance.title"), state.outstandingPrincipal),
     money(t("reports.statement.accrued"), state.accruedInterest),
     state.charges > 0 && money(t("documents.charges"), state.charges),
@@ -50,52 +51,26 @@ function standingFacts(context: DocumentContext, state: LoanState): Fact[] {
   ]);
 }
 
-function movementsTable(context: DocumentContext, file: LoanFile): Table {
-  const { t, format } = context;
-  const [lent, ...entries] = historyOf(file);
-  let left = lent.principal;
-  const later = entries
-    .sort((one, other) => Number(one.day > other.day) - Number(one.day < other.day))
-    .map((line) => ({ ...line, left: (left -= line.principal) }));
-  const lines = [{ ...lent, left: lent.principal }, ...later];
-  return tableOf({
-    title: t("reports.statement.movements"),
-    items: lines,
-    isVoided,
-    withoutTotals: true,
-    columns: [
-      { heading: t("terms.date"), holds: "code", cell: ({ day }) => format.day(day) },
-      {
-        heading: t("reports.movement"),
-        holds: "words",
-        cell: (line) =>
-          joined([
-            t(`documents.entry.${line.kind}`),
-            line.payment && receiptNumberOf(line.payment),
-            remarkOn(context, line),
-          ]),
-      },
-      { heading: t("terms.amount"), holds: "figure", cell: ({ amount }) => format.amount(amount) },
-      ...splitColumns(context, lines),
-      { heading: t("reports.statement.principalLeft"), holds: "figure", cell: (line) => format.amount(line.left) },
-    ],
-  });
-}
-
-function instalmentsTable(context: DocumentContext, { instalments }: LoanState): Table {
+/** From what was lent down to the balance, as a sum that the client can check. */
+function balanceFacts(context: DocumentContext, { file, state }: Replayed): Fact[] {
   const { t } = context;
-  return tableOf({
-    title: t("reports.schedule.title"),
-    items: instalments,
-    columns: [
-      ...scheduleColumns(context, instalments),
-      summedColumns(context, instalments)(
-        t("reports.statement.covered"),
-        (row) => row.paidPrincipal + row.paidInterest,
-      ),
-      { heading: t("reports.status"), holds: "figure", cell: ({ status }) => t(`instalmentStatus.${status}`) },
-    ],
-  });
+  const money = moneyFacts(context);
+  const [lent, ...lines] = ledgerOf(file);
+  const interestLeft = state.balance - state.outstandingPrincipal - state.charges;
+  const whereAny = (label: string, cents: Cents): Fact | false => cents !== 0 && money(label, cents);
+  const takenOff = (kind: LedgerLine["kind"]): Cents => -sumOf(lines, (line) => (line.kind === kind ? line.amount : 0));
+  return present([
+    money(t("reports.balance.lent"), lent.principal),
+    money(t("terms.interest"), interestLeft + sumOf(lines, (line) => line.interest)),
+    whereAny(t("documents.charges"), state.charges + sumOf(lines, (line) => line.charges)),
+    whereAny(t("reports.collections.payments"), takenOff("payment")),
+    ...SETTLED_WITHOUT_CASH.map((kind) => whereAny(t(`documents.entry.${kind}`), takenOff(kind))),
+    whereAny(
+      t("reports.statement.paidOver"),
+      sumOf(lines, (line) => line.credit),
+    ),
+    { ...money(t("terms.balance"), state.balance), strong: true },
+  ]);
 }
 
 function loanBlocks(context: DocumentContext, loan: Replayed, alone: boolean): Block[] {
@@ -113,11 +88,14 @@ function loanBlocks(context: DocumentContext, loan: Replayed, alone: boolean): B
       kind: "facts",
       lists: [
         { title: t("reports.statement.terms"), facts: present([...termFacts(terms, t, format), renewal]) },
+        { title: t("reports.statement.account"), facts: balanceFacts(context, loan) },
         { title: t("reports.statement.standing"), facts: standingFacts(context, state) },
       ],
     },
-    movementsTable(context, file),
-    (alone ? state.status !== "cancelled" : !state.closed) && instalmentsTable(context, state),
+    movementsTable(context, file, state),
+    terms.lateCharges && { kind: "note", text: t("reports.statement.withCharges") },
+    arrangementsTable(context, file),
+    (!state.closed || (alone && state.closed.by === "payment")) && instalmentsTable(context, state),
   ]);
 }
 
@@ -126,10 +104,9 @@ export function statementReport(context: DocumentContext, client: Client, files:
   const { t, format, today } = context;
   const title = t("reports.statement.title");
   const contact = joined([client.idNumber, client.phone, client.addressText]).replace(/\s+/g, " ");
-  const order = ({ loan }: LoanFile): string => loan.terms.startDate + loan.createdAt;
-  const loans = files
+  const loans = sortedBy(files, ({ loan }) => loan.terms.startDate + loan.createdAt)
     .filter(({ loan }) => !loan.deletedAt)
-    .sort((one, other) => (order(one) > order(other) ? -1 : 1))
+    .reverse()
     .map((file) => ({ file, state: replayToday(file, today) }));
 
   return framed(context, {

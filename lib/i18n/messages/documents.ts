@@ -187,7 +187,7 @@ export const documents = {
       instalments: { en: "Instalments covered", es: "Cuotas cubiertas", pt: "Parcelas cobertas" },
       balance: { en: "Balance", es: "Saldo", pt: "Saldo" },
       nextDue: { en: "Next instalment", es: "Próxima cuota", pt: "Próxima parcela" },
-      signature: { en: "Signature, when one is taken", es: "Firma, cuando se toma", pt: "Assinatura, quando houver" },
+      signature: { en: "Signature", es: "Firma", pt: "Assinatura" },
     },
     preview: {
       en: "Preview, with example figures",
