@@ -6,9 +6,11 @@ import { useBookInView } from "./useBookInView";
 import { useBookQuery, type BookQuery } from "./useBookQuery";
 import { useToday } from "./useToday";
 
-interface LoanList extends Pick<BookQuery<unknown>, "error" | "isLoading" | "refetch"> {
+export interface LoanList {
   loans: LoanSummary[];
   isFiltered: boolean;
+  isLoading: boolean;
+  failure?: Pick<BookQuery<unknown>, "error" | "refetch">;
 }
 
 /** Open loans are in memory. Closed ones are read only when their tab is opened. */
@@ -34,5 +36,5 @@ export function useLoanList(tab: LoanTab, search: string, { areaId, collectorId 
     });
   }, [inTab, isFiltered, query, areaId, collectorId, clients, members]);
 
-  return { loans: matching, isFiltered, error: wantsClosed ? error : undefined, isLoading, refetch };
+  return { loans: matching, isFiltered, isLoading, failure: wantsClosed && error ? { error, refetch } : undefined };
 }

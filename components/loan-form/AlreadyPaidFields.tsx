@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FormField, InsetAmounts, MoneyField } from "@/components/ui";
+import { InsetAmounts, MoneyField } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { LoanForm } from "@/hooks/useLoanForm";
 import { useToday } from "@/hooks/useToday";
 import { stateOnceSaved } from "@/lib/loans/readForm";
 import { ChoiceField } from "./ChoiceField";
+import { TypedField } from "./TypedField";
 
 /** What a loan from a notebook has had paid, and the figures to check against its page. */
 export function AlreadyPaidFields({ form }: { form: LoanForm }): ReactElement {
@@ -17,7 +18,7 @@ export function AlreadyPaidFields({ form }: { form: LoanForm }): ReactElement {
     <>
       <ChoiceField name="paidAs" value={form.values.paidAs} set={form.set} label={t("loanForm.paid.by")} />
       {form.values.paidAs === "paidCount" && (
-        <FormField
+        <TypedField
           {...form.text("paidCount")}
           label={t("loanForm.paid.count")}
           inputMode="numeric"
@@ -26,7 +27,7 @@ export function AlreadyPaidFields({ form }: { form: LoanForm }): ReactElement {
         />
       )}
       {form.values.paidAs === "paidAmount" && (
-        <FormField {...form.text("paidAmount")} label={t("loanForm.paid.amount")} input={MoneyField} optional />
+        <TypedField {...form.text("paidAmount")} label={t("loanForm.paid.amount")} input={MoneyField} optional />
       )}
       {state && (
         <InsetAmounts

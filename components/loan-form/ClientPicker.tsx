@@ -1,22 +1,13 @@
 import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RepeatWarning } from "@/components/clients/RepeatWarning";
-import {
-  Avatar,
-  Column,
-  ErrorNotice,
-  FoldOut,
-  FormField,
-  IconButton,
-  ListRow,
-  PhoneField,
-  Select,
-} from "@/components/ui";
+import { Avatar, Column, ErrorNotice, FoldOut, IconButton, ListRow, PhoneField, Select } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import type { LoanForm } from "@/hooks/useLoanForm";
 import { searchClients } from "@/lib/search";
 import { seesArea } from "@/shared/permissions";
 import type { Client } from "@/shared/records";
+import { TypedField } from "./TypedField";
 
 const MATCHES_SHOWN = 4;
 
@@ -29,7 +20,7 @@ function ClientSearch({ form }: { form: LoanForm }): ReactElement {
   const matches = useMemo(() => (name ? searchClients(clients.values(), name) : []), [clients, name]);
   return (
     <Column>
-      <FormField
+      <TypedField
         {...form.text("clientName")}
         error={form.errors.clientId}
         label={t("terms.client")}
@@ -69,11 +60,11 @@ function NewClientFields({ form }: { form: LoanForm }): ReactElement {
   return (
     <>
       <ErrorNotice message={form.errors.clientId} />
-      <FormField {...form.text("phone")} input={PhoneField} label={t("terms.phone")} optional />
+      <TypedField {...form.text("phone")} input={PhoneField} label={t("terms.phone")} optional />
       <RepeatWarning field="phone" typed={form.values.phone} />
       {areas.length > 0 && <Select {...form.choice("areaId")} label={t("terms.area")} options={options} />}
       <FoldOut title={t("loanForm.client.more")} forceOpen={Boolean(form.errors.idNumber ?? form.errors.addressText)}>
-        <FormField
+        <TypedField
           {...form.text("idNumber")}
           label={t("clients.idNumber")}
           autoCapitalize="characters"
@@ -82,7 +73,7 @@ function NewClientFields({ form }: { form: LoanForm }): ReactElement {
           optional
         />
         <RepeatWarning field="idNumber" typed={form.values.idNumber} />
-        <FormField {...form.text("addressText")} label={t("clients.address")} autoComplete="off" optional />
+        <TypedField {...form.text("addressText")} label={t("clients.address")} autoComplete="off" optional />
       </FoldOut>
     </>
   );

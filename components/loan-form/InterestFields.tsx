@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FormField, MoneyField } from "@/components/ui";
+import { MoneyField } from "@/components/ui";
 import type { LoanForm } from "@/hooks/useLoanForm";
 import { ChoiceField } from "./ChoiceField";
 import { PercentField } from "./PercentField";
+import { TypedField } from "./TypedField";
 
 export function InterestFields({ form: { values, set, text } }: { form: LoanForm }): ReactElement {
   const { t } = useTranslation();
@@ -11,7 +12,7 @@ export function InterestFields({ form: { values, set, text } }: { form: LoanForm
   return (
     <>
       <ChoiceField name="quote" value={quote} set={set} label={t("loanForm.quoteLabel")} />
-      <FormField
+      <TypedField
         key={quote}
         {...text(quote)}
         input={quote === "rate" || quote === "pctOfWhole" ? PercentField : MoneyField}

@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FormField, MoneyField } from "@/components/ui";
+import { MoneyField } from "@/components/ui";
 import type { LoanForm } from "@/hooks/useLoanForm";
 import { ChoiceField } from "./ChoiceField";
 import { PercentField } from "./PercentField";
+import { TypedField } from "./TypedField";
 
 export function LateChargeFields({ form }: { form: LoanForm }): ReactElement {
   const { t } = useTranslation();
   const { feeKind, lateRate, lateRatePeriod } = form.values;
   return (
     <>
-      <FormField
+      <TypedField
         {...form.text("graceDays")}
         label={t("loans.facts.graceDays")}
         inputMode="numeric"
@@ -24,13 +25,13 @@ export function LateChargeFields({ form }: { form: LoanForm }): ReactElement {
         error={form.errors.feeKind}
       />
       {feeKind !== "none" && (
-        <FormField
+        <TypedField
           {...form.text("fee")}
           label={t("loanForm.late.feeValue")}
           input={feeKind === "pct" ? PercentField : MoneyField}
         />
       )}
-      <FormField {...form.text("lateRate")} label={t("loans.facts.lateInterest")} input={PercentField} optional />
+      <TypedField {...form.text("lateRate")} label={t("loans.facts.lateInterest")} input={PercentField} optional />
       {lateRate !== "" && (
         <ChoiceField
           name="lateRatePeriod"

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FooterColumn } from "@/components/loans/FooterColumn";
-import { Button, Card, Column, Columns, FormField, MoneyField, Notice, Screen } from "@/components/ui";
+import { Button, Card, Column, Columns, MoneyField, Notice, Screen } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useLoanForm } from "@/hooks/useLoanForm";
@@ -12,6 +12,7 @@ import { InstalmentFields } from "./InstalmentFields";
 import { InterestFields } from "./InterestFields";
 import { RareOptions } from "./RareOptions";
 import { SchedulePreview } from "./SchedulePreview";
+import { TypedField } from "./TypedField";
 
 const TITLES = {
   simulate: "loanForm.simulator",
@@ -57,7 +58,7 @@ export function LoanForm({ purpose, onLend }: LoanFormProps): ReactElement {
           <Card>
             <Column gap={space.lg}>
               {!simulates && <ClientPicker form={form} />}
-              <FormField {...form.text("principal")} input={MoneyField} label={t("loans.facts.principal")} />
+              <TypedField {...form.text("principal")} input={MoneyField} label={t("loans.facts.principal")} />
               <InterestFields form={form} />
             </Column>
           </Card>

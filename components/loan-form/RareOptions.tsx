@@ -10,27 +10,16 @@ import { LateChargeFields } from "./LateChargeFields";
 const CASH_UNITS = [0, 1, 5, 10, 50, 100, 500, 1000].map((units) => units * 100);
 const FOLDED_FIELDS = ["firstDueDate", "cashUnit", "graceDays", "feeKind", "fee", "lateRate"] as const;
 
-export function RareOptions({ form }: { form: LoanForm }): ReactElement {
+function handsOver({ purpose, values }: LoanForm): boolean {
+  return purpose.kind === "renew" || (purpose.kind === "create" && !values.underWay);
+}
+
+function RareFields({ form }: { form: LoanForm }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { values, errors, purpose } = form;
-  const hasTotal = !isInterestOnly(values);
-  const handsOver = purpose.kind === "renew" || (purpose.kind === "create" && !values.underWay);
-  // The form starts from the last terms used, so whatever is on must show while it is folded.
-  const inUse = [
-    values.firstDueDate && `${t("loans.facts.firstDueDate")} ${format.day(values.firstDueDate)}`,
-    hasTotal && values.fixedTotal && t("loans.facts.fixedTotal"),
-    mayRound(values) && values.cashUnit && `${t("loans.facts.cashUnit")} ${format.money(values.cashUnit)}`,
-    values.chargesLate && t("documents.charges"),
-    handsOver && values.tender === "transfer" && t("documents.tender.transfer"),
-  ];
-
+  const { values, errors } = form;
   return (
-    <FoldOut
-      title={t("loanForm.more")}
-      summary={inUse.filter(Boolean).join(" · ") || t("loanForm.moreHint")}
-      forceOpen={FOLDED_FIELDS.some((field) => errors[field])}
-    >
+    <>
       {values.frequency !== "custom" && (
         <DateField
           label={t("loans.facts.firstDueDate")}
@@ -54,7 +43,7 @@ export function RareOptions({ form }: { form: LoanForm }): ReactElement {
           }))}
         />
       )}
-      {hasTotal && (
+      {!isInterestOnly(values) && (
         <SwitchRow
           {...form.choice("fixedTotal")}
           label={t("loans.facts.fixedTotal")}
@@ -63,7 +52,31 @@ export function RareOptions({ form }: { form: LoanForm }): ReactElement {
       )}
       <SwitchRow {...form.choice("chargesLate")} label={t("documents.charges")} hint={t("loanForm.late.hint")} />
       {values.chargesLate && <LateChargeFields form={form} />}
-      {handsOver && <HandsFields value={values} onChange={form.set} />}
+      {handsOver(form) && <HandsFields value={values} onChange={form.set} />}
+    </>
+  );
+}
+
+export function RareOptions({ form }: { form: LoanForm }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { values, errors } = form;
+  // The form starts from the last terms used, so whatever is on must show while it is folded.
+  const inUse = [
+    values.firstDueDate && `${t("loans.facts.firstDueDate")} ${format.day(values.firstDueDate)}`,
+    !isInterestOnly(values) && values.fixedTotal && t("loans.facts.fixedTotal"),
+    mayRound(values) && values.cashUnit && `${t("loans.facts.cashUnit")} ${format.money(values.cashUnit)}`,
+    values.chargesLate && t("documents.charges"),
+    handsOver(form) && values.tender === "transfer" && t("documents.tender.transfer"),
+  ];
+
+  return (
+    <FoldOut
+      title={t("loanForm.more")}
+      summary={inUse.filter(Boolean).join(" · ") || t("loanForm.moreHint")}
+      forceOpen={FOLDED_FIELDS.some((field) => errors[field])}
+    >
+      <RareFields form={form} />
     </FoldOut>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AuditTrail } from "@/components/activity/AuditTrail";
 import { Tabs } from "@/components/ui";
@@ -12,8 +12,6 @@ type Tab = (typeof TABS)[number];
 export function LoanRecords({ file, state }: ReplayedLoan): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<Tab>(state.closed ? "payments" : "schedule");
-  // The balances above are painted first, and the long list just after.
-  const shown = useDeferredValue<Tab | null>(tab, null);
   const options = TABS.map((value) => ({
     value,
     label: t(`loans.detail.tab.${value}`),
@@ -22,9 +20,9 @@ export function LoanRecords({ file, state }: ReplayedLoan): ReactElement {
   return (
     <>
       <Tabs options={options} value={tab} onChange={setTab} />
-      {shown === "schedule" && <LoanSchedule state={state} />}
-      {shown === "payments" && <LoanEntries file={file} state={state} />}
-      {shown === "history" && <AuditTrail loanId={file.loan.id} />}
+      {tab === "schedule" && <LoanSchedule state={state} />}
+      {tab === "payments" && <LoanEntries file={file} state={state} />}
+      {tab === "history" && <AuditTrail loanId={file.loan.id} />}
     </>
   );
 }

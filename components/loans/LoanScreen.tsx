@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QuickPaySheet } from "@/components/pay/QuickPaySheet";
 import { Button, Columns, Row, Screen } from "@/components/ui";
@@ -24,6 +24,8 @@ function LoanDetail(loan: ReplayedLoan): ReactElement {
   const { t } = useTranslation();
   const me = useBook((book) => book.me);
   const [open, setOpen] = useState<LoanAction | "pay" | "menu">();
+  // The top card is painted first, and the rest just after.
+  const whole = useDeferredValue(true, false);
   const { file, state } = loan;
   const { id } = file.loan;
   const actions = actionsOn(file, state, me);
@@ -51,10 +53,10 @@ function LoanDetail(loan: ReplayedLoan): ReactElement {
         <>
           <LoanOverview {...loan} />
           <LoanNotices {...loan} onRefund={actions.includes("refund") ? () => setOpen("refund") : undefined} />
-          {!state.closed && <PayoffCard balances={state} />}
-          <TermsCard loan={file.loan} />
+          {whole && !state.closed && <PayoffCard balances={state} />}
+          {whole && <TermsCard loan={file.loan} />}
         </>
-        <LoanRecords {...loan} />
+        <>{whole && <LoanRecords {...loan} />}</>
       </Columns>
       <QuickPaySheet loanId={open === "pay" ? id : null} onClose={sheet.onClose} />
       {open === "menu" && <ActionMenu {...sheet} actions={actions} onChoose={choose} />}

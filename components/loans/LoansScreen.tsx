@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   AreaFilter,
@@ -15,19 +15,24 @@ import {
   Tabs,
 } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
-import { useLoanList } from "@/hooks/useLoanList";
+import { useLoanList, type LoanList } from "@/hooks/useLoanList";
 import { errorText } from "@/lib/i18n/errorText";
-import { LOAN_TABS } from "@/lib/loans/list";
+import { LOAN_TABS, type LoanTab } from "@/lib/loans/list";
+import type { BookFilter } from "@/shared/digest";
 import { can } from "@/shared/permissions";
 import { LoanCard } from "./LoanCard";
 
-export function LoansScreen(): ReactElement {
+interface LoansProps extends LoanList, BookFilter {
+  tab: LoanTab;
+  search: string;
+  onSearch(search: string): void;
+}
+
+/** Being covered by a loan's page changes none of its props, so that page does not wait for the list. */
+const Loans = memo(function Loans(props: LoansProps) {
   const { t } = useTranslation();
-  const { status, ...filter } = useLocalSearchParams<{ status?: string; areaId?: string; collectorId?: string }>();
+  const { loans, isFiltered, isLoading, failure, tab, search, onSearch } = props;
   const lends = useBook((book) => can(book.me, "lend"));
-  const [search, setSearch] = useState("");
-  const tab = LOAN_TABS.find((name) => name === status) ?? "open";
-  const { loans, isFiltered, isLoading, error, refetch } = useLoanList(tab, search, filter);
   const add = { icon: "add", label: t("loans.new"), onPress: () => router.push("/loans/new") } as const;
 
   const tabs = LOAN_TABS.map((value) => ({
@@ -37,20 +42,21 @@ export function LoansScreen(): ReactElement {
   }));
   const header = (
     <>
-      <Tabs options={tabs} value={tab} onChange={(chosen) => router.setParams({ status: chosen })} />
-      <SearchField label={t("loans.list.search")} value={search} onChangeText={setSearch} />
+      <Tabs options={tabs} value={tab} onChange={(status) => router.setParams({ status })} />
+      <SearchField label={t("loans.list.search")} value={search} onChangeText={onSearch} />
       <FilterBar>
-        <AreaFilter value={filter.areaId} onChange={(areaId) => router.setParams({ areaId })} />
-        <CollectorFilter value={filter.collectorId} onChange={(collectorId) => router.setParams({ collectorId })} />
+        <AreaFilter value={props.areaId} onChange={(areaId) => router.setParams({ areaId })} />
+        <CollectorFilter value={props.collectorId} onChange={(collectorId) => router.setParams({ collectorId })} />
       </FilterBar>
     </>
   );
 
   function empty(): ReactElement {
     if (isLoading) return <LoadingState />;
-    if (error) return <ErrorState message={errorText(error, t)} onRetry={refetch} />;
-    if (isFiltered)
+    if (failure) return <ErrorState message={errorText(failure.error, t)} onRetry={failure.refetch} />;
+    if (isFiltered) {
       return <EmptyState icon="search" title={t("loans.list.noMatch")} message={t("loans.list.noMatchHint")} />;
+    }
     const action = lends && tab === "open" ? add : undefined;
     return <EmptyState icon="document-text-outline" title={t(`loans.list.empty.${tab}`)} action={action} />;
   }
@@ -67,4 +73,16 @@ export function LoansScreen(): ReactElement {
       />
     </Screen>
   );
+});
+
+export function LoansScreen(): ReactElement {
+  const { status, areaId, collectorId } = useLocalSearchParams<{
+    status?: string;
+    areaId?: string;
+    collectorId?: string;
+  }>();
+  const [search, setSearch] = useState("");
+  const tab = LOAN_TABS.find((name) => name === status) ?? "open";
+  const filter = { areaId, collectorId };
+  return <Loans {...useLoanList(tab, search, filter)} {...filter} tab={tab} search={search} onSearch={setSearch} />;
 }

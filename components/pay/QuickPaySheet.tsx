@@ -13,11 +13,15 @@ interface QuickPaySheetProps {
 }
 
 export function QuickPaySheet({ loanId, onClose }: QuickPaySheetProps): ReactElement | null {
+  return loanId ? <OpenQuickPay key={loanId} loanId={loanId} onClose={onClose} /> : null;
+}
+
+function OpenQuickPay({ loanId, onClose }: QuickPaySheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { data: file, error, isLoading, refetch } = useLoanFile(loanId);
 
-  if (!loanId || isLoading) return null;
-  if (file) return <PaymentSheet key={loanId} file={file} onClose={onClose} />;
+  if (isLoading) return null;
+  if (file) return <PaymentSheet file={file} onClose={onClose} />;
   return (
     <Sheet visible title={t("pay.title")} onClose={onClose}>
       {error ? (
