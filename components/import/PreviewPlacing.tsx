@@ -38,6 +38,7 @@ export function PreviewPlacing({ rows, choices, onChange }: Props): ReactElement
         <Select
           key={key}
           label={t("importer.preview.collector", { name })}
+          hint={memberId ? undefined : t("importer.preview.nobodyHint")}
           options={options}
           value={memberId ?? null}
           onChange={(id) => onChange({ ...choices, [key]: id })}

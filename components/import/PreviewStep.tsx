@@ -1,15 +1,16 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Column, ErrorNotice, List, Notice, ProgressBar, Row, Screen, Tabs, Text } from "@/components/ui";
+import { Button, Card, Column, ErrorNotice, List, ProgressBar, Row, Screen, Tabs, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { ImportReading } from "@/hooks/useImportReading";
 import { useImportRoom } from "@/hooks/useImportRoom";
 import type { CollectorChoices } from "@/lib/import/placing";
 import type { Preview, PreviewRow } from "@/lib/import/preview";
-import { rowsOf, type RowProblem } from "@/lib/import/problems";
+import type { RowProblem } from "@/lib/import/problems";
 import { rowsThatFit } from "@/lib/import/room";
-import { listed, wordProblem } from "@/lib/import/wording";
+import { wordProblem } from "@/lib/import/wording";
 import { PlanRoom } from "./PlanRoom";
+import { PreviewNotices } from "./PreviewNotices";
 import { PreviewPlacing } from "./PreviewPlacing";
 import { PreviewRowCard } from "./PreviewRowCard";
 import { PreviewTotals } from "./PreviewTotals";
@@ -45,8 +46,6 @@ export function PreviewStep(props: Props): ReactElement {
 
   const fitting = useMemo(() => (room ? rowsThatFit(rows, room) : rows), [rows, room]);
   const count = fitting.filter((row) => row.isNew).length;
-  const badRows = rowsOf(problems).length;
-  const repeats = lists.fresh.filter((row) => row.loan?.sameAsRow).map((row) => row.number);
 
   function renderItem(item: PreviewRow | RowProblem): ReactElement {
     if ("client" in item) return <PreviewRowCard row={item} />;
@@ -66,17 +65,7 @@ export function PreviewStep(props: Props): ReactElement {
       {count < lists.fresh.length && (
         <PlanRoom warning={t("importer.plan.overflow", { fit: count, rows: format.number(lists.fresh.length) })} />
       )}
-      {badRows > 0 && (
-        <Notice
-          tone="danger"
-          title={t("importer.preview.problems", { count: badRows })}
-          message={t("importer.preview.problemsHint")}
-        />
-      )}
-      {repeats.length > 0 && (
-        <Notice tone="warning" message={t("importer.preview.repeats", { rows: listed(repeats) })} />
-      )}
-      {badRows + lists.fresh.length === 0 && <Notice tone="success" message={t("importer.preview.nothingNew")} />}
+      <PreviewNotices fresh={lists.fresh} problems={problems} />
       {rows.length > 0 && <PreviewTotals rows={rows} source={source} onDaysOff={onDaysOff} />}
       <PreviewPlacing rows={fitting} choices={collectors} onChange={onCollectors} />
       {tabs.length === 1 ? (

@@ -75,7 +75,7 @@ export function StartStep({ onFile }: { onFile(file: ChosenFile): void }): React
           icon="book-outline"
           title={t("importer.start.notebook")}
           subtitle={t("importer.start.notebookHint")}
-          onPress={() => router.push("/loans/new")}
+          onPress={() => router.push("/loans/new?underWay=1")}
         />
       </Section>
       <PastImports />

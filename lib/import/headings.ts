@@ -16,8 +16,19 @@ const SPELLINGS: [RegExp, string][] = [
   [/^(vlr|vl|vr|monto|importe)$/, "valor"],
   [/^(1(st|o|a|er|ra)|primer[oa]?|primeir[oa])$/, "first"],
   [/^amt$/, "amount"],
+  [/^(f|fec|fch)$/, "fecha"],
   [/^dt$/, "data"],
+  [/^(int|interes|intereses|juros)$/, "interest"],
+  [/^parc$/, "parcelas"],
+  [/^bal$/, "balance"],
+  [/^(c|com)$/, "con"],
 ];
+/** Words that a heading can add and still mean the same: "Teléfono de contacto", "Monto autorizado". */
+const OF_CLIENT = /^(client|customer|borrower|cliente|deudor|acreditado|devedor|contact|contacto|contato|completo)$/;
+const OF_LOAN =
+  /^(loan|prestamo|credito|emprestimo|approved|agreed|fixed|(autorizad|aprobad|aprovad|pactad|combinad|fij|fix)[oa])$/;
+
+const isOfClient = (field: Field): boolean => CLIENT_FIELDS.some((name) => name === field);
 
 function headingWords(heading: string): string[] {
   const spaced = heading
@@ -56,6 +67,10 @@ function lookUp(heading: string): Match | undefined {
     KNOWN.get(unordered(words.filter((word) => !isDropped(word))));
   const whole = KNOWN.get(unordered(words));
   if (whole) return whole;
+  const [ofClient, ofLoan] = [OF_CLIENT, OF_LOAN].map((added) => without((word) => added.test(word)));
+  if (ofClient && isOfClient(ofClient.field)) return ofClient;
+  // A "Pago pactado" is one that was agreed, not one that was made.
+  if (ofLoan && !isOfClient(ofLoan.field) && ofLoan.field !== "paid") return ofLoan;
   // "Teléfono 2", "Nº de semanas" and "Plazo en meses".
   const numbered = without((word) => /^(\d|number)$/.test(word));
   if (numbered?.field === "phone" || (numbered?.field === "term" && words.includes("number"))) return numbered;
@@ -87,8 +102,7 @@ export function matchHeadings(headings: readonly Cell[]): Columns {
     const headed = (vague: boolean): number[] =>
       matches.flatMap((match, column) => (match?.field === field && match.vague === vague ? column : []));
     const [first, second] = headed(false).length > 0 ? headed(false) : headed(true);
-    if (first !== undefined && (second === undefined || CLIENT_FIELDS.some((name) => name === field)))
-      columns[field] = first;
+    if (first !== undefined && (second === undefined || isOfClient(field))) columns[field] = first;
   }
   return columns;
 }

@@ -54,7 +54,8 @@ function readWhole(text: string): number | undefined {
 
 /** A whole number and the word after it, as in "24", "24x de 50" or "14 semanas". */
 export function readLength(cell: Cell): { number: number; unit: string } | undefined {
-  const [, figures = "", unit = ""] = /^([\d.,]+) ?([a-z]*)\.?(?: (?:de|of) \D{0,4}[\d.,]+)?$/.exec(plain(cell)) ?? [];
+  const [, figures = "", unit = ""] =
+    /^([\d.,]+(?:e[+-]?\d+)?) ?([a-z]*)\.?(?: (?:de|of) \D{0,4}[\d.,]+)?$/.exec(plain(cell)) ?? [];
   const number = readWhole(figures);
   // "5 de 10" is no length.
   return number === undefined || (!unit && plain(cell).includes(" ")) ? undefined : { number, unit };

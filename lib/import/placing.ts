@@ -38,7 +38,8 @@ export function placingOf(
   book: { business: { id: Id }; areas: readonly Area[]; members: readonly Member[] },
   choices: CollectorChoices,
 ): Placing {
-  const clients = newClientsOf(rows);
+  // A collector sees clients only through an area, so a book with no areas gets one named after each collector.
+  const clients = newClientsOf(rows).map(({ id, area, collector }) => ({ id, collector, area: area ?? collector }));
   const areaIds = new Map(book.areas.map((area) => [keyOf(area.name), area.id]));
   const newAreas: Placing["newAreas"] = [];
   for (const [key, name] of distinct(clients.map((client) => client.area))) {

@@ -19,7 +19,7 @@ export interface Destination {
   calendar: Calendar;
   clients: ReadonlyMap<Id, Client>;
   /** Closed ones too. */
-  loans: readonly Pick<LoanSummary, "id" | "clientId" | "principal" | "startDate" | "frequency" | "closed">[];
+  loans: readonly Pick<LoanSummary, "id" | "clientId" | "principal" | "startDate" | "closed">[];
   /** The loans that a deleted client took out of sight. They are still stored, so they cannot be added again. */
   hiddenLoans?(clientId: Id): Promise<LoanFile[]> | undefined;
 }
@@ -44,6 +44,8 @@ export interface PreviewRow {
   loan?: ImportedLoan & { id: Id; overdue: Cents; daysLate: number; sameAsRow?: number };
   /** False when the book already has what the row holds. */
   isNew: boolean;
+  /** The client has a running loan that the file lacks, so this may be that loan with a figure corrected. */
+  besideAnother?: boolean;
 }
 
 export interface Preview {
@@ -51,8 +53,9 @@ export interface Preview {
   problems: RowProblem[];
 }
 
-const likenessOf = (clientId: Id, loan: Pick<LoanSummary, "principal" | "startDate" | "frequency">): string =>
-  [clientId, loan.principal, loan.startDate, loan.frequency].join(" ");
+/** Leaves out whatever the user may have been asked for, so that another answer does not make another loan. */
+const likenessOf = (clientId: Id, loan: Pick<LoanSummary, "principal" | "startDate">): string =>
+  [clientId, loan.principal, loan.startDate].join(" ");
 
 const joinNotes = (...notes: (string | undefined)[]): string =>
   [...new Set(notes.flatMap((text) => text?.split("\n") ?? []))].join("\n");
@@ -63,7 +66,7 @@ function countUp(counts: Map<string, number>, key: string, step = 1): number {
   return count;
 }
 
-/** A loan is already there if it has the row's id, or was typed in by hand with the same client, amount and start. */
+/** A loan is already there if it has the row's id, or the same client, principal and start. */
 async function markKnownLoans(rows: PreviewRow[], { loans, hiddenLoans }: Destination): Promise<void> {
   const hidden = await Promise.all(rows.flatMap((row) => hiddenLoans?.(row.client.id) ?? []));
   const inFile = new Set(rows.map((row) => row.loan?.id));
@@ -74,6 +77,10 @@ async function markKnownLoans(rows: PreviewRow[], { loans, hiddenLoans }: Destin
     if (row.loan)
       row.isNew = !inBook.has(row.loan.id) && countUp(unclaimed, likenessOf(row.client.id, row.loan.terms), -1) < 0;
   }
+  const isLeft = (loan: (typeof loans)[number]): boolean =>
+    !loan.closed && (unclaimed.get(likenessOf(loan.clientId, loan)) ?? 0) > 0;
+  const borrowers = new Set(loans.filter(isLeft).map((loan) => loan.clientId));
+  for (const row of rows) if (row.loan && row.isNew && borrowers.has(row.client.id)) row.besideAnother = true;
 }
 
 /** Works out each row's client and loan, and saves nothing. Ids come from the content, so a row is added only once. */
@@ -108,7 +115,7 @@ export async function previewOf(
     if (!loan) return { number, client, isNew: client.isNew };
 
     // What is paid is no part of the id, so the same book saved a week later adds nothing either.
-    const likeness = `${likenessOf(client.id, loan.terms)} ${loan.terms.count}`;
+    const likeness = [likenessOf(client.id, loan.terms), loan.terms.frequency, loan.terms.count].join(" ");
     const id = derivedId("loan", likeness, String(countUp(repeats, likeness)));
     const sameAsRow = firstRows.get(likeness);
     firstRows.set(likeness, sameAsRow ?? number);

@@ -1,6 +1,7 @@
 import { stage, type Progress } from "@/lib/documents/progress";
 import type { Sheet } from "./cells";
 import { FileError, MAX_FILE_BYTES } from "./fileError";
+import { matchHeadings } from "./headings";
 import { tableOf, type Table } from "./table";
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -24,6 +25,6 @@ export async function readTables(bytes: Uint8Array, progress: Progress = () => {
     if (table.rows.length > 0) tables.push(table);
   }
   if (tables.length === 0) throw new FileError("noRows");
-  const known = (table: Table): number => Object.keys(table.columns).length;
+  const known = (table: Table): number => Object.keys(matchHeadings(table.headings)).length;
   return tables.sort((one, other) => known(other) - known(one));
 }

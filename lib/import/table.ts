@@ -57,7 +57,9 @@ export function findHeading(rows: readonly Cell[][]): { index: number; known: nu
 /** "Total Gas Ltda" is a client: a row of totals has no ID, phone, date or frequency beside its label. */
 function isTotals(cells: readonly Cell[], columns: Columns, isLast: boolean): boolean {
   const label = cells.findIndex((cell) => /^\W*(tot|s[uo]|gran)/i.test(String(cell)) && TOTAL.test(keyOf(cell)));
-  const personal = [columns.name, columns.idNumber, columns.phone, columns.startDate, columns.frequency];
+  // A sum dragged across the whole row adds up the IDs and phones too.
+  const summable = label >= 0 && label !== columns.name ? [] : [columns.idNumber, columns.phone];
+  const personal = [columns.name, ...summable, columns.startDate, columns.frequency];
   const unlabelled = isLast && columns.startDate !== undefined && !isBlank(cells[columns.principal ?? -1] ?? "");
   return (
     (label >= 0 || unlabelled) &&

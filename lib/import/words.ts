@@ -57,7 +57,7 @@ export const readTermUnit = reader<TermUnit>({
 const readRepaid = reader({
   repaid: `paid, paid off, paid in full, fully paid, closed, cleared, settled, complete, completed, renewed, yes, true,
     pagado, pagada, pagó, cancelado, cancelada, liquidado, liquidada, saldado, terminado, finalizado, cerrado,
-    paz y salvo, renovado, sí, verdadero, quitado, quitada, encerrado, concluído, sim, verdadeiro`,
+    paz y salvo, renovado, sí, verdadero, quitado, quitada, encerrado, concluído, sim, verdadeiro, OK, X, S, Y, ✓, ✔`,
 });
 export const saysRepaid = (cell: Cell): boolean => readRepaid(cell) !== undefined;
 

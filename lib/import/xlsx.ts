@@ -9,7 +9,7 @@ import { numberFormats, shownText } from "./xlsxShown";
 type Parts = Record<string, Uint8Array>;
 
 const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
-const NEEDED = /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.(?:xml|rels)$/;
+const NEEDED = /^xl\/(?:_rels\/workbook\.xml\.rels|(?:workbook|styles|sharedStrings|worksheets\/[^/]+)\.xml)$/i;
 const STRINGS = "xl/sharedStrings.xml";
 const STYLES = "xl/styles.xml";
 const FILLED_CELL = /<c ([^<>]*[^<>/])>(.*?)(?:<\/c>|$)/gs;
@@ -18,7 +18,7 @@ const SLICE_LENGTH = 60_000;
 
 const sheetOf = (rows: string): Uint8Array => strToU8(`<worksheet><sheetData>${rows}</sheetData></worksheet>`);
 /** Some programs put a namespace before every tag. */
-const xmlOf = (part?: Uint8Array): string => (part ? strFromU8(part).replace(/<(\/?)x:/g, "<$1") : "");
+const xmlOf = (part?: Uint8Array): string => (part ? strFromU8(part).replace(/<(\/?)\w{1,9}:/g, "<$1") : "");
 
 function unpack(bytes: Uint8Array): Parts {
   let size = 0;
@@ -29,7 +29,7 @@ function unpack(bytes: Uint8Array): Parts {
     },
   });
   if (size > MAX_UNPACKED_BYTES) throw new FileError("tooLargeUnpacked");
-  return unzipSync(bytes, { filter: ({ name }) => NEEDED.test(name) && name !== "xl/calcChain.xml" });
+  return unzipSync(bytes, { filter: ({ name }) => NEEDED.test(name) });
 }
 
 function cutBetweenRows(xml: string, length: number): string[] {

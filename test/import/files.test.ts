@@ -80,6 +80,7 @@ describe("the same book gives the same result", () => {
     "with its headings repeated and old line ends": () =>
       `${CLEAN}\n${CLEAN.split("\n")[0]}`.replaceAll("\n", "\r").normalize("NFD"),
     "with formulas filled down past the last client": () => lines(CLEAN, ",,,,$ 0.00,#DIV/0!,,,0", ",,,,0,,,,0"),
+    "with a sum under every column": () => lines(CLEAN.replace(/^/gm, "x,"), "Total,,2304,28166650334,351750.25"),
     "as the second sheet of a workbook": () => workbook([["Notes"], ["Closed in May"]], SHEET),
   };
   test.each(Object.entries(spellings))("%s", async (_, spell) => {

@@ -72,6 +72,23 @@ test("an import carries on after an interruption, adds nothing twice, and can be
   expect([owedOn(phone), desk.book.rejected]).toEqual([ROWS * 60_00, []]);
 });
 
+test("a changed frequency adds no second loan, and a changed amount is pointed out", async () => {
+  const server = new MemoryServer();
+  const [device, collector] = [await openDevice(server, server.owner), await openDevice(server, server.collector)];
+  const file = (principal: number, frequency: string) =>
+    lines(
+      "Name,Principal,Total,Instalments,Frequency,Start date,Collector",
+      `Ana,${principal},120,4,${frequency},2020-01-06,${collector.book.me.name}`,
+    );
+  await bringIn(device, file(100, "daily"));
+  expect(await bringIn(device, file(100, "weekly"))).toMatchObject([{ isNew: false }]);
+  expect(await bringIn(device, file(110, "daily"))).toMatchObject([{ isNew: true, besideAnother: true }]);
+
+  // The file names no area, and its collector sees the client all the same.
+  for (const each of [device, collector]) await each.sync();
+  expect(collector.book.clients.size).toBe(1);
+});
+
 test("two devices that import one file offline leave one copy", async () => {
   const server = new MemoryServer({ plan: "premium" });
   const devices = [await openDevice(server, server.owner), await openDevice(server, server.owner)];

@@ -174,14 +174,19 @@ export const importer = {
       pt: "Linhas ignoradas por serem totais: {{rows}}.",
     },
     unusedColumns: {
-      en: "Columns not used: {{columns}}.",
-      es: "Columnas sin usar: {{columns}}.",
-      pt: "Colunas não usadas: {{columns}}.",
+      en: "Columns not used: {{columns}}",
+      es: "Columnas sin usar: {{columns}}",
+      pt: "Colunas não usadas: {{columns}}",
     },
     routes: { en: "Areas and collectors", es: "Zonas y cobradores", pt: "Áreas e cobradores" },
     newAreas: { en: "New areas: {{areas}}.", es: "Zonas nuevas: {{areas}}.", pt: "Áreas novas: {{areas}}." },
     collector: { en: 'Collector "{{name}}"', es: 'Cobrador "{{name}}"', pt: 'Cobrador "{{name}}"' },
     nobody: { en: "Nobody for now", es: "Nadie por ahora", pt: "Ninguém por enquanto" },
+    nobodyHint: {
+      en: "Once they are in your team, you can give them these clients' areas.",
+      es: "Cuando esté en tu equipo, podrás darle las zonas de estos clientes.",
+      pt: "Quando a pessoa estiver na sua equipe, você poderá dar a ela as áreas destes clientes.",
+    },
     noArea_one: {
       en: "{{count}} client has no area. No collector sees them until you assign one.",
       es: "{{count}} cliente no tiene zona. Ningún cobrador lo verá hasta que le asignes una.",
@@ -208,9 +213,9 @@ export const importer = {
       pt: "Você pode corrigir o arquivo e importar de novo: nada entra duas vezes.",
     },
     nothingNew: {
-      en: "Everything that this file holds is already in the book.",
-      es: "Todo lo que trae este archivo ya está en la cartera.",
-      pt: "Tudo o que há neste arquivo já está na carteira.",
+      en: "Everything that this file holds is already in the book. To read it another way, undo its import first.",
+      es: "Todo lo que trae este archivo ya está en la cartera. Para leerlo de otra forma, deshaz primero su importación.",
+      pt: "Tudo o que há neste arquivo já está na carteira. Para lê-lo de outra forma, desfaça primeiro a importação.",
     },
     tabs: {
       fresh: { en: "To import", es: "Por importar", pt: "A importar" },
@@ -243,6 +248,11 @@ export const importer = {
       en: "These rows repeat an earlier row's loan, and each is brought in as one more loan: {{rows}}.",
       es: "Estas filas repiten el préstamo de una fila anterior, y cada una entra como un préstamo más: {{rows}}.",
       pt: "Estas linhas repetem o empréstimo de uma linha anterior, e cada uma entra como mais um empréstimo: {{rows}}.",
+    },
+    besideOthers: {
+      en: "These rows add a loan to a client who already has another running: {{rows}}. If it is the same loan with a figure corrected, delete it or undo its import first.",
+      es: "Estas filas agregan un préstamo a un cliente que ya tiene otro vigente: {{rows}}. Si es el mismo con un dato corregido, elimínalo o deshaz su importación primero.",
+      pt: "Estas linhas incluem um empréstimo para um cliente que já tem outro em andamento: {{rows}}. Se for o mesmo com um dado corrigido, exclua-o ou desfaça a importação dele primeiro.",
     },
     knownClient: { en: "Existing client", es: "Cliente existente", pt: "Cliente existente" },
     import_one: { en: "Import {{number}} row", es: "Importar {{number}} fila", pt: "Importar {{number}} linha" },
