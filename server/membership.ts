@@ -1,5 +1,5 @@
 import { ApiError } from "@/server/http/errors";
-import { insertBusiness } from "@/server/storage/businesses";
+import { insertBusiness, wasDeleted } from "@/server/storage/businesses";
 import type { Db } from "@/server/storage/database";
 import { editBook } from "@/server/storage/editBook";
 import type { LockedBook } from "@/server/storage/lockedBook";
@@ -9,7 +9,7 @@ import { can, isWorking } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Me, Membership, NewBusiness } from "@/shared/protocol";
 import { NEW_BUSINESS, type AuditEntry, type Member } from "@/shared/records";
-import { derivedId } from "@/shared/rules/derivedId";
+import { founderIdOf } from "@/shared/rules/derivedId";
 import { patched } from "@/shared/rules/edits";
 import { randomId } from "./secrets";
 
@@ -26,9 +26,12 @@ export async function meOf(db: Db, user: User): Promise<Me> {
   };
 }
 
+async function refuseIfDeleted(db: Db, businessId: Id): Promise<void> {
+  if (await wasDeleted(db, businessId)) throw new ApiError("membershipEnded", "This business was deleted.");
+}
+
 export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: NewBusiness): Promise<void> {
-  // Derived, so that if a restore loses the business, the changes on its founder's phone still name the right member.
-  const id = derivedId(settings.id, user.id);
+  const id = founderIdOf(settings.id, user.id);
   const owner: Member = {
     type: "member",
     id,
@@ -41,6 +44,7 @@ export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: Ne
   };
   return db.transaction(async (tx) => {
     const isNew = await insertBusiness(tx, settings.id);
+    await refuseIfDeleted(tx, settings.id);
     await editBook(tx, settings.id, async (book) => {
       if (isNew) book.put([{ ...NEW_BUSINESS, ...settings }, owner]);
       else if (!(await book.get("member", id))) throw new ApiError("forbidden", "Another business has this id.");
@@ -66,10 +70,14 @@ function leave(book: LockedBook, member: Member, user: User, now: Date): void {
   book.put([{ ...member, active: false }], member.active ? [entry] : []);
 }
 
+async function hasSeatIn(db: Db, user: User, businessId: Id): Promise<boolean> {
+  return (await seatsOf(db, user)).some(({ business }) => business.id === businessId);
+}
+
 /** Either answer is safe to repeat. */
 export async function answerInvitation(db: Db, user: User, businessId: Id, accept: boolean, now: Date): Promise<void> {
   const noInvitation = new ApiError("notFound", "There is no invitation for you from this business.");
-  if (!(await seatsOf(db, user)).some(({ business }) => business.id === businessId)) throw noInvitation;
+  if (!(await hasSeatIn(db, user, businessId))) throw noInvitation;
   await editBook(db, businessId, async (book) => {
     const team = await book.members();
     const joined = team.find((member) => member.userId === user.id);
@@ -77,6 +85,25 @@ export async function answerInvitation(db: Db, user: User, businessId: Id, accep
     if (invited && !accept) leave(book, invited, user, now);
     else if (invited && !joined) book.put([{ ...invited, userId: user.id }]);
     else if (accept && !joined?.active) throw noInvitation;
+  });
+}
+
+/**
+ * Puts back an acceptance that a restore lost. Someone who was deactivated since stays so, but can hand in the payments
+ * on their phone like any former member.
+ */
+export async function rejoin(db: Db, user: User, businessId: Id, memberId: Id): Promise<void> {
+  const unknown = new ApiError("notFound", "This business has no such member with your address.");
+  await refuseIfDeleted(db, businessId);
+  if (!(await hasSeatIn(db, user, businessId))) throw unknown;
+  await editBook(db, businessId, async (book) => {
+    const team = await book.members();
+    if (team.some((member) => member.userId === user.id)) return;
+    const unclaimed = team.filter(({ email, userId }) => email === user.email && !userId);
+    // A newer invitation is the user's to answer, and taking an older place would shut it out.
+    const lost = unclaimed.find(isInvited) ?? unclaimed.find(({ id }) => id === memberId);
+    if (lost?.id !== memberId || !book.restoredAt) throw unknown;
+    book.put([{ ...lost, userId: user.id }]);
   });
 }
 

@@ -42,7 +42,7 @@ async function drain(httpServer: Server): Promise<void> {
 export async function startServer(settings: Settings, parts: ServerParts = {}): Promise<RunningServer> {
   const { webApp, purchaseVerifier, clock = () => new Date(), log = createLog() } = parts;
   const db = openDatabase(settings);
-  await prepareDatabase(settings.databaseUrl, db.sealer.keyId);
+  await prepareDatabase(settings.databaseUrl, db.sealer.keyId, clock());
   const feed = await openChangeFeed(settings.databaseUrl);
   const rateLimiter = createRateLimiter(db, settings.rateLimitScale);
   const services: Services = {

@@ -48,8 +48,9 @@ export function createApi(connection: Connection, scope?: ApiScope): Api {
     signOut: (refreshToken) => open(post("/auth/sign-out", { refreshToken }, { expects: "nothing" })),
 
     me: (signal) => send(get("/me", { signal })),
-    createBusiness: (business) => send(post("/businesses", business)),
+    createBusiness: (business, signal) => send(post("/businesses", business, { signal })),
     answerInvitation: (businessId, answer) => send(post(`/invitations/${businessId}/${answer}`, {})),
+    rejoin: (businessId, memberId, signal) => send(post(`/invitations/${businessId}/rejoin`, { memberId }, { signal })),
     deleteAccount: () => send(remove("/me")),
 
     registerDevice: (device, signal) => send(post("/devices", device, { expects: "nothing", signal })),

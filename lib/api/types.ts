@@ -23,8 +23,9 @@ export interface Api {
   signOut(refreshToken: string): Promise<void>;
 
   me(signal?: AbortSignal): Promise<Me>;
-  createBusiness(business: NewBusiness): Promise<Me>;
+  createBusiness(business: NewBusiness, signal?: AbortSignal): Promise<Me>;
   answerInvitation(businessId: Id, answer: "accept" | "decline"): Promise<Me>;
+  rejoin(businessId: Id, memberId: Id, signal?: AbortSignal): Promise<Me>;
   deleteAccount(): Promise<void>;
 
   registerDevice(device: NewDevice, signal?: AbortSignal): Promise<void>;

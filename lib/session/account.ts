@@ -13,8 +13,8 @@ export interface KeptBook {
   memberId: Id;
   /** `wiping` is written before a wipe begins, so that one cut short is finished at the next start. */
   holds: "book" | "wiping" | "queue";
-  /** The server may have been restored since this book last reached it, so a wipe keeps the cash already sent. */
-  resendCash?: boolean;
+  /** The server may have been restored since this book last reached it, so a wipe keeps the changes already sent. */
+  resend?: boolean;
 }
 
 interface Remembered {
@@ -30,6 +30,10 @@ const TOKENS = "ronda-tokens";
 
 export function vaultNameOf({ userId, businessId }: Pick<KeptBook, "userId" | "businessId">): string {
   return `${VAULT_NAME}-${userId}-${businessId}`;
+}
+
+export function worksIn({ memberships }: Me, businessId: Id): boolean {
+  return memberships.some((membership) => membership.businessId === businessId);
 }
 
 /** What the device remembers apart from any book: who is signed in, and whose books it holds. */

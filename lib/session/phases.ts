@@ -7,7 +7,7 @@ import { Lane } from "@/lib/sync/lane";
 import { SYNC_STARTING } from "@/lib/sync/types";
 import type { Id } from "@/shared/primitives";
 import type { Me } from "@/shared/protocol";
-import { Account, vaultNameOf, type KeptBook } from "./account";
+import { Account, vaultNameOf, worksIn, type KeptBook } from "./account";
 import { ClosedBooks } from "./closedBooks";
 import { openBook, type OpenBook } from "./openBook";
 import type { DeviceParts } from "./parts";
@@ -111,7 +111,7 @@ export class Phases {
   /** An expired session keeps its books for the same user's next sign-in. Any other ending wipes them. */
   async leave(ended?: SessionEnd): Promise<void> {
     const { me, books } = this.account.remembered;
-    const fate: Partial<KeptBook> = ended === "sessionExpired" ? { resendCash: true } : { holds: "wiping" };
+    const fate: Partial<KeptBook> = ended === "sessionExpired" ? { resend: true } : { holds: "wiping" };
     await this.account.remember({
       me: undefined,
       books: books.map((book) => (book.userId === me?.user.id ? { ...book, ...fate } : book)),
@@ -145,9 +145,7 @@ export class Phases {
   private async follow(me: Me): Promise<void> {
     const { businessId: openId, phase } = this.session.getState();
     if (phase === "failed") return;
-    if (openId && !me.memberships.some(({ businessId }) => businessId === openId)) {
-      this.session.setState({ ended: "membershipEnded" });
-    }
+    if (openId && !worksIn(me, openId)) this.session.setState({ ended: "membershipEnded" });
     await this.enter(me);
   }
 
@@ -156,8 +154,12 @@ export class Phases {
     const failures: unknown[] = [];
     for (const book of books) {
       if (book.userId !== me?.user.id || vaultNameOf(book) === this.book?.name) continue;
-      const isMember = me.memberships.some(({ businessId }) => businessId === book.businessId);
-      await this.closedBooks.settle(book, isMember, signal).catch((error) => failures.push(error));
+      try {
+        const rejoined = await this.closedBooks.settle(book, me, signal);
+        if (rejoined) await this.follow(rejoined);
+      } catch (error) {
+        failures.push(error);
+      }
     }
     if (failures.length > 0) throw failures[0];
   }

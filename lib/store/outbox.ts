@@ -55,8 +55,8 @@ export class Outbox {
   }
 
   /** Puts changes that the server once had before everything else, in their first order, with their pictures. */
-  async sendAgain(wanted: (change: Change) => boolean): Promise<void> {
-    for (const change of (await this.sent.takeAll()).filter(wanted).reverse()) {
+  async sendAgain(): Promise<void> {
+    for (const change of (await this.sent.takeAll()).reverse()) {
       const { laid = [], ids = [change.id] } = this.queue.get(change.id) ?? {};
       this.queue.put({ turn: --this.firstTurn, change, laid, ids });
       const picture = pictureOf(change);

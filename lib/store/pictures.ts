@@ -46,6 +46,10 @@ export class Pictures {
     if (!this.unsent.get(key)) this.db.remove(PREFIX + key);
   }
 
+  holds(storageKey: string): boolean {
+    return storageKey.startsWith(PREFIX) || this.holdsUnsent(storageKey);
+  }
+
   holdsUnsent(storageKey: string): boolean {
     if (storageKey.startsWith(`${this.unsent.name}/`)) return true;
     return storageKey.startsWith(PREFIX) && this.unsent.get(storageKey.slice(PREFIX.length)) !== undefined;

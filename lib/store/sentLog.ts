@@ -29,11 +29,14 @@ export class SentLog {
     if (changes.length === 0) return;
     const { last } = this.ends.value;
     const [tail] = await this.db.read<Page>([SENT_PREFIX + last]);
-    const pages = chunked([...(tail?.changes ?? []), ...changes], PAGE_SIZE);
+    // A page is dropped whole, so it takes changes of one day only: none then outstays its time by more than that.
+    const isClosed = tail && tail.lastAt.slice(0, 10) !== lastAt.slice(0, 10);
+    const from = isClosed ? last + 1 : last;
+    const pages = chunked(tail && !isClosed ? [...tail.changes, ...changes] : changes, PAGE_SIZE);
     pages.forEach((some, index) =>
-      this.db.write(SENT_PREFIX + (last + index), (): Page => ({ lastAt, changes: some })),
+      this.db.write(SENT_PREFIX + (from + index), (): Page => ({ lastAt, changes: some })),
     );
-    if (pages.length > 1) this.ends.update({ last: last + pages.length - 1 });
+    if (isClosed || pages.length > 1) this.ends.update({ last: from + pages.length - 1 });
   }
 
   /** Empties the log, oldest first. */

@@ -1,5 +1,4 @@
 import type { Id } from "@/shared/primitives";
-import { isHeldWhenRefused } from "@/shared/rules";
 import { Database } from "./database";
 import { Outbox } from "./outbox";
 import { SENT_PREFIX } from "./sentLog";
@@ -7,20 +6,22 @@ import { Vault, type VaultParts } from "./vault";
 
 /**
  * Takes a book off the device, all but its unsent changes and pictures, and says whether any are left. It is safe to
- * repeat. With `resendCash`, changes that moved cash count as unsent even if the server once had them.
+ * repeat. With `resend`, changes count as unsent even if the server once had them.
  */
-export async function wipeBook(parts: VaultParts, name: string, resendCash: boolean): Promise<boolean> {
+export async function wipeBook(parts: VaultParts, name: string, resend: boolean): Promise<boolean> {
   const db = new Database(await Vault.open(parts, name));
   const outbox = new Outbox(db);
   const { queue, pictures } = outbox;
+  const isQueue = (key: string) => key.startsWith(`${queue.name}/`);
   await outbox.loadUnsent();
 
   // Removing comes first, because it works on a full disk.
-  await db.vault.removeAllBut(
-    (key) => key.startsWith(`${queue.name}/`) || key.startsWith(SENT_PREFIX) || pictures.holdsUnsent(key),
-  );
-  await db.transact(async () => {
-    await outbox.sendAgain((change) => resendCash && isHeldWhenRefused(change));
+  if (resend) {
+    await db.vault.removeAllBut((key) => isQueue(key) || key.startsWith(SENT_PREFIX) || pictures.holds(key));
+    await db.transact(() => outbox.sendAgain());
+  }
+  await db.vault.removeAllBut((key) => isQueue(key) || pictures.holdsUnsent(key));
+  await db.transact(() => {
     for (const { change, acceptedAt } of queue.all()) if (acceptedAt !== undefined) queue.delete(change.id);
   });
 

@@ -10,7 +10,7 @@ export function acknowledge(replica: Replica, { results, epoch, counter, serverT
   return replica.transact(async () => {
     if ((marks.value.epoch ?? epoch) !== epoch) {
       // The server was restored from a backup, and may have lost anything that it once accepted or held.
-      await outbox.sendAgain(() => true);
+      await outbox.sendAgain();
       for (const { acceptedAt, ...queued } of outbox.queue.all())
         if (acceptedAt !== undefined) outbox.queue.put(queued);
       marks.update({ counter: 0, resending: true });

@@ -109,11 +109,10 @@ const COMMANDS: Record<string, Command> = {
   }),
   restore: command("FILE", "Replace the database with a backup", file, async ({ db, databaseUrl, now }, [path]) => {
     await restore(databaseUrl, path, db.sealer.keyId);
-    await prepareDatabase(databaseUrl, db.sealer.keyId);
-    await beginNewEpoch(db, now);
+    await prepareDatabase(databaseUrl, db.sealer.keyId, now);
     return `Restored ${path}. ${NEW_EPOCH}`;
   }),
-  "new-epoch": command("", "Finish a restore that was made with other tools", nothing, async ({ db, now }) => {
+  "new-epoch": command("", "Finish a restore from a disk's or a provider's snapshot", nothing, async ({ db, now }) => {
     await beginNewEpoch(db, now);
     return NEW_EPOCH;
   }),
@@ -147,7 +146,7 @@ export async function runCommand(
   const db = openDatabase(settings, "ronda-admin");
   try {
     // A restore brings its own schema, and is checked against its own key.
-    if (name !== "restore") await prepareDatabase(databaseUrl, db.sealer.keyId);
+    if (name !== "restore") await prepareDatabase(databaseUrl, db.sealer.keyId, now);
     return await run({ db, databaseUrl, env, now });
   } finally {
     await db.pool.end();

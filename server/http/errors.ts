@@ -10,7 +10,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   codeExpired: "The code has expired, was used, or was tried too often. Ask for a new one.",
   unauthorized: "The session token is missing, unknown or out of date.",
   sessionExpired: "The session has expired. Sign in again.",
-  sessionEnded: "An Owner ended this device's session.",
+  sessionEnded: "An Owner ended this device's session, or the account was deleted.",
   purchaseRefused: "The purchase could not be verified.",
   forbidden: "Your role does not allow this.",
   membershipEnded: "You are not an active member of this business.",

@@ -1,11 +1,11 @@
 import { Router, type RequestHandler } from "express";
 import { admitMember, admitUser, requireWithin } from "@/server/http/guards";
 import { parse, readJson } from "@/server/http/input";
-import { answerInvitation, deleteAccount, foundBusiness, meOf } from "@/server/membership";
+import { answerInvitation, deleteAccount, foundBusiness, meOf, rejoin } from "@/server/membership";
 import type { Services } from "@/server/services";
 import { deleteBusiness } from "@/server/storage/businesses";
 import { idSchema } from "@/shared/primitives";
-import { newBusinessSchema } from "@/shared/protocol";
+import { newBusinessSchema, rejoinSchema } from "@/shared/protocol";
 
 export function accountRoutes(services: Services): Router {
   const { db, clock } = services;
@@ -39,5 +39,11 @@ export function accountRoutes(services: Services): Router {
       response.sendStatus(204);
     })
     .post("/invitations/:businessId/accept", answering(true))
-    .post("/invitations/:businessId/decline", answering(false));
+    .post("/invitations/:businessId/decline", answering(false))
+    .post("/invitations/:businessId/rejoin", async (request, response) => {
+      const user = await admitUser(services, request, { writes: true });
+      const { memberId } = await readJson(request, rejoinSchema);
+      await rejoin(db, user, parse(idSchema, request.params.businessId, "businessId"), memberId);
+      response.json(await meOf(db, user));
+    });
 }

@@ -2,7 +2,7 @@ import { and, eq, lte } from "drizzle-orm";
 import { hashOf } from "@/server/secrets";
 import type { Id } from "@/shared/primitives";
 import type { Db } from "./database";
-import { audit, businesses, purchases, records, STAMPED } from "./schema";
+import { audit, businesses, deletedBusinesses, purchases, records, STAMPED } from "./schema";
 
 /** False when the id is already taken. */
 export async function insertBusiness({ orm }: Db, id: Id): Promise<boolean> {
@@ -16,8 +16,16 @@ export function deleteBusiness(db: Db, id: Id): Promise<void> {
     await tx.orm.delete(businesses).where(eq(businesses.id, id));
     await tx.orm.delete(records).where(and(eq(records.businessId, id), STAMPED));
     await tx.orm.delete(audit).where(and(eq(audit.businessId, id), STAMPED));
+    await tx.orm
+      .insert(deletedBusinesses)
+      .values({ idHash: hashOf(id) })
+      .onConflictDoNothing();
     await tx.announce(id);
   });
+}
+
+export async function wasDeleted({ orm }: Db, id: Id): Promise<boolean> {
+  return (await orm.$count(deletedBusinesses, eq(deletedBusinesses.idHash, hashOf(id)))) > 0;
 }
 
 /** False when the purchase already pays for another business. */

@@ -1,4 +1,5 @@
 import path from "node:path";
+import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
@@ -6,14 +7,19 @@ import { randomId } from "@/server/secrets";
 import { OperatorError } from "@/server/settings";
 import { connectionConfig } from "./database";
 import { serverState } from "./schema";
+import { noticeRestore } from "./serverState";
 
 const MIGRATION_LOCK = 0x726f6e64;
 
+function unusable({ message, code }: Error & { code?: string }): OperatorError {
+  return new OperatorError(`Cannot use the PostgreSQL database in DATABASE_URL: ${message || code}.`);
+}
+
 /** Brings the schema up to date, one copy of the server at a time, and refuses a key other than the data's. */
-export async function prepareDatabase(databaseUrl: string, keyId: string): Promise<void> {
+export async function prepareDatabase(databaseUrl: string, keyId: string, now: Date): Promise<void> {
   const client = new pg.Client(connectionConfig(databaseUrl, "ronda-migrations")).on("error", () => {});
-  await client.connect().catch((error: Error & { code?: string }) => {
-    throw new OperatorError(`Cannot use the PostgreSQL database in DATABASE_URL: ${error.message || error.code}.`);
+  await client.connect().catch((error: Error) => {
+    throw unusable(error);
   });
   try {
     const orm = drizzle({ client, casing: "snake_case" });
@@ -22,6 +28,9 @@ export async function prepareDatabase(databaseUrl: string, keyId: string): Promi
     await orm.insert(serverState).values({ epoch: randomId(), keyId }).onConflictDoNothing();
     const [state] = await orm.select().from(serverState);
     if (state.keyId !== keyId) throw new OperatorError("DATA_KEY is not the key that this database is sealed with.");
+    await noticeRestore({ orm }, now);
+  } catch (error) {
+    throw error instanceof DrizzleQueryError && error.cause ? unusable(error.cause) : error;
   } finally {
     await client.end();
   }

@@ -25,6 +25,8 @@ export const serverState = pgTable("server_state", {
   epoch: code().notNull(),
   keyId: code().notNull(),
   restoredAt: moment(),
+  /** The PostgreSQL cluster and table that this row was last seen in. Restoring a dump moves it to another. */
+  home: code(),
   minVersion: text().notNull().default("0.0.0"),
   maintenance: boolean().notNull().default(false),
   message: text().notNull().default(""),
@@ -55,16 +57,14 @@ export const sessions = pgTable(
   "sessions",
   {
     id: code().primaryKey(),
-    userId: code()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: code().references(() => users.id, { onDelete: "set null" }),
     salt: text().notNull(),
     tokenHash: code().notNull().unique("sessions_by_token"),
     refreshHash: code().notNull().unique("sessions_by_refresh"),
     previousRefreshHash: code().unique("sessions_by_previous_refresh"),
     tokenExpiresAt: moment().notNull(),
     expiresAt: moment().notNull(),
-    /** Ended by an Owner. The row stays, so that the phone can be told to wipe. */
+    /** Ended by an Owner, or with the account. The row stays, so that the phone can be told to wipe. */
     ended: boolean().notNull().default(false),
   },
   (table) => [index("sessions_by_user").on(table.userId)],
@@ -76,6 +76,9 @@ export const businesses = pgTable("businesses", {
   counter: count().notNull().default(0),
   lapseNoticeAt: moment(),
 });
+
+/** Tells a deleted business from one that a restore lost, which its founder's phone brings back. */
+export const deletedBusinesses = pgTable("deleted_businesses", { idHash: code().primaryKey() });
 
 const ownedByBusiness = () =>
   code()

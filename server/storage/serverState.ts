@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { randomId } from "@/server/secrets";
 import type { RemoteConfig } from "@/shared/protocol";
 import type { Db } from "./database";
@@ -13,10 +14,19 @@ export async function setRemoteConfig({ orm }: Db, patch: Partial<RemoteConfig>)
 }
 
 /** Makes every device sign in, send its recent changes again and take a fresh copy. */
-export function beginNewEpoch(db: Db, now: Date): Promise<void> {
-  return db.transaction(async ({ orm }) => {
-    await orm.update(serverState).set({ epoch: randomId(), restoredAt: now });
-    await orm.delete(sessions);
-    await orm.delete(signInCodes);
+export function beginNewEpoch({ orm }: Pick<Db, "orm">, now: Date): Promise<void> {
+  return orm.transaction(async (tx) => {
+    await tx.update(serverState).set({ epoch: randomId(), restoredAt: now });
+    await tx.delete(sessions);
+    await tx.delete(signInCodes);
   });
+}
+
+/** Notices that a dump was restored, by whatever tool. Under the old epoch, phones would drop what it lacks. */
+export async function noticeRestore({ orm }: Pick<Db, "orm">, now: Date): Promise<void> {
+  const place = sql<string>`(select system_identifier from pg_control_system()) || ' ' || tableoid`;
+  const [{ home, here }] = await orm.select({ home: serverState.home, here: place }).from(serverState);
+  if (home === here) return;
+  if (home) await beginNewEpoch({ orm }, now);
+  await orm.update(serverState).set({ home: here });
 }

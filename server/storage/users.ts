@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 import type { Id } from "@/shared/primitives";
 import type { Me } from "@/shared/protocol";
 import type { Db } from "./database";
-import { users } from "./schema";
+import { sessions, users } from "./schema";
 
 export type User = Me["user"];
 
@@ -22,7 +22,8 @@ export async function findUser({ orm, sealer }: Db, id: Id): Promise<User | unde
   return user && { id, email: sealer.open(user.sealedEmail) };
 }
 
-/** Their sessions go with them. */
+/** Their sessions stay, ended and nameless, so that their other phones are told to wipe. */
 export async function deleteUser({ orm }: Db, id: Id): Promise<void> {
+  await orm.update(sessions).set({ ended: true }).where(eq(sessions.userId, id));
   await orm.delete(users).where(eq(users.id, id));
 }

@@ -44,6 +44,9 @@ export const newBusinessSchema = settingsSchema
   .extend({ id: idSchema, ownerName: nameSchema });
 export type NewBusiness = z.infer<typeof newBusinessSchema>;
 
+/** POST /invitations/:businessId/rejoin → Me. The device names the member that its user was. */
+export const rejoinSchema = z.object({ memberId: idSchema });
+
 /** POST /devices → 204, or `prefixTaken` when another device of the business has that prefix. Safe to repeat. */
 export const newDeviceSchema = z.object({
   id: idSchema,

@@ -78,7 +78,7 @@ test.concurrent(
     const partner = await server.addMember(owner, { role: "owner" });
     expect((await owner.call("DELETE", "/me")).status).toBe(204);
 
-    await expectError(owner.call("GET", "/me"), "unauthorized");
+    await expectError(owner.call("GET", "/me"), "sessionEnded");
     expect(await server.sql("select from users where id = $1", [owner.userId])).toEqual([]);
     expect(ofType((await partner.pull()).records, "member")).toContainEqual({
       type: "member",

@@ -11,15 +11,21 @@ const paymentsIn = ({ entries, heldChanges }) => [
     .map(({ id, change }) => ({ id, ...change.body })),
 ];
 
-/** Its own changes aside, a phone holds nothing of a client whom its user may not see. */
-async function checkPrivacy(phone: Phone, { members, clients, loans, entries }) {
-  const member = members.find(({ email, userId }) => email === phone.email && userId);
-  if (!member) return;
-  const stored = [...(await phone.disk.decrypted())].filter(([key]) => key.includes(member.userId));
-  for (const client of clients.filter(({ areaId }) => !seesArea(member, areaId))) {
+/**
+ * A phone holds nothing of a client whom its user may not see. Only a registration that they typed and the server
+ * refused may name one, since they are shown what became of it.
+ */
+async function checkPrivacy(phone: Phone, { members, clients, loans, entries, heldChanges }) {
+  const userId = phone.state.me.user.id;
+  const member = members.find((each) => each.userId === userId);
+  const stored = [...(await phone.disk.decrypted())].filter(([key]) => key.includes(userId));
+  for (const client of clients.filter(({ areaId }) => !member || !seesArea(member, areaId))) {
     const loanIds = loans.filter(({ clientId }) => clientId === client.id).map(({ id }) => id);
     const signatures = entries.flatMap(({ loanId, signatureKey }) => (loanIds.includes(loanId) && signatureKey) || []);
-    const traces = [`"type":"client","id":"${client.id}"`, ...(client.createdBy === member.id ? [] : [client.name])];
+    const wasRefused = heldChanges.some(
+      ({ memberId, change }) => memberId === member?.id && change.body.id === client.id,
+    );
+    const traces = [`"type":"client","id":"${client.id}"`, ...(wasRefused ? [] : [client.name])];
     const leak = stored.find(
       ([key, text]) =>
         traces.some((trace) => text.includes(trace)) || [...loanIds, ...signatures].some((id) => key.endsWith(id)),
@@ -51,14 +57,20 @@ export async function checkPhones(world: World) {
   }
 }
 
-/** The payments whose last copy may have been on a wiped phone: a wipe takes the receipt prefix with it. */
-export async function excusedPayments({ shown, onceOnServer, phones }: World) {
-  const marks: string[] = [];
-  for (const { disk } of phones) {
-    for (const [key, text] of await disk.decrypted()) if (key.endsWith(" marks")) marks.push(text);
+/**
+ * The payments whose last copy was on a wiped phone: the last restore left the server without them, the phone has lost
+ * its receipt prefix, as only a wipe makes it do, and no phone still has them to send.
+ */
+export async function excusedPayments({ shown, lostInRestore, phones }: World) {
+  const stored = (await Promise.all(phones.map(({ disk }) => disk.decrypted()))).flatMap((texts) => [...texts]);
+  const under = (name: RegExp) => stored.flatMap(([key, text]) => (name.test(key) ? text : []));
+  const prefixes = under(/ marks$/).map((text) => JSON.parse(text).device?.receiptPrefix);
+  const keptIds = new Set<string>();
+  for (const text of under(/ (queue|sent|rejected)\//)) {
+    JSON.parse(text, (_, value) => (value?.name === "payment.take" ? keptIds.add(value.id) : value));
   }
-  const prefixes = marks.map((text) => JSON.parse(text).device?.receiptPrefix);
-  const isExcused = ({ id, body }) => onceOnServer.has(id) && !prefixes.includes(body.receiptPrefix);
+  const isExcused = ({ id, body }) =>
+    lostInRestore.has(id) && !prefixes.includes(body.receiptPrefix) && !keptIds.has(id);
   return new Set(shown.flatMap(({ change }) => (isExcused(change) ? change.id : [])));
 }
 
@@ -75,7 +87,7 @@ export async function checkServer(world: World, excused: Set<string>) {
     const { signatureKey } = change.body;
     const arrived = book.media.some(({ key }) => key === signatureKey);
     ok(
-      !signatureKey || arrived || world.onceOnServer.has(signatureKey),
+      !signatureKey || arrived || world.lostInRestore.has(signatureKey),
       `The signature of payment ${change.id} never arrived`,
     );
   }

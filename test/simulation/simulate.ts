@@ -2,7 +2,7 @@ import type { Interceptor } from "@/test/support/device";
 import { startTestServer } from "@/test/support/server";
 import { checkPhones, checkServer, excusedPayments } from "./checks";
 import { Dice } from "./dice";
-import { catchUp, inviteWhoeverWasLost, returnToOldPhones, takeAStep } from "./steps";
+import { catchUp, inviteWhoeverWasLost, letTimersRun, returnToOldPhones, takeAStep } from "./steps";
 import { World } from "./world";
 
 /** Seeds 0 to 9 share a server and what befalls it, and so on, because a backup and a restore take seconds. */
@@ -44,6 +44,7 @@ export async function simulate(seeds: number[], planted: Record<number, Intercep
         announce("restore");
         await inEach((world) => world.beforeRestore());
         await server.restore(backup);
+        await inEach((world) => world.afterRestore());
       } else if (dice.chance(15)) {
         announce("server restart");
         await server.restart();
@@ -61,7 +62,7 @@ export async function simulate(seeds: number[], planted: Record<number, Intercep
     for (const step of [catchUp, catchUp, inviteWhoeverWasLost, catchUp]) await inEach(step);
     // Until the window ends, a change waits for a loan whose last copy was on a wiped phone.
     now += PAST_THE_RESEND_WINDOW_MS;
-    for (const step of [catchUp, catchUp]) await inEach(step);
+    for (const step of [catchUp, catchUp, letTimersRun]) await inEach(step);
     await inEach(async (world) => {
       await checkPhones(world);
       const excused = await excusedPayments(world);

@@ -124,6 +124,11 @@ export async function catchUp(world: World) {
   }
 }
 
+/** Among them is the one that drops the changes kept for a restore. */
+export async function letTimersRun({ phones }: World) {
+  for (const phone of phones) await phone.tick();
+}
+
 /** A restore can lose an invitation whose last copy was on a wiped phone. */
 export async function inviteWhoeverWasLost(world: World) {
   const [office] = world.phones;

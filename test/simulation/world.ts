@@ -30,8 +30,8 @@ export class World {
   readonly refused: string[] = [];
   /** Changes that the server, as it now is, has answered "accepted" to. */
   readonly accepted = new Set<string>();
-  /** Changes and pictures that the server had before it was restored. */
-  readonly onceOnServer = new Set<string>();
+  /** Changes and pictures that a restore took from the server, and that it has not been given again. */
+  readonly lostInRestore = new Set<string>();
   /** The founder, outside any phone and its faults. */
   auditor: Actor;
   hasHired = false;
@@ -111,9 +111,12 @@ export class World {
   }
 
   async beforeRestore() {
-    const { audit, heldChanges, media } = await this.exported();
-    for (const { id, key } of [...audit, ...heldChanges, ...media]) this.onceOnServer.add(id ?? key);
+    for (const id of await this.idsOnServer()) this.lostInRestore.add(id);
     this.accepted.clear();
+  }
+
+  async afterRestore() {
+    for (const id of await this.idsOnServer()) this.lostInRestore.delete(id);
   }
 
   /** Ends the seed at its first failure. */
@@ -121,9 +124,16 @@ export class World {
     if (!this.failure) await work().catch((error) => (this.failure = error.stack ?? String(error)));
   }
 
+  private async idsOnServer(): Promise<string[]> {
+    const { audit, heldChanges, media } = await this.exported();
+    return [...audit, ...heldChanges, ...media].map(({ id, key }) => id ?? key);
+  }
+
   private overhear(response) {
-    if (response.config.url === "/sync/push" && response.status === 200) {
-      for (const { id, status } of JSON.parse(response.data).results) if (status === "accepted") this.accepted.add(id);
+    if (response.config.url !== "/sync/push" || response.status !== 200) return response;
+    for (const { id, status } of JSON.parse(response.data).results) {
+      this.lostInRestore.delete(id);
+      if (status === "accepted") this.accepted.add(id);
     }
     return response;
   }

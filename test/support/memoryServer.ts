@@ -54,7 +54,7 @@ export class MemoryServer {
 
     const member = book.all("member").find(({ id }) => headers.Authorization === `Bearer ${id}`);
     if (!member) return "sessionExpired";
-    if (call === "GET /me") return meOf(member, business);
+    if (call === "GET /me" || call.endsWith("/rejoin")) return meOf(member, business);
     if (call === "POST /media") return this.config.maintenance ? "maintenance" : this.keepPicture(Buffer.from(body));
     if (call === "POST /sync/push") {
       if (this.config.maintenance) return "maintenance";
