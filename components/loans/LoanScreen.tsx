@@ -31,6 +31,7 @@ function LoanDetail(loan: ReplayedLoan): ReactElement {
   const actions = actionsOn(file, state, me);
   const pays = can(me, "collect") && !state.closed;
   const sheet = { ...loan, onClose: () => setOpen(undefined) };
+  const opener = (action: LoanAction) => (actions.includes(action) ? () => setOpen(action) : undefined);
 
   function choose(action: LoanAction): void {
     if (action !== "edit" && action !== "renew") return setOpen(action);
@@ -52,7 +53,7 @@ function LoanDetail(loan: ReplayedLoan): ReactElement {
       <Columns>
         <>
           <LoanOverview {...loan} />
-          <LoanNotices {...loan} onRefund={actions.includes("refund") ? () => setOpen("refund") : undefined} />
+          <LoanNotices {...loan} onRefund={opener("refund")} />
           {whole && !state.closed && <PayoffCard balances={state} />}
           {whole && <TermsCard loan={file.loan} />}
         </>
@@ -63,7 +64,7 @@ function LoanDetail(loan: ReplayedLoan): ReactElement {
       {open === "moveDates" && <MoveDatesSheet {...sheet} />}
       {open === "refund" && <RefundSheet {...sheet} />}
       {(open === "waiver" || open === "discount" || open === "writeOff") && <ForgiveSheet {...sheet} kind={open} />}
-      {open === "cancel" && <CancelSheet {...sheet} />}
+      {open === "cancel" && <CancelSheet {...sheet} onDelete={opener("delete")} />}
       {open === "delete" && <DeleteSheet {...sheet} />}
     </Screen>
   );

@@ -69,7 +69,8 @@ test("the Owner waives, discounts, moves dates, writes off and cancels, and can 
   await test.step("write it off, and take that back", async () => {
     await startAction(page, "Write off");
     await confirmWithReason(page, "Write off", "Moved away");
-    await expect(shownText(page, /^Written off$/)).toBeVisible();
+    await expect(shownText(page, /^\$1,000.00 was written off on .*: Moved away$/)).toBeVisible();
+    await expect(scheduleRows(page).filter({ hasText: "Written off" })).toHaveCount(10);
     await expect(button(page, "Pay")).toBeHidden();
     await voidEntry(page, "Write-off $1,000.00");
     await expectPayoff("$1,000.00");
@@ -77,6 +78,7 @@ test("the Owner waives, discounts, moves dates, writes off and cancels, and can 
 
   await test.step("cancel it, export it and read its history", async () => {
     await startAction(page, "Cancel loan");
+    await expect(shownText(page, "$1,000.00 of principal will count as a loss")).toBeVisible();
     await confirmWithReason(page, "Cancel loan", "Settled in court");
     await expectFigures(page, { Balance: "$0.00" });
     const download = page.waitForEvent("download");

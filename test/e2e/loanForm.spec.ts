@@ -32,7 +32,9 @@ test("acceptance 2: a flat daily loan has sixty instalments of 16,666.67 + 3,333
     await saveLoan(page);
     await expect(scheduleRows(page)).toHaveCount(31);
     await expectFigures(page, { Balance: "$1,100,000.00" });
-    await startAction(page, "Delete loan");
+    await startAction(page, "Cancel loan");
+    await tap(page, "Delete loan");
+    await expect(page.getByRole("dialog", { name: "Delete loan" })).toBeVisible();
     await tap(page, "Delete loan");
     await expect(page).toHaveURL(`/clients/${clientId}`);
     await expect

@@ -262,6 +262,21 @@ export const loans = {
       es: "Después, el préstamo se liquidaría con {{amount}}.",
       pt: "Depois, o empréstimo seria quitado com {{amount}}.",
     },
+    cancelLoses: {
+      en: "{{amount}} of principal will count as a loss",
+      es: "{{amount}} de capital contarán como pérdida",
+      pt: "{{amount}} de capital contarão como perda",
+    },
+    deleteInstead: {
+      en: "If the money never left, or it came back, delete the loan instead.",
+      es: "Si el dinero nunca salió, o ya volvió, mejor elimina el préstamo.",
+      pt: "Se o dinheiro nunca saiu, ou já voltou, prefira excluir o empréstimo.",
+    },
+    voidInstead: {
+      en: "If the loan was a mistake, void its payments and then edit or delete it.",
+      es: "Si el préstamo fue un error, anula sus pagos y luego edítalo o elimínalo.",
+      pt: "Se o empréstimo foi um engano, estorne os pagamentos e depois edite-o ou exclua-o.",
+    },
     deleteRenewal: {
       en: "The loan that it renewed will be open again.",
       es: "El préstamo que renovó volverá a estar vigente.",
