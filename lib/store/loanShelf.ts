@@ -1,6 +1,7 @@
 import { digestLoan } from "@/shared/digest";
 import type { Day, Id } from "@/shared/primitives";
 import type { Client } from "@/shared/records";
+import { cardPacking } from "./cardPacking";
 import type { Database } from "./database";
 import { Folders, isFile, type Folder } from "./folders";
 import { isLive, spanOf, type LoanCard } from "./loanCard";
@@ -23,8 +24,8 @@ export class LoanShelf {
     private readonly clientOf: (id: Id) => Client | undefined,
     private readonly today: () => Day,
   ) {
-    this.live = new Table<LoanCard>(db, "live", ({ id }) => id);
-    this.archive = new Table<LoanCard>(db, "archive", ({ id }) => id, 200);
+    this.live = new Table<LoanCard>(db, "live", ({ id }) => id, 100, cardPacking);
+    this.archive = new Table<LoanCard>(db, "archive", ({ id }) => id, 200, cardPacking);
     this.folders = new Folders(db, (id) => !this.archive.loaded || this.cardOf(id) !== undefined);
   }
 

@@ -1,6 +1,12 @@
 import type { Database } from "./database";
 import { StorageError } from "./errors";
 
+/** How rows are written, where that is not as they are. */
+export interface Packing<Row, Stored = unknown> {
+  pack(row: Row): Stored;
+  unpack(stored: Stored): Row;
+}
+
 /**
  * Rows by key, read whole into memory and stored in pages. A row stays on the page that it was first put on, so
  * changing it rewrites one page, and adding many fills pages one after another.
@@ -18,6 +24,7 @@ export class Table<Row> {
     readonly name: string,
     private readonly keyOf: (row: Row) => string,
     private readonly pageSize = 100,
+    private readonly packing?: Packing<Row>,
   ) {}
 
   async load(): Promise<void> {
@@ -26,7 +33,7 @@ export class Table<Row> {
     const stored = await this.db.read<Row[]>(Array.from({ length: count }, (_, page) => `${this.name}/${page}`));
     this.pages = stored.map((rows) => {
       if (!rows) throw new StorageError("unreadable");
-      return rows;
+      return this.packing ? rows.map(this.packing.unpack) : rows;
     });
     this.pages.forEach((rows, page) => rows.forEach((row) => this.places.set(this.keyOf(row), { row, page })));
     this.isLoaded = true;
@@ -68,7 +75,9 @@ export class Table<Row> {
     const before = this.get(key);
     this.place(key, row, page);
     this.db.onUndo(() => this.place(key, before, page));
-    this.db.write(`${this.name}/${page}`, () => this.pages[page]);
+    this.db.write(`${this.name}/${page}`, () =>
+      this.packing ? this.pages[page]?.map(this.packing.pack) : this.pages[page],
+    );
   }
 
   private place(key: string, row: Row | undefined, page: number): void {

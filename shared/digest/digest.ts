@@ -6,7 +6,7 @@ import { dayTotalsOf } from "./totals";
 import type { DayTotal, LedgerLine, LoanSummary } from "./types";
 
 /** Raise it when the same file would give another digest: devices then rebuild their caches. */
-export const DIGEST_VERSION = 1;
+export const DIGEST_VERSION = 2;
 
 export interface LoanDigest {
   summary: LoanSummary;
