@@ -50,5 +50,5 @@ test("a large workbook is read with no Worker", async () => {
     "xl/worksheets/sheet1.xml": strToU8(`<worksheet><sheetData>${rows.join("")}</sheetData></worksheet>`),
   });
   expect(globalThis.Worker).toBeUndefined();
-  expect((await readXlsx(workbook))[0].rows[7999]).toEqual(["Conceição 8000"]);
+  expect((await readXlsx(workbook, () => {}))[0].rows[7999]).toEqual(["Conceição 8000"]);
 });
