@@ -108,6 +108,8 @@ export function createSession(parts: DeviceParts): Session {
         }),
       async deleteAccount() {
         const { me } = get();
+        // The queues of the user's other businesses are about to be erased too.
+        await review.run();
         await api.deleteAccount();
         await phases.move(async () => {
           await phases.leave();

@@ -108,7 +108,7 @@ const COMMANDS: Record<string, Command> = {
     return `Backed up to ${path}. Restoring it needs the present DATA_KEY.`;
   }),
   restore: command("FILE", "Replace the database with a backup", file, async ({ db, databaseUrl, now }, [path]) => {
-    await restore(databaseUrl, path, db.sealer.keyId);
+    await restore(db, databaseUrl, path);
     await prepareDatabase(databaseUrl, db.sealer.keyId, now);
     return `Restored ${path}. ${NEW_EPOCH}`;
   }),

@@ -36,12 +36,16 @@ export class ApiError extends Error {
   }
 }
 
+export function tooLarge(limit: number): ApiError {
+  return new ApiError("tooLarge", `The body may hold at most ${limit} bytes.`);
+}
+
 function asApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof NoSuchBusinessError) return new ApiError("membershipEnded");
   // Express and its body parser mark the caller's faults with a status.
   const { status = 500, limit } = error as { status?: number; limit?: number };
-  if (status === 413) return new ApiError("tooLarge", `The body may hold at most ${limit} bytes.`);
+  if (status === 413 && limit) return tooLarge(limit);
   if (status < 500) return new ApiError(status === 404 ? "notFound" : "malformed");
   return new ApiError(isOutage(error) ? "unavailable" : "serverError");
 }

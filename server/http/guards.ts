@@ -17,6 +17,8 @@ interface Needs {
   right?: Right;
   /** Lets a deactivated member hand in what was still on their phone. */
   evenIfInactive?: boolean;
+  /** Counted apart, so that a month of signatures on a fast link never makes a payment wait. */
+  isPicture?: boolean;
 }
 
 export function idInHeader(request: Request, header: string): Id | undefined {
@@ -32,7 +34,7 @@ export function admitAnyone(services: Services, request: Request): Promise<void>
   return requireWithin(services, "anonymousByAddress", request.ip);
 }
 
-async function admit(services: Services, request: Request, { writes }: Needs): Promise<Caller | Access> {
+async function admit(services: Services, request: Request, { writes, isPicture }: Needs): Promise<Caller | Access> {
   const sessionToken = request.get("Authorization")?.match(/^Bearer (\S+)$/i)?.[1];
   const named = { businessId: idInHeader(request, BUSINESS_HEADER), deviceId: idInHeader(request, DEVICE_HEADER) };
   const caller = sessionToken ? await findCaller(services.db, { sessionToken, ...named }, services.clock()) : undefined;
@@ -40,7 +42,8 @@ async function admit(services: Services, request: Request, { writes }: Needs): P
     await admitAnyone(services, request);
     throw new ApiError(caller ? "sessionEnded" : "unauthorized");
   }
-  await requireWithin(services, "requestsBySession", caller.sessionId);
+  if (isPicture) await requireWithin(services, "picturesByUser", caller.userId);
+  else await requireWithin(services, "requestsBySession", caller.sessionId);
   if (writes && caller.maintenance) throw new ApiError("maintenance");
   return caller;
 }

@@ -12,6 +12,9 @@ const SIGNATURES: [PictureType, string][] = [
   ["image/jpeg", "ffd8ff"],
 ];
 
+/** Room for the key and the headings around the picture. */
+const MAX_FORM_BYTES = MAX_PICTURE_BYTES + 2000;
+
 const form = multer({
   limits: { fileSize: MAX_PICTURE_BYTES, files: 1, fields: 1, fieldSize: 100, fieldNameSize: 20 },
 }).single("file");
@@ -30,8 +33,8 @@ async function typeOfPicture(bytes: Buffer): Promise<PictureType> {
 
 export async function readPicture(request: Request): Promise<{ key: Id; type: PictureType; bytes: Buffer }> {
   const malformed = new ApiError("malformed", "Send a multipart form with the fields key and file.");
-  await runParser(form, request).catch((error: unknown) => {
-    const tooLarge = error instanceof MulterError && error.code === "LIMIT_FILE_SIZE";
+  await runParser(form, request, MAX_FORM_BYTES).catch((error: unknown) => {
+    const tooLarge = error instanceof ApiError || (error instanceof MulterError && error.code === "LIMIT_FILE_SIZE");
     throw tooLarge ? new ApiError("tooLarge", `A picture may hold at most ${MAX_PICTURE_BYTES} bytes.`) : malformed;
   });
   if (!request.file) throw malformed;

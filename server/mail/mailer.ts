@@ -26,6 +26,11 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   };
 }
 
+/** Whether the mail server refused, rather than being out of reach. */
+export function wasAnswered(error: unknown): boolean {
+  return error instanceof Error && "responseCode" in error;
+}
+
 /** Whether the mail server said that the address will never take mail. */
 export function isUndeliverable(error: unknown): boolean {
   const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };

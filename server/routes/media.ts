@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { ApiError } from "@/server/http/errors";
-import { admitMember, requireWithin } from "@/server/http/guards";
+import { admitMember } from "@/server/http/guards";
 import { parse } from "@/server/http/input";
 import { readPicture } from "@/server/http/pictures";
 import type { Services } from "@/server/services";
@@ -38,9 +38,8 @@ export function mediaRoutes(services: Services): Router {
   const { db } = services;
   return Router()
     .post("/media", async (request, response) => {
-      const access = await admitMember(services, request, { writes: true, evenIfInactive: true });
-      const { businessId, member, userId } = access;
-      await requireWithin(services, "picturesByUser", userId);
+      const access = await admitMember(services, request, { writes: true, evenIfInactive: true, isPicture: true });
+      const { businessId, member } = access;
       const picture = await readPicture(request);
       if (!(await maySend(db, access, picture.key)))
         throw new ApiError("forbidden", "This picture is not yours to send.");

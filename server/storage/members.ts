@@ -1,5 +1,5 @@
 import { addMinutes } from "date-fns/addMinutes";
-import { and, eq, lte, or, type SQL } from "drizzle-orm";
+import { and, eq, lte, ne, or, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Id } from "@/shared/primitives";
 import type { Business, Member } from "@/shared/records";
@@ -9,6 +9,8 @@ import { recordFrom } from "./recordRows";
 import { members, records } from "./schema";
 
 const INVITE_RETRY_MINUTES = 5;
+/** When an invitation is due until its first try. */
+const NEVER_TRIED = new Date(0);
 
 export interface Seat {
   business: Business;
@@ -26,7 +28,7 @@ export async function indexMembers({ tx, businessId, cache }: LockedBook): Promi
     const columns = {
       userId: member.userId ?? null,
       emailDigest: member.email ? tx.sealer.digest(member.email) : null,
-      ...(wasInvited !== isInvited(member) && { inviteAt: wasInvited ? null : new Date(0) }),
+      ...(wasInvited !== isInvited(member) && { inviteAt: wasInvited ? null : NEVER_TRIED }),
     };
     await tx.orm
       .insert(members)
@@ -70,11 +72,11 @@ function isSeat(businessId: Id, memberId: Id): SQL | undefined {
 }
 
 /** Taking an invitation puts off its next try, so no other copy of the server sends it, and a failure is retried. */
-export async function takeDueInvitations(db: Db, now: Date): Promise<Seat[]> {
+export async function takeDueInvitations(db: Db, now: Date, turn: "first" | "again"): Promise<Seat[]> {
   const due = await db.orm
     .update(members)
     .set({ inviteAt: addMinutes(now, INVITE_RETRY_MINUTES) })
-    .where(lte(members.inviteAt, now))
+    .where(and(lte(members.inviteAt, now), (turn === "first" ? eq : ne)(members.inviteAt, NEVER_TRIED)))
     .returning();
   const seats: Seat[] = [];
   for (const { businessId, id } of due) seats.push(...(await seatsWhere(db, isSeat(businessId, id))));

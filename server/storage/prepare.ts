@@ -11,16 +11,14 @@ import { noticeRestore } from "./serverState";
 
 const MIGRATION_LOCK = 0x726f6e64;
 
-function unusable({ message, code }: Error & { code?: string }): OperatorError {
-  return new OperatorError(`Cannot use the PostgreSQL database in DATABASE_URL: ${message || code}.`);
+export function refuseDatabase({ message, code }: Error & { code?: string }): never {
+  throw new OperatorError(`Cannot use the PostgreSQL database in DATABASE_URL: ${message || code}.`);
 }
 
 /** Brings the schema up to date, one copy of the server at a time, and refuses a key other than the data's. */
 export async function prepareDatabase(databaseUrl: string, keyId: string, now: Date): Promise<void> {
   const client = new pg.Client(connectionConfig(databaseUrl, "ronda-migrations")).on("error", () => {});
-  await client.connect().catch((error: Error) => {
-    throw unusable(error);
-  });
+  await client.connect().catch(refuseDatabase);
   try {
     const orm = drizzle({ client, casing: "snake_case" });
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
@@ -30,7 +28,8 @@ export async function prepareDatabase(databaseUrl: string, keyId: string, now: D
     if (state.keyId !== keyId) throw new OperatorError("DATA_KEY is not the key that this database is sealed with.");
     await noticeRestore({ orm }, now);
   } catch (error) {
-    throw error instanceof DrizzleQueryError && error.cause ? unusable(error.cause) : error;
+    if (error instanceof DrizzleQueryError && error.cause) refuseDatabase(error.cause);
+    throw error;
   } finally {
     await client.end();
   }

@@ -29,7 +29,8 @@ const server = await startTestServer({ clock, log: createLog("trace", { write: (
 afterAll(() => server.stop());
 
 const newKey = () => randomBytes(32).toString("base64");
-const dump = async () => (await promisify(execFile)("pg_dump", [server.databaseUrl])).stdout;
+const run = promisify(execFile);
+const dump = async () => (await run("pg_dump", [server.databaseUrl])).stdout;
 
 test("neither a dump nor the log holds anything personal, and a change of key loses nothing", async () => {
   const owner = await server.newBusiness({ name: "Préstamos Sigilo", ownerName: "Olga Reservada" });
@@ -140,4 +141,21 @@ test("after a restore everyone signs in again, and a payment waits, held, until 
   clock.advance({ days: 31 });
   await server.signInAgain(ana);
   expect(await ana.push([neverBack])).toMatchObject([{ status: "rejected", reason: "missing", held: true }]);
+});
+
+test("a dump that is restored by hand is noticed at the next start, and an ordinary restart is not taken for one", async () => {
+  const owner = await server.newBusiness();
+  const epoch = async () => (await owner.pull()).pages[0].epoch;
+  const [before, file] = [await epoch(), `${server.folder}/own.dump`];
+  await run("pg_dump", ["--format=custom", `--file=${file}`, server.databaseUrl]);
+  await server.restart();
+  expect(await epoch()).toBe(before);
+
+  await server.restart(() => run("pg_restore", ["--clean", `--dbname=${server.databaseUrl}`, file]));
+  await expectError(server.call("POST", "/auth/refresh", owner.tokens), "sessionExpired");
+  await server.signInAgain(owner);
+  expect(await epoch()).not.toBe(before);
+
+  await server.sql("insert into drizzle.__drizzle_migrations (hash) values ('of a newer version')");
+  await expect(server.admin("restore", file)).rejects.toThrow("older version");
 });

@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { gzipSync } from "node:zlib";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
@@ -5,7 +7,7 @@ import { MAX_BODY_BYTES, RATE_LIMITS } from "@/server/limits";
 import { CHANGE_NAMES } from "@/shared/changes";
 import { BUSINESS_HEADER, MAX_CHANGES_PER_PUSH, MAX_PUSH_BYTES } from "@/shared/protocol";
 import { change, newEmail, newId, startTestServer } from "@/test/support/server";
-import { expectError, lendTo, newPayment } from "./drafts";
+import { expectError, lendTo, newPayment, picture, upload } from "./drafts";
 
 const server = await startTestServer({ env: { RATE_LIMIT_SCALE: "1" } });
 afterAll(() => server.stop());
@@ -17,6 +19,7 @@ const TAKE_JSON = [
   "/auth/refresh",
   "/auth/sign-out",
   "/businesses",
+  "/invitations/anyBusiness/rejoin",
   "/devices",
   "/billing/purchase",
   "/sync/push",
@@ -37,6 +40,23 @@ test.each(TAKE_JSON)("%s refuses a body that is malformed, too large or too deep
   await expectError(owner.call("POST", path, { padding: "x".repeat(limit) }), "tooLarge");
   const { body } = await owner.call("POST", path, "[".repeat(10_000) + "]".repeat(10_000));
   expect(body).toEqual({ error: "malformed", message: expect.stringContaining("nested") });
+});
+
+test.each([
+  ["/sync/push", "application/json"],
+  ["/media", "multipart/form-data; boundary=x"],
+])("%s refuses a huge body without waiting for its end", async (path, type) => {
+  for (const length of [{ "Content-Length": 1e9 }, { "Transfer-Encoding": "chunked" }]) {
+    const who = { Authorization: `Bearer ${owner.tokens.sessionToken}`, [BUSINESS_HEADER]: owner.businessId };
+    const endless = request(server.url + path, {
+      method: "POST",
+      headers: { ...who, ...length, "Content-Type": type },
+    });
+    endless.write(" ".repeat(MAX_PUSH_BYTES + 1));
+    const [{ statusCode }] = await once(endless, "response");
+    endless.on("error", () => {}).destroy();
+    expect(statusCode).toBe(413);
+  }
 });
 
 test("a compressed body is measured unpacked", async () => {
@@ -105,12 +125,13 @@ test("an address gets five codes at a time, and the count outlives the server", 
   ]);
 });
 
-test("a session past its limit is refused everywhere, and others are not", async () => {
+test("a session past its limit can only send pictures, and others are not refused", async () => {
   await spend("requestsBySession");
   await server.restart();
   for (const path of ["/me", "/sync/pull", "/audit", "/devices", "/export", `/media/${newId()}`])
     await expectError(owner.call("GET", path), "tooManyRequests");
   await expectError(owner.call("POST", "/sync/push", { changes: [] }), "tooManyRequests");
+  expect((await upload(owner, newId(), await picture())).status).toBe(200);
   expect((await (await server.signIn()).call("GET", "/me")).status).toBe(200);
 });
 

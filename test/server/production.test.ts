@@ -13,7 +13,7 @@ import { serveWebApp } from "@/server/http/webApp";
 import { createLog } from "@/server/log";
 import { readSettings } from "@/server/settings";
 import { startServer } from "@/server/start";
-import { BUSINESS_HEADER, DEVICE_HEADER } from "@/shared/protocol";
+import { BUSINESS_HEADER, DEVICE_HEADER, unpackPage } from "@/shared/protocol";
 import { createTestDatabase } from "@/test/support/database";
 import { change, newEmail, newId, startTestServer } from "@/test/support/server";
 import { expectError, lendTo, movableClock, newPayment, PATIENTLY } from "./drafts";
@@ -140,7 +140,7 @@ test("while PostgreSQL is away every answer means later, and then the server car
   await owner.save([duringOutage]);
 
   link.setUp(true);
-  expect((await waiting).body.records).toMatchObject([{ id: duringOutage.id }]);
+  expect(unpackPage((await waiting).body).records).toMatchObject([{ id: duringOutage.id }]);
   expect((await call("POST", "/sync/push", { changes: [afterIt] }, asOwner)).body.results).toMatchObject([
     { status: "accepted" },
   ]);
