@@ -9,7 +9,7 @@ import { placeStops, type Size } from "@/lib/route/map";
 import type { Id } from "@/shared/primitives";
 import { StopNumber } from "./StopNumber";
 
-const MapCanvas = lazy(async () => ({ default: (await import("./MapCanvas")).MapCanvas }));
+const MapCanvas = lazy(async () => ({ default: (await import("./gestureViews")).MapCanvas }));
 
 interface RouteMapProps {
   stops: readonly Stop[];

@@ -9,7 +9,7 @@ import { moveInRoute, reorderDrafts } from "@/lib/route";
 import { EmptyRoute } from "./EmptyRoute";
 import { NewPlaceSheet } from "./NewPlaceSheet";
 
-const SortableStops = lazy(async () => ({ default: (await import("./SortableStops")).SortableStops }));
+const SortableStops = lazy(async () => ({ default: (await import("./gestureViews")).SortableStops }));
 
 /** Rows that can be dragged are all mounted at once, so a long route is shown a part at a time. */
 const PART_LENGTH = 30;

@@ -10,6 +10,7 @@ import { useBookStore } from "@/hooks/useBookStore";
 import { useFormat } from "@/hooks/useFormat";
 import { useToday } from "@/hooks/useToday";
 import { errorText } from "@/lib/i18n/errorText";
+import { hasMistake, takesPayments } from "@/lib/mistakes";
 import type { Stop } from "@/lib/route";
 import { paymentsOf } from "@/shared/digest";
 import { StopNumber } from "./StopNumber";
@@ -73,6 +74,7 @@ export const StopCard = memo(function StopCard({ stop, number, onAction }: StopC
             {!paid && dueCount > 1 && <Pill tone="muted" label={t("route.stop.instalments", { count: dueCount })} />}
             {!paid && visited && <Pill tone="warning" label={t(`visits.outcome.${visited}`)} />}
             {promise && <Pill tone="promise" icon="calendar" label={promiseText(promise, today, t, format)} />}
+            {hasMistake(loan) && <Pill tone="warning" icon="flag-outline" label={t("route.stop.mistake")} />}
             <PendingMark id={loan.id} />
           </Row>
         </Column>
@@ -98,7 +100,7 @@ function StopActions({ stop, onAction }: StopCardProps): ReactElement {
 
   return (
     <>
-      {!stop.loan.closed && (
+      {takesPayments(stop.loan) && (
         <Button
           small
           grow

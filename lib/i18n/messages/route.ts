@@ -28,6 +28,11 @@ export const route = {
     late_other: { en: "{{count}} days late", es: "{{count}} días de mora", pt: "{{count}} dias de atraso" },
     paid: { en: "Paid {{amount}}", es: "Pagó {{amount}}", pt: "Pagou {{amount}}" },
     stillDue: { en: "{{amount}} still due", es: "Faltan {{amount}}", pt: "Faltam {{amount}}" },
+    mistake: {
+      en: "A mistake awaits the Owner",
+      es: "Un error espera al Propietario",
+      pt: "Um engano aguarda o Proprietário",
+    },
     receipt: { en: "Receipt", es: "Recibo", pt: "Recibo" },
     receiptOf: { en: "Receipt of {{name}}", es: "Recibo de {{name}}", pt: "Recibo de {{name}}" },
     openClient: { en: "Open the client's page", es: "Abrir la ficha del cliente", pt: "Abrir a ficha do cliente" },
