@@ -54,7 +54,7 @@ export function FileImport({ file, onLeave }: { file: ChosenFile; onLeave(): voi
         job={job}
         preview={preview}
         share={running ? share : undefined}
-        otherSheets={waiting}
+        sheet={waiting[0]}
         onSheet={(table) => {
           source.chooseTable(table);
           backToColumns();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import type { PreviewRow } from "@/lib/import/preview";
 import { rowsOf, type RowProblem } from "@/lib/import/problems";
-import { listed } from "@/lib/import/wording";
+import { wordRows } from "@/lib/import/wording";
 
 export function PreviewNotices({ fresh, problems }: { fresh: PreviewRow[]; problems: RowProblem[] }): ReactElement {
   const { t } = useTranslation();
@@ -19,10 +19,10 @@ export function PreviewNotices({ fresh, problems }: { fresh: PreviewRow[]; probl
         />
       )}
       {repeats.length > 0 && (
-        <Notice tone="warning" message={t("importer.preview.repeats", { rows: listed(repeats) })} />
+        <Notice tone="warning" message={t("importer.preview.repeats", { rows: wordRows(repeats, t) })} />
       )}
       {besideOthers.length > 0 && (
-        <Notice tone="warning" message={t("importer.preview.besideOthers", { rows: listed(besideOthers) })} />
+        <Notice tone="warning" message={t("importer.preview.besideOthers", { rows: wordRows(besideOthers, t) })} />
       )}
       {problems.length + fresh.length === 0 && <Notice tone="success" message={t("importer.preview.nothingNew")} />}
     </>

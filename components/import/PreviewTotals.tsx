@@ -5,7 +5,7 @@ import { useFormat } from "@/hooks/useFormat";
 import type { ImportReading } from "@/hooks/useImportReading";
 import type { PreviewRow } from "@/lib/import/preview";
 import { totalsOf } from "@/lib/import/totals";
-import { listed } from "@/lib/import/wording";
+import { listed, wordRows } from "@/lib/import/wording";
 import { DaysOffCheck } from "./DaysOffCheck";
 
 interface Props {
@@ -42,7 +42,7 @@ export function PreviewTotals({ rows, source: { table, columns }, onDaysOff }: P
         <Text variant="small">{t("importer.preview.evened", { amount: format.money(Math.abs(totals.evenedBy)) })}</Text>
       )}
       {table.totalRows.length > 0 && (
-        <Text variant="small">{t("importer.preview.totalRows", { rows: listed(table.totalRows) })}</Text>
+        <Text variant="small">{t("importer.preview.totalRows", { rows: wordRows(table.totalRows, t) })}</Text>
       )}
       {unused.length > 0 && (
         <Text variant="small">{t("importer.preview.unusedColumns", { columns: listed(unused) })}</Text>

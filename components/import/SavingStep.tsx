@@ -9,7 +9,7 @@ import { rowsOf } from "@/lib/import/problems";
 import type { ImportJob } from "@/lib/import/saveImport";
 import type { Table } from "@/lib/import/table";
 import { totalsOf } from "@/lib/import/totals";
-import { listed, wordCounts } from "@/lib/import/wording";
+import { wordCounts, wordRows } from "@/lib/import/wording";
 import { PlanRoom } from "./PlanRoom";
 
 interface Props {
@@ -17,12 +17,13 @@ interface Props {
   preview: Preview;
   /** How far the saving has got, until it is done. */
   share?: number;
-  otherSheets: Table[];
+  /** The next one of the workbook that is not in yet. */
+  sheet?: Table;
   onSheet(table: Table): void;
   onAnother(): void;
 }
 
-export function SavingStep({ job, preview, share, otherSheets: [sheet], onSheet, onAnother }: Props): ReactElement {
+export function SavingStep({ job, preview, share, sheet, onSheet, onAnother }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { pending } = useSyncStatus();
@@ -70,11 +71,11 @@ export function SavingStep({ job, preview, share, otherSheets: [sheet], onSheet,
       {badRows.length > 0 && (
         <Notice
           tone="warning"
-          title={t("importer.done.leftOut", { rows: listed(badRows) })}
+          title={t("importer.done.leftOut", { rows: wordRows(badRows, t) })}
           message={t("importer.preview.problemsHint")}
         />
       )}
-      {unfitted.length > 0 && <PlanRoom warning={t("importer.done.leftOut", { rows: listed(unfitted) })} />}
+      {unfitted.length > 0 && <PlanRoom warning={t("importer.done.leftOut", { rows: wordRows(unfitted, t) })} />}
     </Screen>
   );
 }

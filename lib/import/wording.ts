@@ -24,6 +24,10 @@ export function listed(items: readonly Cell[]): string {
   return items.length > LONGEST_LIST ? `${shown} (+${items.length - LONGEST_LIST})` : shown;
 }
 
+export function wordRows(numbers: readonly number[], t: Translate): string {
+  return numbers.length === 1 ? t("importer.row", { row: numbers[0] }) : t("importer.rows", { rows: listed(numbers) });
+}
+
 export function wordCounts(clients: number, loans: number, t: Translate): Record<"clients" | "loans", string> {
   return { clients: t("activity.clients", { count: clients }), loans: t("activity.loans", { count: loans }) };
 }

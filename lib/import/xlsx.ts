@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readWorkbook from "read-excel-file/universal";
 import { mapInTurns, stage, type Progress } from "@/lib/documents/progress";
+import { breathe } from "@/lib/store/chunked";
 import { columnLetter, type Cell, type Sheet } from "./cells";
 import { FileError, MAX_COLUMNS, MAX_UNPACKED_BYTES } from "./fileError";
 import { HEADING_WITHIN, LAST_ROW, MAX_FILLED_ROWS } from "./table";
@@ -126,14 +127,16 @@ async function readInSlices(parts: Parts, progress: Progress): Promise<Sheet[]> 
       sheets.set(name, rows);
     }
     progress(0.3 + (0.7 * index) / slices.length);
-    await new Promise((resolve) => setTimeout(resolve));
+    await breathe();
   }
   return Array.from(sheets, ([name, rows]) => ({ name, rows: squared(rows) }));
 }
 
 export async function readXlsx(bytes: Uint8Array, progress: Progress): Promise<Sheet[]> {
   try {
-    return await readInSlices(unpack(bytes), progress);
+    const parts = unpack(bytes);
+    await breathe();
+    return await readInSlices(parts, progress);
   } catch (error) {
     throw error instanceof FileError ? error : new FileError("notASpreadsheet");
   }

@@ -65,7 +65,7 @@ test("a lender on the free plan matches a column, answers a question, imports wh
   expect(await book.records("client")).toEqual([]);
   await button(page, "Import 20 rows").click();
   await expect(shownText(page, "Added 20 clients and 20 loans.")).toBeVisible();
-  for (const rows of ["3", "24, 25"]) await expect(shownText(page, `Rows left out: ${rows}`)).toBeVisible();
+  for (const rows of ["Row 3", "Rows 24, 25"]) await expect(shownText(page, `${rows}: left out`)).toBeVisible();
   await expectAccessible(page);
 
   const anasBook = await setUpBook(ana);
