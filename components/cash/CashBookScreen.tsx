@@ -21,9 +21,10 @@ import { useBookQuery } from "@/hooks/useBookQuery";
 import { useFormat } from "@/hooks/useFormat";
 import { usePeriod } from "@/hooks/usePeriod";
 import { useToday } from "@/hooks/useToday";
-import { readCashBook, type CountedClose } from "@/lib/cash/cashBook";
-import { handedIn } from "@/lib/cash/cashDay";
-import { differenceRow, nameOf } from "@/lib/cash/statement";
+import { readCashBook } from "@/lib/cash/cashBook";
+import type { JudgedClose } from "@/lib/cash/closes";
+import { handedIn } from "@/lib/cash/count";
+import { nameOf, verdictNote } from "@/lib/cash/statement";
 import { cashLineOf } from "@/shared/cashLines";
 import { can } from "@/shared/permissions";
 import type { CashEntry, CashEntryKind } from "@/shared/records";
@@ -63,19 +64,20 @@ function PeriodsCash(): ReactElement {
   function entryRow(entry: CashEntry): ReactElement | null {
     const line = cashLineOf(entry);
     const when = `${format.shortDay(entry.day)} · ${nameOf(members, entry.memberId)}`;
-    return line ? <CashLineRow line={{ ...line, entry }} when={when} onVoid={setVoiding} /> : null;
+    return line ? (
+      <CashLineRow line={{ ...line, entry }} when={when} unsigned={entry.kind === "float"} onVoid={setVoiding} />
+    ) : null;
   }
 
-  function closeRow({ close, difference }: CountedClose): ReactElement {
-    const { label, value, tone } = differenceRow(difference, { t, format });
-    const outcome = difference === 0 ? t("cash.close.exact") : `${label} ${value}`;
-    const state = close.confirmed ? t("cash.state.confirmed") : t("cash.state.closed");
+  function closeRow({ close, ...verdict }: JudgedClose): ReactElement {
+    const { message, tone } = verdictNote(verdict, { t, format });
+    const details = [format.shortDay(close.day), message, !close.confirmed && t("cash.state.closed")];
     return (
       <Card white>
         <ListRow
           title={nameOf(members, close.memberId)}
-          subtitle={[format.shortDay(close.day), state, outcome].join(" · ")}
-          icon={difference === 0 ? "checkmark-circle" : "alert-circle"}
+          subtitle={details.filter(Boolean).join(" · ")}
+          icon={verdict.difference === 0 ? "checkmark-circle" : "alert-circle"}
           tone={tone}
           value={format.money(handedIn(close))}
           onPress={isOwner ? () => openCashDay(close) : undefined}
@@ -117,7 +119,7 @@ function PeriodsCash(): ReactElement {
 
   return (
     <Screen title={t("cashBook.title")} subtitle={format.range(range)} scroll={false}>
-      <List<CashEntry | CountedClose>
+      <List<CashEntry | JudgedClose>
         data={data?.[tab] ?? []}
         keyOf={(row) => ("close" in row ? row.close.id : row.id)}
         header={header}

@@ -5,12 +5,12 @@ import { useFormat } from "@/hooks/useFormat";
 import { FLOWS, PROFIT_PARTS, type CashBook } from "@/lib/cash/cashBook";
 import { signed } from "@/lib/cash/statement";
 
-const HIDDEN_AT_ZERO = ["refunded", "miscounted", "held", "charges", "renewed", "lost"];
+const HIDDEN_AT_ZERO = ["refunded", "miscounted", "held", "charges", "renewed", "lost", "short"];
 
 export function CashBookSummary({ cashBook }: { cashBook: CashBook }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { opening, flows, closing, parts, profit } = cashBook;
+  const { opening, flows, closing, parts, profit, spending } = cashBook;
   const profitTone = profit < 0 ? "danger" : "success";
 
   return (
@@ -37,16 +37,25 @@ export function CashBookSummary({ cashBook }: { cashBook: CashBook }): ReactElem
           </Text>
           {closing < 0 && <Notice tone="warning" message={t("cashBook.belowZero")} />}
         </Section>
-        <Section title={t("cashBook.profitParts")} icon="trending-up">
-          {PROFIT_PARTS.filter((part) => parts[part] !== 0 || !HIDDEN_AT_ZERO.includes(part)).map((part) => (
-            <InfoRow key={part} label={t(`cashBook.part.${part}`)} value={signed(parts[part], format)} />
-          ))}
-          <Divider />
-          <InfoRow label={t("cashBook.profit")} value={format.money(profit)} tone={profitTone} strong />
-          <Text variant="small" tone="muted">
-            {t("cashBook.profitHint")}
-          </Text>
-        </Section>
+        <>
+          <Section title={t("cashBook.profitParts")} icon="trending-up">
+            {PROFIT_PARTS.filter((part) => parts[part] !== 0 || !HIDDEN_AT_ZERO.includes(part)).map((part) => (
+              <InfoRow key={part} label={t(`cashBook.part.${part}`)} value={signed(parts[part], format)} />
+            ))}
+            <Divider />
+            <InfoRow label={t("cashBook.profit")} value={format.money(profit)} tone={profitTone} strong />
+            <Text variant="small" tone="muted">
+              {t("cashBook.profitHint")} {flows.miscounted !== parts.short && t("cashBook.overHint")}
+            </Text>
+          </Section>
+          {spending.length > 0 && (
+            <Section title={t("cashBook.spending")} icon="receipt-outline">
+              {spending.map(({ category, amount }) => (
+                <InfoRow key={category} label={t(`cash.category.${category}`)} value={format.money(amount)} />
+              ))}
+            </Section>
+          )}
+        </>
       </Columns>
     </>
   );

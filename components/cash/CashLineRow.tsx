@@ -25,10 +25,12 @@ interface Props {
   line: DayLine;
   /** What tells the line from its neighbours: its time, or its day and member. */
   when: string;
+  /** For a line that moves none of the totals beside it. */
+  unsigned?: boolean;
   onVoid(entry: CashEntry): void;
 }
 
-export function CashLineRow({ line, when, onVoid }: Props): ReactElement {
+export function CashLineRow({ line, when, unsigned, onVoid }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { entry, loanId, clientId, voided } = line;
@@ -67,7 +69,7 @@ export function CashLineRow({ line, when, onVoid }: Props): ReactElement {
         subtitle={details.filter(Boolean).join(" · ")}
         icon={line.tender === "transfer" ? "swap-horizontal" : icon}
         tone={voided ? "muted" : tone}
-        value={signed(sign * line.amount, format)}
+        value={unsigned ? format.money(line.amount) : signed(sign * line.amount, format)}
         trailing={voided ? <Pill label={t("cash.lines.voided")} tone="danger" /> : voidButton}
         onPress={loanId && !line.held ? () => router.push(`/loans/${loanId}`) : undefined}
       />

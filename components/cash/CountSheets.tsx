@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { InfoRow, Notice, Text } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
-import { closeDraft, handedIn, type CashDay } from "@/lib/cash/cashDay";
-import { differenceRow, nameOf } from "@/lib/cash/statement";
+import { closeDraft, type CashDay } from "@/lib/cash/cashDay";
+import { handedIn, isOwnCount, judgeHandIn, judgeOwnCount } from "@/lib/cash/count";
+import { nameOf, verdictNote } from "@/lib/cash/statement";
 import { changeBodies, type Draft } from "@/shared/changes";
 import { can } from "@/shared/permissions";
 import type { Cents } from "@/shared/primitives";
@@ -25,16 +26,24 @@ function useWhoseDay({ memberId, day }: CashDay): string {
   return `${useBook((book) => nameOf(book.members, memberId))} · ${format.day(day)}`;
 }
 
-function CountCheck({ expected, counted }: { expected: Cents; counted?: Cents }): ReactElement {
+function CountCheck({
+  cashDay: { memberId, sums, closed },
+  counted,
+}: {
+  cashDay: CashDay;
+  counted?: Cents;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const row = counted === undefined ? undefined : differenceRow(counted - expected, { t, format });
+  const isOwnDay = useBook(({ me }) => me.id === memberId && can(me, "manage"));
+  const judge = isOwnDay ? judgeOwnCount : judgeHandIn;
+  const verdict = counted === undefined ? undefined : judge(counted, sums.expected, closed?.sums.expected);
   return (
     <>
-      <InfoRow label={t("cash.sum.expected")} value={format.money(expected)} strong />
-      {row && (
-        <Notice tone={row.tone} message={counted === expected ? t("cash.close.exact") : `${row.label} ${row.value}`} />
-      )}
+      <InfoRow label={t("cash.sum.expected")} value={format.money(sums.expected)} strong />
+      {verdict && <Notice {...verdictNote(verdict, { t, format })} />}
+      {verdict && verdict.fromBox > 0 && <Text variant="small">{t("cash.close.fromTheBox")}</Text>}
+      {verdict && verdict.difference > 0 && <Text variant="small">{t("cash.close.whyOver")}</Text>}
     </>
   );
 }
@@ -42,8 +51,6 @@ function CountCheck({ expected, counted }: { expected: Cents; counted?: Cents })
 export function CloseDaySheet({ cashDay, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const isOwner = useBook((book) => can(book.me, "manage"));
-  const { expected, lent, refund, expense } = cashDay.sums;
-  const paidOut = lent + refund + expense > 0;
   return (
     <AmountSheet
       title={t("cash.close.action")}
@@ -61,8 +68,7 @@ export function CloseDaySheet({ cashDay, onClose }: Props): ReactElement {
     >
       {(counted) => (
         <>
-          <CountCheck expected={expected} counted={counted} />
-          {paidOut && (counted ?? 0) > expected && <Notice message={t("cash.close.fromTheBox")} />}
+          <CountCheck cashDay={cashDay} counted={counted} />
           <Text variant="small" tone="muted">
             {t("cash.close.final")}
           </Text>
@@ -76,16 +82,16 @@ export function ConfirmHandInSheet({ cashDay, close, onClose }: Props & { close:
   const { t } = useTranslation();
   return (
     <AmountSheet
-      title={t("cash.confirm.action")}
+      title={isOwnCount(close) ? t("cash.confirm.recount") : t("cash.confirm.action")}
       subtitle={useWhoseDay(cashDay)}
-      label={t("cash.confirm.received")}
+      label={isOwnCount(close) ? t("cash.close.counted") : t("cash.confirm.received")}
       rule={changeBodies["cash.confirm"].shape.received}
       initial={handedIn(close)}
       submitLabel={t("common.confirm")}
       draftsOf={(received) => [confirmDraft(cashDay, received)]}
       onClose={onClose}
     >
-      {(received) => <CountCheck expected={cashDay.sums.expected} counted={received} />}
+      {(received) => <CountCheck cashDay={cashDay} counted={received} />}
     </AmountSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Column, DateField, IconButton, Row } from "@/components/ui";
 import { addDays } from "@/shared/days";
 import type { Day } from "@/shared/primitives";
@@ -7,7 +8,7 @@ import type { Day } from "@/shared/primitives";
 export function DayPicker({ day, today, onChange }: { day: Day; today: Day; onChange(day: Day): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row align="flex-end">
+    <Row align="flex-end" style={styles.picker}>
       <Column grow>
         <DateField label={t("cash.day")} value={day} max={today} onChange={onChange} />
       </Column>
@@ -21,3 +22,7 @@ export function DayPicker({ day, today, onChange }: { day: Day; today: Day; onCh
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { maxWidth: 420 },
+});

@@ -18,6 +18,7 @@ import { CashLineRow } from "./CashLineRow";
 import { CloseDaySheet, ConfirmHandInSheet } from "./CountSheets";
 import { STATE_TONES } from "./dayLinks";
 import { DayStatement } from "./DayStatement";
+import { DoubledFloatNotice } from "./DoubledFloatNotice";
 import { VoidEntrySheet } from "./VoidEntrySheet";
 
 type SheetName = "float" | "expense" | "close" | "confirm" | "slip";
@@ -66,8 +67,13 @@ export function MemberDay({ records, memberId, day, picker }: Props): ReactEleme
               <Button label={t("cash.add.expense")} variant="secondary" small {...opens("expense")} />
             </>
           )}
-          {isOwner && state === "confirmed" && (
-            <Button label={t("cash.confirm.again")} variant="secondary" small {...opens("confirm")} />
+          {isOwner && closed?.close.confirmed && (
+            <Button
+              label={state === "counted" ? t("cash.confirm.recount") : t("cash.confirm.again")}
+              variant="secondary"
+              small
+              {...opens("confirm")}
+            />
           )}
         </Row>
         <Row wrap>
@@ -80,6 +86,7 @@ export function MemberDay({ records, memberId, day, picker }: Props): ReactEleme
           )}
         </Row>
       </TopCard>
+      <DoubledFloatNotice cashDay={cashDay} onVoid={isOwner ? setVoiding : undefined} />
       <DayStatement cashDay={cashDay} />
       <Text variant="heading">{t("cash.lines.title")}</Text>
     </Column>

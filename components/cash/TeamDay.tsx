@@ -1,10 +1,24 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, Card, Column, InsetAmounts, List, ListRow, Pill, Row, Section, Text } from "@/components/ui";
+import {
+  Avatar,
+  Card,
+  Column,
+  Icon,
+  InsetAmounts,
+  List,
+  ListRow,
+  Pill,
+  Row,
+  Section,
+  Text,
+  TopCard,
+} from "@/components/ui";
+import { space } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { cashDayOf, stateOf } from "@/lib/cash/cashDay";
-import { headlineRows, nameOf } from "@/lib/cash/statement";
+import { headlineRows, nameOf, teamRows } from "@/lib/cash/statement";
 import type { CashRecords } from "@/lib/store/types";
 import { can, isWorking } from "@/shared/permissions";
 import type { Day } from "@/shared/primitives";
@@ -33,6 +47,7 @@ export function TeamDay({ records, day, picker }: Props): ReactElement {
         .sort((a, b) => (a.member.role + a.member.name).localeCompare(b.member.role + b.member.name)),
     [members, records, day],
   );
+  const collectorsDays = days.flatMap(({ member, cashDay }) => (can(member, "manage") ? [] : cashDay));
   const unconfirmed = useBook((book) => book.unconfirmedCloses);
   const otherDays = unconfirmed.filter((close) => close.day !== day).slice(0, UNCONFIRMED_SHOWN);
 
@@ -41,7 +56,14 @@ export function TeamDay({ records, day, picker }: Props): ReactElement {
       columns
       data={days}
       keyOf={({ member }) => member.id}
-      header={picker}
+      header={
+        <Column gap={space.lg}>
+          {picker}
+          {collectorsDays.length > 1 && (
+            <TopCard title={t("cash.team.title")} amounts={teamRows(collectorsDays, { t, format })} />
+          )}
+        </Column>
+      }
       renderItem={({ member, cashDay }) => (
         <Card white onPress={() => openCashDay(cashDay)}>
           <Row>
@@ -50,6 +72,7 @@ export function TeamDay({ records, day, picker }: Props): ReactElement {
               <Text variant="strong">{member.name}</Text>
             </Column>
             <Pill label={t(`cash.state.${stateOf(cashDay)}`)} tone={STATE_TONES[stateOf(cashDay)]} />
+            <Icon name="chevron-forward" size={16} tone="muted" />
           </Row>
           <InsetAmounts amounts={headlineRows(cashDay, { t, format })} />
         </Card>

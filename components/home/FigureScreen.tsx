@@ -78,7 +78,7 @@ function Share({ row: { id, loanId, clientName, amount, about } }: { row: Figure
     }
     if ("line" in about) {
       const { day, kind, tender } = about.line;
-      return [format.day(day), t(`home.list.kind.${kind}`), tender === "transfer" && t("cash.lines.transfer")];
+      return [format.day(day), t(`documents.entry.${kind}`), tender === "transfer" && t("cash.lines.transfer")];
     }
     return [t("home.list.loanOf", { amount: format.money(about.principal), day: format.day(about.startDate) })];
   }

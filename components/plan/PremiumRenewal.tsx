@@ -13,11 +13,15 @@ export function PremiumRenewal(): null {
   const { billing } = useServices();
   const redeem = useRedeem();
   const today = useToday();
-  const premiumUntil = useBook((book) => (can(book.me, "manage") ? book.business.premiumUntil : undefined));
+  const { id, premiumUntil, isOwner } = useBook(({ business: { id, premiumUntil }, me }) => ({
+    id,
+    premiumUntil,
+    isOwner: can(me, "manage"),
+  }));
 
   useQuery({
-    queryKey: ["premiumRenewal", today],
-    enabled: premiumUntil !== undefined && premiumUntil < addDays(today, 2),
+    queryKey: ["premiumRenewal", id, today],
+    enabled: isOwner && premiumUntil !== undefined && premiumUntil < addDays(today, 2),
     refetchInterval: CHECK_EVERY_MS,
     async queryFn() {
       const purchase = billing && (await billing.status()).subscribed && (await billing.restore());

@@ -1,22 +1,20 @@
-import type { BookStore, CloseHeading } from "@/lib/store/types";
+import type { BookStore } from "@/lib/store/types";
 import { cashLineOfChange } from "@/shared/cashLines";
 import { addDays, FIRST_DAY, isWithin } from "@/shared/days";
 import { sumTotals } from "@/shared/digest";
-import type { DayTotal } from "@/shared/digest/types";
-import type { Cents, Day, DayRange, Id } from "@/shared/primitives";
-import type { CashEntry, CashEntryKind, CashLine, CashLineKind } from "@/shared/records";
-import { handedIn } from "./cashDay";
-import { BAG_SIGN, effectOnBag } from "./sums";
+import type { Cents, Day, DayRange } from "@/shared/primitives";
+import {
+  EXPENSE_CATEGORIES,
+  type CashEntry,
+  type CashEntryKind,
+  type CashLineKind,
+  type ExpenseCategory,
+} from "@/shared/records";
+import { judgeCloses, shortUpTo, type JudgedClose, type Movements } from "./closes";
+import { BAG_SIGN, total } from "./sums";
 
 export const FLOWS = ["putIn", "takenOut", "collected", "lent", "refunded", "spent", "miscounted", "held"] as const;
-export const PROFIT_PARTS = ["interest", "charges", "renewed", "lost", "spent", "miscounted"] as const;
-
-export interface CountedClose {
-  close: CloseHeading;
-  day: Day;
-  /** Handed in − expected, with the adjustments. */
-  difference: Cents;
-}
+export const PROFIT_PARTS = ["interest", "charges", "renewed", "lost", "spent", "short"] as const;
 
 /** The whole business's money over a period. Flows and parts are signed, so each set adds up to its result. */
 export interface CashBook {
@@ -25,15 +23,11 @@ export interface CashBook {
   closing: Cents;
   parts: Record<(typeof PROFIT_PARTS)[number], Cents>;
   profit: Cents;
+  /** Largest first. */
+  spending: { category: ExpenseCategory; amount: Cents }[];
   /** Newest first, with the voided ones. */
   entries: CashEntry[];
-  closes: CountedClose[];
-}
-
-interface Sources {
-  totals: DayTotal[];
-  entries: CashEntry[];
-  held: CashLine[];
+  closes: JudgedClose[];
 }
 
 /** A float only changes hands inside the business. */
@@ -45,52 +39,36 @@ const BUSINESS_SIGN: Record<CashLineKind, number> = {
   capitalOut: -1,
 };
 
-const sum = (amounts: Cents[]): Cents => amounts.reduce((total, amount) => total + amount, 0);
-
-/**
- * Counts are set against the day as it stands now. Against the frozen lines, a payment entered by mistake would be
- * lost twice: once as a short count, and again when it is voided.
- */
-function withDifferences(closes: CloseHeading[], { totals, entries, held }: Sources): CountedClose[] {
-  const expected = new Map<string, Cents>();
-  const add = (day: Day, memberId: Id, amount: Cents) =>
-    expected.set(day + memberId, (expected.get(day + memberId) ?? 0) + amount);
-  for (const { day, takenBy, netCash } of totals) if (takenBy && netCash) add(day, takenBy, netCash);
-  for (const { day, memberId, kind, amount } of entries) add(day, memberId, BAG_SIGN[kind] * amount);
-  for (const line of held) add(line.day, line.memberId, effectOnBag(line));
-  return closes.map((close) => {
-    const { day, memberId } = close;
-    return { close, day, difference: handedIn(close) - (expected.get(day + memberId) ?? 0) };
-  });
+function amountOf(entries: CashEntry[], ...kinds: CashEntryKind[]): Cents {
+  return total(entries.map(({ kind, amount }) => (kinds.includes(kind) ? amount : 0)));
 }
 
-function addUp(sources: Sources, closes: CountedClose[], range: DayRange): Pick<CashBook, "flows" | "parts"> {
-  const counts = ({ day }: { day: Day }) => isWithin(day, range);
-  const totals = sumTotals(sources.totals, range);
-  const entries = sources.entries.filter(counts);
-  const entered = (kind: CashEntryKind) => sum(entries.map((entry) => (entry.kind === kind ? entry.amount : 0)));
-  const spent = 0 - entered("expense") - entered("overhead");
-  const miscounted = sum(closes.filter(counts).map(({ difference }) => difference));
+function within<Dated extends { day: Day }>(range: DayRange, items: Dated[]): Dated[] {
+  return items.filter(({ day }) => isWithin(day, range));
+}
+
+function flowsOf(movements: Movements, closes: JudgedClose[], range: DayRange): CashBook["flows"] {
+  const totals = sumTotals(movements.totals, range);
+  const entries = within(range, movements.entries);
   return {
-    flows: {
-      putIn: entered("capitalIn"),
-      takenOut: 0 - entered("capitalOut"),
-      collected: totals.collected,
-      lent: 0 - totals.handedOver,
-      refunded: 0 - totals.refunded,
-      spent,
-      miscounted,
-      held: sum(sources.held.filter(counts).map(({ kind, amount }) => BUSINESS_SIGN[kind] * amount)),
-    },
-    parts: {
-      interest: totals.interest,
-      charges: totals.charges,
-      renewed: totals.renewedIncome,
-      lost: 0 - totals.lostPrincipal,
-      spent,
-      miscounted,
-    },
+    putIn: amountOf(entries, "capitalIn"),
+    takenOut: 0 - amountOf(entries, "capitalOut"),
+    collected: totals.collected,
+    lent: 0 - totals.handedOver,
+    refunded: 0 - totals.refunded,
+    spent: 0 - amountOf(entries, "expense", "overhead"),
+    miscounted: total(within(range, closes).map(({ difference }) => difference)),
+    held: total(within(range, movements.held).map(({ kind, amount }) => BUSINESS_SIGN[kind] * amount)),
   };
+}
+
+function spendingOf(entries: CashEntry[]): CashBook["spending"] {
+  return EXPENSE_CATEGORIES.map((category) => {
+    const spentOnIt = entries.filter((entry) => (entry.category ?? "other") === category);
+    return { category, amount: amountOf(spentOnIt, "expense", "overhead") };
+  })
+    .filter(({ amount }) => amount > 0)
+    .sort((a, b) => b.amount - a.amount);
 }
 
 export async function readCashBook(store: BookStore, range: DayRange): Promise<CashBook> {
@@ -98,23 +76,33 @@ export async function readCashBook(store: BookStore, range: DayRange): Promise<C
   // Each count needs its own day's totals. Before the first one, whole months will do.
   const byDayFrom = records.closes.reduce((first, { day }) => (day < first ? day : first), range.from);
   const totals = await Promise.all([store.totalsBefore(byDayFrom), store.dayTotals({ from: byDayFrom, to: range.to })]);
-  const sources = {
+  const movements = {
     totals: totals.flat(),
     entries: records.entries.filter((entry) => !entry.voidedAt),
     held: store.book().held.flatMap(({ change }) => cashLineOfChange(change) ?? []),
   };
-  const closes = withDifferences(records.closes, sources);
+  const closes = await judgeCloses(store, records.closes, movements);
 
-  const inRange = ({ day }: { day: Day }) => isWithin(day, range);
-  const opening = sum(Object.values(addUp(sources, closes, { from: FIRST_DAY, to: addDays(range.from, -1) }).flows));
-  const { flows, parts } = addUp(sources, closes, range);
+  const eve = addDays(range.from, -1);
+  const opening = total(Object.values(flowsOf(movements, closes, { from: FIRST_DAY, to: eve })));
+  const flows = flowsOf(movements, closes, range);
+  const { interest, charges, renewedIncome, lostPrincipal } = sumTotals(movements.totals, range);
+  const parts = {
+    interest,
+    charges,
+    renewed: renewedIncome,
+    lost: 0 - lostPrincipal,
+    spent: flows.spent,
+    short: shortUpTo(closes, range.to) - shortUpTo(closes, eve),
+  };
   return {
     opening,
     flows,
-    closing: opening + sum(Object.values(flows)),
+    closing: opening + total(Object.values(flows)),
     parts,
-    profit: sum(Object.values(parts)),
-    entries: records.entries.filter(inRange).sort((a, b) => (a.day + a.createdAt < b.day + b.createdAt ? 1 : -1)),
-    closes: closes.filter(inRange).sort((a, b) => (a.close.id < b.close.id ? 1 : -1)),
+    profit: total(Object.values(parts)),
+    spending: spendingOf(within(range, movements.entries)),
+    entries: within(range, records.entries).sort((a, b) => (a.day + a.createdAt < b.day + b.createdAt ? 1 : -1)),
+    closes: within(range, closes).sort((a, b) => (a.close.id < b.close.id ? 1 : -1)),
   };
 }

@@ -1,7 +1,8 @@
-import type { BookStore, CashRecords, CloseHeading } from "@/lib/store/types";
+import type { BookStore, CashRecords } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
 import type { Cents, Day, Id } from "@/shared/primitives";
 import type { CashClose, CashEntry } from "@/shared/records";
+import { isOwnCount, judgeClose, judgeHandIn, judgeOwnCount, type Verdict } from "./count";
 import { effectOnBag, passesThroughBag, sumsOf, type CashSums } from "./sums";
 
 export type DayLine = CashRecords["lines"][number] & { entry?: CashEntry };
@@ -15,15 +16,13 @@ export interface Adjustment {
   effect: Cents;
 }
 
-export interface ClosedDay {
+/** Its verdict is on what was handed in, with the adjustments. */
+export interface ClosedDay extends Verdict {
   close: CashClose;
   /** As they were at the close. */
   sums: CashSums;
-  /** Counted − expected, at the close. Short is negative. */
-  countDifference: Cents;
+  atClose: Verdict;
   adjustments: Adjustment[];
-  /** Handed in − expected, with the adjustments. */
-  difference: Cents;
 }
 
 /** One member's money on one day. */
@@ -37,16 +36,19 @@ export interface CashDay {
   closed?: ClosedDay;
 }
 
-export type CashDayState = "open" | "closed" | "confirmed";
+export type CashDayState = "open" | "closed" | "confirmed" | "counted";
 
 export function stateOf({ closed }: CashDay): CashDayState {
   if (!closed) return "open";
+  if (isOwnCount(closed.close)) return "counted";
   return closed.close.confirmed ? "confirmed" : "closed";
 }
 
-/** The member's count stands until the Owner says what reached them. */
-export function handedIn(close: CloseHeading): Cents {
-  return close.confirmed?.received ?? close.counted;
+/** The Owner and the collector may each note the same float, unaware of the other. */
+export function doubledFloatOf({ lines, closed }: CashDay): CashEntry | undefined {
+  if (closed && closed.difference >= 0) return undefined;
+  const floats = lines.flatMap(({ entry }) => (entry?.kind === "float" && !entry.voidedAt ? entry : []));
+  return floats.find((one) => floats.some((other) => other.amount === one.amount && other.createdBy !== one.createdBy));
 }
 
 function adjustmentsSince(close: CashClose, lines: readonly DayLine[]): Adjustment[] {
@@ -82,9 +84,9 @@ export function cashDayOf(records: CashRecords, memberId: Id, day: Day): CashDay
   const closed = {
     close,
     sums: frozen,
-    countDifference: close.counted - frozen.expected,
+    atClose: (isOwnCount(close) ? judgeOwnCount : judgeHandIn)(close.counted, frozen.expected),
     adjustments: adjustmentsSince(close, lines),
-    difference: handedIn(close) - sums.expected,
+    ...judgeClose(close, sums.expected, frozen.expected),
   };
   return { memberId, day, lines, sums, closed };
 }

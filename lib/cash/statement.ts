@@ -5,8 +5,9 @@ import type { Book } from "@/lib/store/types";
 import type { Format } from "@/shared/format";
 import type { Cents, Id } from "@/shared/primitives";
 import type { Member } from "@/shared/records";
-import { handedIn, type CashDay, type ClosedDay } from "./cashDay";
-import { BAG_KINDS, BAG_SIGN } from "./sums";
+import type { CashDay, ClosedDay } from "./cashDay";
+import { handedIn, isOwnCount, type Verdict } from "./count";
+import { BAG_KINDS, BAG_SIGN, total } from "./sums";
 
 /** The screen and the printed close are laid out from the same rows. */
 export interface StatementRow {
@@ -29,17 +30,40 @@ export function signed(cents: Cents, format: Format): string {
   return (cents > 0 ? "+" : "") + format.money(cents);
 }
 
-export function differenceRow(difference: Cents, { t, format }: Wording): StatementRow {
+function boxRow(fromBox: Cents, { t, format }: Wording): StatementRow {
+  const label = t(`cash.difference.${fromBox > 0 ? "fromBox" : "toBox"}`);
+  return { label, value: format.money(Math.abs(fromBox)), strong: true, tone: "info" };
+}
+
+export function verdictRow({ difference, fromBox }: Verdict, { t, format }: Wording): StatementRow {
+  if (difference === 0 && fromBox !== 0) return boxRow(fromBox, { t, format });
   const kind = difference === 0 ? "exact" : difference < 0 ? "short" : "over";
   const tone = ({ exact: "success", short: "danger", over: "warning" } as const)[kind];
   return { label: t(`cash.difference.${kind}`), value: format.money(Math.abs(difference)), strong: true, tone };
+}
+
+export function verdictNote(verdict: Verdict, wording: Wording): { message: string; tone?: Tone } {
+  const { label, value, tone } = verdictRow(verdict, wording);
+  return { message: verdict.difference || verdict.fromBox ? `${label} ${value}` : wording.t("cash.close.exact"), tone };
+}
+
+export function teamRows(days: readonly CashDay[], { t, format }: Wording): StatementRow[] {
+  const ofAll = (amountOf: (day: CashDay) => Cents) => format.money(total(days.map(amountOf)));
+  return [
+    { label: t("cash.sum.collected"), value: ofAll(({ sums }) => sums.collected) },
+    {
+      label: t("cash.team.toHandIn"),
+      value: ofAll(({ sums, closed }) => (closed?.close.confirmed ? 0 : Math.max(0, sums.expected))),
+    },
+    { label: t("cash.handedIn"), value: ofAll(({ closed }) => closed?.close.confirmed?.received ?? 0) },
+  ];
 }
 
 /** The three amounts that sum a day up as it stands now. */
 export function headlineRows({ sums, closed }: CashDay, wording: Wording): StatementRow[] {
   const { t, format } = wording;
   const expected = { label: t("cash.expected"), value: format.money(sums.expected) };
-  if (closed) return [expected, handInRow(closed, wording), differenceRow(closed.difference, wording)];
+  if (closed) return [expected, handInRow(closed, wording), verdictRow(closed, wording)];
   return [
     { label: t("cash.cameIn"), value: format.money(sums.float + sums.collected) },
     { label: t("cash.wentOut"), value: format.money(sums.lent + sums.refund + sums.expense) },
@@ -48,7 +72,8 @@ export function headlineRows({ sums, closed }: CashDay, wording: Wording): State
 }
 
 function handInRow({ close }: ClosedDay, { t, format }: Wording): StatementRow {
-  return { label: close.confirmed ? t("cash.handedIn") : t("cash.counted"), value: format.money(handedIn(close)) };
+  const label = close.confirmed && !isOwnCount(close) ? t("cash.handedIn") : t("cash.counted");
+  return { label, value: format.money(handedIn(close)) };
 }
 
 /** The day's sum, which a close freezes together with its count. */
@@ -62,7 +87,7 @@ export function sumRows({ sums: current, closed }: CashDay, wording: Wording): S
   rows.push({ label: t("cash.sum.expected"), value: format.money(sums.expected), strong: true });
   if (!closed) return rows;
   const counted = { label: t("cash.counted"), value: format.money(closed.close.counted) };
-  return [...rows, counted, differenceRow(closed.countDifference, wording)];
+  return [...rows, counted, verdictRow(closed.atClose, wording)];
 }
 
 export function transferRows({ sums: current, closed }: CashDay, { t, format }: Wording): StatementRow[] {
@@ -87,8 +112,11 @@ export function adjustmentRows({ closed }: CashDay, clients: Book["clients"], { 
 /** Where the day stands after what followed its close. */
 export function outcomeRows({ sums, closed }: CashDay, wording: Wording): StatementRow[] {
   if (!closed) return [];
-  const outcome = [handInRow(closed, wording), differenceRow(closed.difference, wording)];
-  if (closed.adjustments.length === 0) return closed.close.confirmed ? outcome : [];
+  const { close, adjustments, difference, fromBox } = closed;
+  const outcome = [handInRow(closed, wording), verdictRow(closed, wording)];
+  if (difference !== 0 && fromBox !== 0) outcome.push(boxRow(fromBox, wording));
+  const wasCountedAgain = isOwnCount(close) ? handedIn(close) !== close.counted : close.confirmed;
+  if (adjustments.length === 0) return wasCountedAgain ? outcome : [];
   const { t, format } = wording;
   return [{ label: t("cash.adjustment.expected"), value: format.money(sums.expected), strong: true }, ...outcome];
 }
@@ -102,10 +130,12 @@ export function closeSlipOf(
   const { t, format } = wording;
   const name = nameOf(members, close.memberId);
   const heading = [
-    { label: t("terms.collector"), value: name },
+    { label: isOwnCount(close) ? t("role.owner") : t("terms.collector"), value: name },
     { label: t("cash.close.closedAt"), value: format.dateTime(close.createdAt) },
   ];
-  if (close.confirmed) heading.push({ label: t("cash.confirmedBy"), value: nameOf(members, close.confirmed.by) });
+  if (close.confirmed && !isOwnCount(close)) {
+    heading.push({ label: t("cash.confirmedBy"), value: nameOf(members, close.confirmed.by) });
+  }
   return {
     business: business.name,
     logoKey: business.logoKey,

@@ -27,6 +27,10 @@ export interface CashSums extends Record<BagKind, Cents> {
   transfersOut: Cents;
 }
 
+export function total(amounts: readonly Cents[]): Cents {
+  return amounts.reduce((sum, amount) => sum + amount, 0);
+}
+
 export function passesThroughBag(kind: CashLineKind): kind is BagKind {
   return BAG_SIGN[kind] !== 0;
 }

@@ -50,5 +50,11 @@ export async function scheduleDigests(digests: readonly Digest[]): Promise<void>
 
 export function onNotificationTapped(handler: () => void): () => void {
   tapHandlers.add(handler);
-  return () => void tapHandlers.delete(handler);
+  // Sent by public/notification-tap.js.
+  const onMessage = ({ data }: MessageEvent) => data === "notificationTapped" && handler();
+  navigator.serviceWorker?.addEventListener("message", onMessage);
+  return () => {
+    tapHandlers.delete(handler);
+    navigator.serviceWorker?.removeEventListener("message", onMessage);
+  };
 }

@@ -44,7 +44,7 @@ const usualDay = [
 test("float 200,000, cash in 150,000, lent 100,000, fuel 10,000 and 235,000 counted is short by 5,000", () => {
   const { sums, closed } = dayOf(usualDay, closeOf(usualDay, 235_000_00));
   expect(sums.expected).toBe(240_000_00);
-  expect(closed).toMatchObject({ countDifference: -5_000_00, difference: -5_000_00, adjustments: [] });
+  expect(closed).toMatchObject({ atClose: { difference: -5_000_00 }, difference: -5_000_00, adjustments: [] });
 });
 
 test("transfers, voided lines, capital, other members and other days leave the bag alone", () => {

@@ -38,9 +38,11 @@ test("a lender who works alone turns cash on, mends their slips and closes yeste
   await typeAmount(page, "Count and close", "200");
   await expect(sheet).toContainText("The cash is right");
   await submit(page, "Close the day");
-  await typeAmount(page, "Correct the hand-in", "212.50");
+  await typeAmount(page, "Correct the count", "212.50");
+  await expect(sheet).toContainText("From the box $12.50");
+  await sheet.getByRole("textbox").fill("187.50");
   await submit(page, "Confirm");
-  await expectToRead(page, "Confirmed Expected $200.00 Handed in $212.50 Over by $12.50", "Counted $200.00");
+  await expectToRead(page, "Closed Expected $200.00 Counted $187.50 Short by $12.50", "Counted $200.00");
   await expectAccessible(page);
 
   await openFromMenu(page, "Cash book");
@@ -48,5 +50,5 @@ test("a lender who works alone turns cash on, mends their slips and closes yeste
   await typeAmount(page, "Add business expense", "5");
   await sheet.getByLabel("Date").fill(book.day(-1));
   await submit(page, "Save");
-  await expectToRead(page, "Expenses -$5.00 Short or over at closes +$12.50 Profit $7.50");
+  await expectToRead(page, "Expenses -$5.00 Short at closes -$12.50 Profit -$17.50", "Expenses by kind Other $5.00");
 });

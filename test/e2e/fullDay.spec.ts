@@ -173,7 +173,7 @@ test("a full day", async ({ server, openDevice }) => {
       "Money at the start $120,995.00 Put in +$500,000.00 Taken out $0.00 Collected +$72,600.55 Lent -$109,000.00",
       "Spent -$10,000.00 Short or over at closes -$5,000.00 Money at the end $569,595.55",
       "Interest collected +$6,600.05 Earned in renewals +$1,000.00 Expenses -$10,000.00",
-      "Short or over at closes -$5,000.00 Profit -$7,399.95",
+      "Short at closes -$5,000.00 Profit -$7,399.95",
     );
   });
 

@@ -37,4 +37,9 @@ test("acceptance 8: the 21st client of a free business opens the upgrade sheet",
     await expect(page.getByText(/No limits and no ads, until/)).toBeVisible();
     expect(await book.records("business")).toMatchObject([{ plan: "premium" }]);
   });
+
+  await test.step("a subscription that the store renewed goes on by itself", async () => {
+    await server.admin("plan", owner.businessId, "premium", book.day(-1));
+    await expect.poll(async () => (await book.records("business"))[0].premiumUntil > book.day(20)).toBe(true);
+  });
 });

@@ -18,6 +18,16 @@ export const cash = {
     open: { en: "Open", es: "Abierta", pt: "Aberto" },
     closed: { en: "To confirm", es: "Por confirmar", pt: "A confirmar" },
     confirmed: { en: "Confirmed", es: "Confirmada", pt: "Confirmado" },
+    counted: { en: "Closed", es: "Cerrada", pt: "Fechado" },
+  },
+  team: {
+    title: { en: "All collectors", es: "Todos los cobradores", pt: "Todos os cobradores" },
+    toHandIn: { en: "To hand in", es: "Por entregar", pt: "A entregar" },
+  },
+  doubledFloat: {
+    en: "Two people noted a float of {{amount}}. If it was handed over once, one of the two must be voided.",
+    es: "Dos personas anotaron una base de {{amount}}. Si se entregó una sola vez, hay que anular una.",
+    pt: "Duas pessoas lançaram um fundo de {{amount}}. Se foi entregue uma só vez, é preciso estornar um.",
   },
   sum: {
     title: { en: "How it adds up", es: "Así se calcula", pt: "Como se calcula" },
@@ -42,6 +52,8 @@ export const cash = {
     exact: { en: "Difference", es: "Diferencia", pt: "Diferença" },
     short: { en: "Short by", es: "Faltante", pt: "Falta" },
     over: { en: "Over by", es: "Sobrante", pt: "Sobra" },
+    fromBox: { en: "From the box", es: "De la caja general", pt: "Do caixa geral" },
+    toBox: { en: "Into the box", es: "A la caja general", pt: "Para o caixa geral" },
   },
   kind: {
     float: { en: "Float", es: "Base", pt: "Fundo de caixa" },
@@ -112,6 +124,7 @@ export const cash = {
   },
   void: {
     action: { en: "Void", es: "Anular", pt: "Estornar" },
+    one: { en: "Void one", es: "Anular una", pt: "Estornar um" },
     title: { en: "Void {{what}}, {{amount}}", es: "Anular {{what}}, {{amount}}", pt: "Estornar {{what}}, {{amount}}" },
     message: {
       en: "It stays in the list, marked, and counts in no total.",
@@ -130,9 +143,14 @@ export const cash = {
       pt: "O fechamento não pode ser alterado. O que vier depois aparece como ajuste.",
     },
     fromTheBox: {
-      en: "If anything lent or spent came from the business's box, add it as a float before closing.",
-      es: "Si algo de lo prestado o gastado salió de la caja del negocio, agrégalo como base antes de cerrar.",
-      pt: "Se algo emprestado ou gasto saiu do caixa do negócio, lance como fundo antes de fechar.",
+      en: "This is the business's own money, so it is not profit. If part of it is a payment, enter that payment.",
+      es: "Es dinero del propio negocio, así que no es ganancia. Si una parte es un pago, registra ese pago.",
+      pt: "É dinheiro do próprio negócio, então não é lucro. Se uma parte for um pagamento, registre-o.",
+    },
+    whyOver: {
+      en: "Is there a float or a payment that was not entered?",
+      es: "¿Falta anotar alguna base o algún pago?",
+      pt: "Falta lançar algum fundo ou pagamento?",
     },
     slip: { en: "Cash close", es: "Cierre de caja", pt: "Fechamento de caixa" },
     closedAt: { en: "Closed", es: "Cerrada", pt: "Fechado" },
@@ -141,6 +159,7 @@ export const cash = {
   confirm: {
     action: { en: "Confirm hand-in", es: "Confirmar entrega", pt: "Confirmar entrega" },
     again: { en: "Correct the hand-in", es: "Corregir la entrega", pt: "Corrigir a entrega" },
+    recount: { en: "Correct the count", es: "Corregir el conteo", pt: "Corrigir a contagem" },
     received: { en: "Cash received", es: "Efectivo recibido", pt: "Dinheiro recebido" },
     waiting: { en: "Other days to confirm", es: "Otros días por confirmar", pt: "Outros dias a confirmar" },
   },
@@ -185,6 +204,12 @@ export const cashBook = {
     es: "El interés cuenta cuando se paga o se renueva. El capital que vuelve no es ganancia.",
     pt: "Os juros contam quando são pagos ou renovados. O capital que volta não é lucro.",
   },
+  overHint: {
+    en: "Cash that is over only offsets the same person's short days.",
+    es: "Un sobrante solo compensa los faltantes de la misma persona.",
+    pt: "Uma sobra só compensa as faltas da mesma pessoa.",
+  },
+  spending: { en: "Expenses by kind", es: "En qué se gastó", pt: "Com o que se gastou" },
   part: {
     interest: { en: "Interest collected", es: "Interés cobrado", pt: "Juros recebidos" },
     charges: { en: "Late charges collected", es: "Cargos por mora cobrados", pt: "Encargos por atraso recebidos" },
@@ -195,7 +220,7 @@ export const cashBook = {
       pt: "Capital baixado ou cancelado",
     },
     spent: cash.sum.expense,
-    miscounted: { en: "Short or over at closes", es: "Faltantes y sobrantes", pt: "Faltas e sobras" },
+    short: { en: "Short at closes", es: "Faltantes de caja", pt: "Faltas de caixa" },
   },
   entries: { en: "Entries", es: "Anotaciones", pt: "Lançamentos" },
   closes: { en: "Closes", es: "Cierres", pt: "Fechamentos" },

@@ -129,16 +129,5 @@ export const home = {
       es: "{{amount}} prestados el {{day}}",
       pt: "{{amount}} emprestados em {{day}}",
     },
-    kind: {
-      lent: { en: "Loan", es: "Préstamo", pt: "Empréstimo" },
-      payment: { en: "Payment", es: "Pago", pt: "Pagamento" },
-      refund: { en: "Refund", es: "Devolución", pt: "Devolução" },
-      opening: { en: "Already paid", es: "Ya pagado", pt: "Já pago" },
-      renewal: { en: "Renewal", es: "Renovación", pt: "Renovação" },
-      writeOff: { en: "Write-off", es: "Castigo", pt: "Baixa por perda" },
-      discount: { en: "Discount", es: "Descuento", pt: "Desconto" },
-      waiver: { en: "Charges waived", es: "Cargos perdonados", pt: "Encargos perdoados" },
-      cancellation: { en: "Cancellation", es: "Cancelación", pt: "Cancelamento" },
-    },
   },
 } satisfies Messages;

@@ -154,9 +154,9 @@ export const inbox = {
     premiumLapsing: {
       title: { en: "Premium ends soon", es: "Premium termina pronto", pt: "O Premium termina em breve" },
       body: {
-        en: "It runs until {{day}}. Renew it to keep adding clients and loans with no limit.",
-        es: "Dura hasta el {{day}}. Renuévalo para seguir agregando clientes y préstamos sin límite.",
-        pt: "Vale até {{day}}. Renove para continuar adicionando clientes e empréstimos sem limite.",
+        en: "It runs until {{day}}. Unless it renews by itself, renew it to keep adding clients and loans with no limit.",
+        es: "Dura hasta el {{day}}. Si no se renueva solo, renuévalo para seguir agregando clientes y préstamos sin límite.",
+        pt: "Vale até {{day}}. Se não renovar sozinho, renove para continuar adicionando clientes e empréstimos sem limite.",
       },
     },
   },
