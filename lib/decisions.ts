@@ -1,6 +1,7 @@
 import type { Book, CloseHeading } from "@/lib/store/types";
+import type { Draft } from "@/shared/changes";
 import { paymentsOf, replayFile, type Concern, type LoanSummary } from "@/shared/digest";
-import type { Id } from "@/shared/primitives";
+import type { Cents, Id } from "@/shared/primitives";
 import type { HeldChange, LoanFile, Payment } from "@/shared/records";
 
 export type Decision = { key: string } & (
@@ -22,6 +23,30 @@ export function paymentsInQuestion(concern: Concern, file: LoanFile): Payment[] 
     ...movements.slice(firstOver > 0 ? firstOver - 1 : firstOver).map(({ id }) => id),
   ];
   return paymentsOf(file).filter((payment) => ids.includes(payment.id));
+}
+
+export function heldDecision(id: Id, accept: boolean): Draft {
+  return { name: "held.decide", body: { id, accept } };
+}
+
+/** One member's held payments. */
+export interface HeldRound {
+  memberId: Id;
+  ids: Id[];
+  total: Cents;
+}
+
+/** A collector who loses a route while offline brings back a whole round, which the Owner can accept at once. */
+export function heldRounds(held: readonly HeldChange[]): HeldRound[] {
+  const rounds = new Map<Id, HeldRound>();
+  for (const { id, memberId, change } of held) {
+    if (change.name !== "payment.take") continue;
+    const round = rounds.get(memberId) ?? { memberId, ids: [], total: 0 };
+    round.ids.push(id);
+    round.total += change.body.amount;
+    rounds.set(memberId, round);
+  }
+  return [...rounds.values()].filter(({ ids }) => ids.length > 1);
 }
 
 /** Everything that waits for the Owner. Held changes come first, since their money is not in the book yet. */

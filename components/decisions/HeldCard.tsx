@@ -4,6 +4,7 @@ import { Button, Text } from "@/components/ui";
 import { useChangeTeller } from "@/hooks/useChangeTeller";
 import { useWording } from "@/hooks/useWording";
 import { memberName } from "@/lib/activity/wordEdits";
+import { heldDecision } from "@/lib/decisions";
 import type { HeldChange } from "@/shared/records";
 import { DecideButton } from "./DecideButton";
 import { DecisionCard } from "./DecisionCard";
@@ -27,11 +28,7 @@ export function HeldCard({ held, onDecide }: { held: HeldChange; onDecide(decidi
         label={t("decisions.held.dismiss")}
         onPress={() => onDecide({ dismiss: held })}
       />
-      <DecideButton
-        key={held.id}
-        label={t("decisions.held.accept")}
-        drafts={[{ name: "held.decide", body: { id: held.id, accept: true } }]}
-      />
+      <DecideButton key={held.id} label={t("decisions.held.accept")} drafts={[heldDecision(held.id, true)]} />
     </>
   );
   return (

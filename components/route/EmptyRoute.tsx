@@ -5,7 +5,9 @@ import { EmptyState } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import type { DayRoute } from "@/hooks/useDayRoute";
 import { useFormat } from "@/hooks/useFormat";
+import { useToday } from "@/hooks/useToday";
 import { nextDueDay, type Stop } from "@/lib/route";
+import { awaitsReturn } from "@/lib/route/visit";
 
 export type RouteTab = "toVisit" | "done";
 
@@ -35,15 +37,17 @@ interface EmptyTabProps {
 export function EmptyTab({ tab, query, found }: EmptyTabProps): ReactElement {
   const { t } = useTranslation();
   const tracksCash = useBook((book) => book.business.tracksCash);
+  const today = useToday();
   const otherTab = tab === "done" ? "toVisit" : "done";
+  const toOtherTab = {
+    label: t("route.noMatch.otherTab", { tab: t(`route.tabs.${otherTab}`) }),
+    onPress: () => router.setParams({ tab: otherTab }),
+  };
 
   if (query.trim() !== "") {
     const action =
       found[otherTab].length > 0
-        ? {
-            label: t("route.noMatch.otherTab", { tab: t(`route.tabs.${otherTab}`) }),
-            onPress: () => router.setParams({ tab: otherTab }),
-          }
+        ? toOtherTab
         : {
             label: t("route.noMatch.allClients"),
             onPress: () => router.push({ pathname: "/clients", params: { search: query } }),
@@ -52,6 +56,10 @@ export function EmptyTab({ tab, query, found }: EmptyTabProps): ReactElement {
   }
   if (tab === "done") {
     return <EmptyState icon="walk" title={t("route.notStarted.title")} message={t("route.notStarted.message")} />;
+  }
+  const waiting = new Set(found.done.filter((stop) => awaitsReturn(stop, today)).map((stop) => stop.client.name));
+  if (waiting.size > 0) {
+    return <EmptyState icon="time" title={t("route.goBack")} message={[...waiting].join(", ")} action={toOtherTab} />;
   }
   return (
     <EmptyState

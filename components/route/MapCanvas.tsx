@@ -24,12 +24,16 @@ export function MapCanvas({ placed, numbers, size, onChoose }: MapCanvasProps): 
   const whole = useMemo(() => viewportAround(placed, size), [placed, size]);
   const [chosen, setChosen] = useState<Viewport>();
   const viewport = chosen ?? whole;
+  // A point follows the mouse that drags it, so a browser reports a click on it just after the drag ends.
+  const [dragging, setDragging] = useState(false);
 
   const gestures = useMemo(
     () =>
       Gesture.Simultaneous(
         Gesture.Pan()
           .runOnJS(true)
+          .onStart(() => setDragging(true))
+          .onFinalize(() => void setTimeout(() => setDragging(false)))
           .onChange(({ changeX, changeY }) => setChosen((last = whole) => panned(last, { x: changeX, y: changeY }))),
         Gesture.Pinch()
           .runOnJS(true)
@@ -39,6 +43,7 @@ export function MapCanvas({ placed, numbers, size, onChoose }: MapCanvasProps): 
   );
 
   function press({ stops }: Marker): void {
+    if (dragging) return;
     const closer = viewportAround(stops, size);
     if (markersOf(stops, closer, size, TOUCH).length > 1) setChosen(closer);
     else onChoose(stops.map(({ stop }) => stop));
@@ -49,31 +54,31 @@ export function MapCanvas({ placed, numbers, size, onChoose }: MapCanvasProps): 
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <MapPaper placed={placed} viewport={viewport} size={size} />
+          {markersOf(placed, viewport, size, TOUCH).map((marker) => {
+            const [{ stop }, ...rest] = marker.stops;
+            const number = numbers.get(stop.client.id);
+            return (
+              <Touchable
+                key={stop.id}
+                accessibilityLabel={
+                  rest.length > 0
+                    ? t("route.map.group", { number, others: rest.length })
+                    : t("route.map.point", { number, name: stop.client.name })
+                }
+                style={[styles.marker, { left: marker.x - TOUCH / 2, top: marker.y - TOUCH / 2 }]}
+                onPress={() => press(marker)}
+              >
+                <StopNumber stop={stop} number={number} />
+                {rest.length > 0 && (
+                  <Text variant="label" tone="ink" style={styles.more}>
+                    +{rest.length}
+                  </Text>
+                )}
+              </Touchable>
+            );
+          })}
         </View>
       </GestureDetector>
-      {markersOf(placed, viewport, size, TOUCH).map((marker) => {
-        const [{ stop }, ...rest] = marker.stops;
-        const number = numbers.get(stop.client.id);
-        return (
-          <Touchable
-            key={stop.id}
-            accessibilityLabel={
-              rest.length > 0
-                ? t("route.map.group", { number, others: rest.length })
-                : t("route.map.point", { number, name: stop.client.name })
-            }
-            style={[styles.marker, { left: marker.x - TOUCH / 2, top: marker.y - TOUCH / 2 }]}
-            onPress={() => press(marker)}
-          >
-            <StopNumber stop={stop} number={number} />
-            {rest.length > 0 && (
-              <Text variant="label" tone="ink" style={styles.more}>
-                +{rest.length}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
       <View style={styles.controls}>
         <IconButton icon="add" label={t("route.map.zoomIn")} onPress={() => setChosen(zoomed(viewport, 2))} />
         <IconButton icon="remove" label={t("route.map.zoomOut")} onPress={() => setChosen(zoomed(viewport, 1 / 2))} />

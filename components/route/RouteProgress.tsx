@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button, Card, Column, ProgressBar, Row, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
@@ -37,15 +38,17 @@ export const RouteProgress = memo(function RouteProgress({ stops }: { stops: rea
         )}
       </Row>
       <ProgressBar value={shareCollected(total)} tone="success" label={t("route.collectedToday")} />
-      {hasAreas &&
-        unfolded &&
-        Array.from(tallyByArea(stops), ([areaId, tally]) => (
-          <AreaTally
-            key={areaId ?? ""}
-            name={areas.find((area) => area.id === areaId)?.name ?? t("terms.noArea")}
-            tally={tally}
-          />
-        ))}
+      {hasAreas && unfolded && (
+        <Row wrap gap={space.md} style={styles.areas}>
+          {Array.from(tallyByArea(stops), ([areaId, tally]) => (
+            <AreaTally
+              key={areaId ?? ""}
+              name={areas.find((area) => area.id === areaId)?.name ?? t("terms.noArea")}
+              tally={tally}
+            />
+          ))}
+        </Row>
+      )}
     </Card>
   );
 });
@@ -54,7 +57,7 @@ function AreaTally({ name, tally }: { name: string; tally: Tally }): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Column gap={space.xs}>
+    <Column gap={space.xs} style={styles.area}>
       <Row between wrap>
         <Text variant="strong">{name}</Text>
         <Text variant="small">
@@ -65,3 +68,8 @@ function AreaTally({ name, tally }: { name: string; tally: Tally }): ReactElemen
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  areas: { columnGap: space.xl },
+  area: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+});

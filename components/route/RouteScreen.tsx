@@ -23,7 +23,7 @@ export function RouteScreen(): ReactElement {
     <Screen title={t("route.title")} subtitle={format.longDay(route.today)} scroll={false}>
       <RouteStops route={route} onAction={act} />
       <QuickPaySheet loanId={open?.action === "pay" ? open.stop.id : null} onClose={close} />
-      {open?.action === "noPayment" && <NoPaymentSheet stop={open.stop} onClose={close} />}
+      {open?.action === "noPayment" && <NoPaymentSheet stop={open.stop} stops={route.stops} onClose={close} />}
       {open?.action === "more" && <AboutClientSheet client={open.stop.client} onClose={close} />}
     </Screen>
   );

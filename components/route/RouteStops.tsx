@@ -7,6 +7,7 @@ import {
   AreaFilter,
   CollectorFilter,
   Column,
+  Columns,
   FilterBar,
   IconButton,
   List,
@@ -57,7 +58,7 @@ export const RouteStops = memo(function RouteStops({ route, onAction }: RouteSto
     </FilterBar>
   );
   const finder = (
-    <>
+    <Columns>
       <Tabs
         options={TABS.map((value) => ({ value, label: t(`route.tabs.${value}`), count: found[value].length }))}
         value={tab}
@@ -78,7 +79,7 @@ export const RouteStops = memo(function RouteStops({ route, onAction }: RouteSto
           onPress={() => router.push({ pathname: "/route/order", params: { areaId, collectorId } })}
         />
       </Row>
-    </>
+    </Columns>
   );
   const empty = stops.length === 0 ? <EmptyRoute route={route} /> : <EmptyTab tab={tab} query={query} found={found} />;
 

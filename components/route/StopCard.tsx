@@ -12,6 +12,7 @@ import { useToday } from "@/hooks/useToday";
 import { errorText } from "@/lib/i18n/errorText";
 import { hasMistake, takesPayments } from "@/lib/mistakes";
 import type { Stop } from "@/lib/route";
+import { brokenPromiseDay } from "@/lib/route/visit";
 import { paymentsOf } from "@/shared/digest";
 import { StopNumber } from "./StopNumber";
 
@@ -30,6 +31,7 @@ export const StopCard = memo(function StopCard({ stop, number, onAction }: StopC
   const { client, loan, standing } = stop;
   const { amountDue, collected, daysLate, dueCount, promise, visited } = standing;
   const paid = collected > 0;
+  const brokenOn = brokenPromiseDay(stop, today);
   const asked = format.money(amountDue || (promise?.amount ?? 0));
 
   return (
@@ -74,6 +76,13 @@ export const StopCard = memo(function StopCard({ stop, number, onAction }: StopC
             {!paid && dueCount > 1 && <Pill tone="muted" label={t("route.stop.instalments", { count: dueCount })} />}
             {!paid && visited && <Pill tone="warning" label={t(`visits.outcome.${visited}`)} />}
             {promise && <Pill tone="promise" icon="calendar" label={promiseText(promise, today, t, format)} />}
+            {brokenOn && (
+              <Pill
+                tone="danger"
+                icon="calendar"
+                label={t("visits.brokePromise", { day: format.shortDay(brokenOn) })}
+              />
+            )}
             {hasMistake(loan) && <Pill tone="warning" icon="flag-outline" label={t("route.stop.mistake")} />}
             <PendingMark id={loan.id} />
           </Row>

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DeedRow } from "@/components/activity/DeedRow";
-import { Button, Card, Column, ConfirmSheet, List, Notice, Pill, Row, Screen, Text, toast } from "@/components/ui";
+import { Button, Card, Column, ConfirmSheet, List, Notice, Row, Screen, Text, toast } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useBookStore } from "@/hooks/useBookStore";
 import { useChangeTeller } from "@/hooks/useChangeTeller";
@@ -10,6 +10,7 @@ import { errorText } from "@/lib/i18n/errorText";
 import type { RejectedChange } from "@/lib/store/types";
 import type { Change } from "@/shared/changes";
 import type { Id } from "@/shared/primitives";
+import { RejectedCard } from "./RejectedCard";
 import { SyncStateCard } from "./SyncStateCard";
 
 type Item = "rejected" | "waiting" | RejectedChange | { change: Change };
@@ -71,32 +72,13 @@ export function SyncScreen(): ReactElement {
         </Card>
       );
     }
-    const actions = (
-      <>
-        {item.reason !== "dismissed" && (
-          <Button
-            small
-            grow
-            variant="secondary"
-            icon="refresh"
-            label={t("common.retry")}
-            onPress={() => retry([deed.id])}
-          />
-        )}
-        {!item.held && (
-          <Button small grow variant="ghost" label={t("common.remove")} onPress={() => setForgetting([deed.id])} />
-        )}
-      </>
-    );
     return (
-      <Card white edge={item.held ? "warning" : "danger"} actions={actions}>
-        <DeedRow deed={deed}>
-          <Text variant="strong" tone="danger">
-            {t(`refusal.${item.reason}`)}
-          </Text>
-          {item.held && <Pill tone="warning" icon="hourglass-outline" label={t("sync.held")} />}
-        </DeedRow>
-      </Card>
+      <RejectedCard
+        rejected={item}
+        deed={deed}
+        onRetry={() => retry([deed.id])}
+        onRemove={() => setForgetting([deed.id])}
+      />
     );
   }
 

@@ -5,6 +5,7 @@ import type { Tone } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import type { SyncStatus } from "@/lib/sync/types";
+import { lastSyncText } from "./lastSyncText";
 
 const LOOKS: Record<SyncStatus["state"], { icon: IconName; tone: Tone }> = {
   synced: { icon: "cloud-done-outline", tone: "success" },
@@ -25,9 +26,7 @@ export function SyncStateCard(): ReactElement {
         <IconTile {...LOOKS[state]} />
         <Column gap={2} grow>
           <Text variant="heading">{t(`sync.state.${state}`)}</Text>
-          <Text variant="small">
-            {lastSyncAt ? t("sync.last", { when: format.dateTime(lastSyncAt) }) : t("sync.never")}
-          </Text>
+          <Text variant="small">{lastSyncText(lastSyncAt, t, format)}</Text>
         </Column>
       </Row>
       <Text>{t(`sync.hint.${state}`)}</Text>

@@ -40,7 +40,7 @@ export function AreaSheet({ area, onClose }: { area?: Area; onClose(): void }): 
   const submit = handleSubmit(({ name, staff }) => {
     const id = area?.id ?? store.newId();
     const naming: Draft[] = name === area?.name ? [] : [{ name: "area.save", body: { id, name } }];
-    return saveAndClose([...naming, ...staffingDrafts(id, collectors, staff)]);
+    return saveAndClose([...naming, ...staffingDrafts(id, staff, store.book())]);
   });
 
   const footer = (

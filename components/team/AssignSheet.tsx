@@ -3,14 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Chips, ConfirmSheet, Notice, toast } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useSave } from "@/hooks/useSave";
-import {
-  areaNames,
-  assignmentDrafts,
-  grantDraft,
-  grantsNeeded,
-  placedBy,
-  type Assignment,
-} from "@/lib/team/assignments";
+import { areaNames, planAssignment, type Assignment } from "@/lib/team/assignments";
 import { can } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 
@@ -28,17 +21,11 @@ export function AssignSheet({ clientIds, onAssigned, onClose }: Props): ReactEle
   const [tried, setTried] = useState(false);
 
   const chosen = clientIds.flatMap((id) => clients.get(id) ?? []);
-  const placings = chosen.map((client) => placedBy(assignment, client));
-  const grants = grantsNeeded(placings, members);
-  const toCollector = members.some(({ id, role }) => id === assignment.collectorId && role === "collector");
-  const obstacle =
-    (assignment.areaId === undefined && assignment.collectorId === undefined && t("team.assign.choose")) ||
-    (toCollector && placings.some(({ areaId }) => !areaId) && t("team.assign.needsArea"));
+  const { drafts, grants, released, obstacle } = planAssignment(chosen, assignment, members);
 
   async function assign(): Promise<void> {
     setTried(true);
-    const ids = chosen.map((client) => client.id);
-    if (obstacle || !(await save([...assignmentDrafts(ids, assignment), ...grants.map(grantDraft)]))) return;
+    if (obstacle || !(await save(drafts))) return;
     toast(t("activity.action.clients.assign"));
     onClose();
     onAssigned();
@@ -54,7 +41,7 @@ export function AssignSheet({ clientIds, onAssigned, onClose }: Props): ReactEle
       visible
       title={t("team.assign.open", { count: chosen.length })}
       confirmLabel={t("team.assign.confirm")}
-      error={(tried && obstacle) || error}
+      error={tried && obstacle ? t(`team.assign.${obstacle}`) : error}
       onConfirm={assign}
       onClose={onClose}
     >
@@ -73,6 +60,7 @@ export function AssignSheet({ clientIds, onAssigned, onClose }: Props): ReactEle
         value={assignment.collectorId}
         onChange={(collectorId) => setAssignment({ ...assignment, collectorId })}
       />
+      {released > 0 && <Notice message={t("team.assign.released", { count: released })} />}
       {grants.map(({ member, areaIds }) => (
         <Notice
           key={member.id}

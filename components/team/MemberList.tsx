@@ -1,24 +1,16 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, Icon, List, Row, Text, type IconName } from "@/components/ui";
+import { Card, Column, List } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { useTeamDevices } from "@/hooks/useTeamDevices";
 import type { Id } from "@/shared/primitives";
 import { ROLES, type Member } from "@/shared/records";
+import { Fact, LastSync } from "./MemberFacts";
 import { MemberHeading } from "./MemberHeading";
 import { MemberSheet } from "./MemberSheet";
 
 const rankOf = (member: Member): number => (member.active ? ROLES.indexOf(member.role) : ROLES.length);
-
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <Row>
-      <Icon name={icon} size={15} tone="muted" />
-      <Text variant="small">{text}</Text>
-    </Row>
-  );
-}
 
 export function MemberList(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +22,6 @@ export function MemberList(): ReactElement {
 
   function renderMember(member: Member): ReactElement {
     const { id, email, role, lendingLimit } = member;
-    const lastSyncAt = devices?.find((device) => device.memberId === id)?.lastSyncAt;
     return (
       <Card white onPress={() => setOpenId(id)}>
         <MemberHeading member={member} />
@@ -39,12 +30,7 @@ export function MemberList(): ReactElement {
           {role === "collector" && lendingLimit ? (
             <Fact icon="cash-outline" text={t("team.member.lendsUpTo", { amount: format.money(lendingLimit) })} />
           ) : null}
-          {devices && (
-            <Fact
-              icon="sync-outline"
-              text={lastSyncAt ? t("sync.last", { when: format.dateTime(lastSyncAt) }) : t("sync.never")}
-            />
-          )}
+          <LastSync memberId={id} devices={devices} />
         </Column>
       </Card>
     );

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { lastSyncText } from "@/components/sync/lastSyncText";
 import { Button, Card, Column, ConfirmSheet, ListRow, Notice, Text } from "@/components/ui";
 import { useApi } from "@/hooks/useApi";
 import { useAttempt } from "@/hooks/useAttempt";
@@ -32,7 +33,7 @@ export function MemberPhones({ memberId }: { memberId: Id }): ReactElement {
 
   function renderPhone(phone: TeamDevice): ReactElement {
     const lines = [
-      phone.lastSyncAt ? t("sync.last", { when: format.dateTime(phone.lastSyncAt) }) : t("sync.never"),
+      lastSyncText(phone.lastSyncAt, t, format),
       t("team.phone.receipts", { prefix: phone.receiptPrefix }) +
         (phone.signedIn ? "" : ` · ${t("team.phone.signedOut")}`),
     ];

@@ -25,7 +25,10 @@ export function MemberSheet({ member, onClose }: { member?: Member; onClose(): v
   });
 
   const submit = handleSubmit(async (details) => {
-    const drafts = asOpened ? memberEdit(asOpened, details) : invitation(details, store.book().members, store.newId());
+    const book = store.book();
+    const drafts = asOpened
+      ? memberEdit(asOpened, details, [...book.clients.values()])
+      : invitation(details, book, store.newId());
     if (drafts.length > 0 && !(await save(drafts))) return;
     toast(t("common.saved"));
     onClose();

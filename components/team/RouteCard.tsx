@@ -5,16 +5,19 @@ import { Button, Card, Column, ProgressBar, Row, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 import type { Tally } from "@/lib/route";
 import { isWorking } from "@/shared/permissions";
+import type { TeamDevice } from "@/shared/protocol";
 import type { Member } from "@/shared/records";
+import { LastSync } from "./MemberFacts";
 import { MemberHeading } from "./MemberHeading";
 
 interface Props {
   member: Member;
   tally: Tally;
+  devices?: TeamDevice[];
   onHandOver(): void;
 }
 
-export function RouteCard({ member, tally, onHandOver }: Props): ReactElement {
+export function RouteCard({ member, tally, devices, onHandOver }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { done, stops, collected, expected } = tally;
@@ -46,7 +49,7 @@ export function RouteCard({ member, tally, onHandOver }: Props): ReactElement {
     </>
   );
   return (
-    <Card white actions={actions}>
+    <Card white actions={(isWorking(member) || member.areaIds.length > 0) && actions}>
       <MemberHeading member={member} />
       {stops === 0 ? (
         <Text variant="small">{t("team.route.noStops")}</Text>
@@ -56,11 +59,13 @@ export function RouteCard({ member, tally, onHandOver }: Props): ReactElement {
           <Row wrap between gap={2}>
             <Text variant="small">{visited}</Text>
             <Text variant="small" tone="ink">
-              {t("team.route.collected", { collected: format.money(collected), expected: format.money(expected) })}
+              {t("route.someOf", { some: format.money(collected), all: format.money(expected) })}
             </Text>
           </Row>
         </Column>
       )}
+      {/* The figures above are only as fresh as this. */}
+      {isWorking(member) && <LastSync memberId={member.id} devices={devices} />}
     </Card>
   );
 }

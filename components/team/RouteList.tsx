@@ -1,8 +1,9 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { List, Notice, Text } from "@/components/ui";
-import { useBook } from "@/hooks/useBook";
+import { useBookInView } from "@/hooks/useBookInView";
 import { useFormat } from "@/hooks/useFormat";
+import { useTeamDevices } from "@/hooks/useTeamDevices";
 import { useToday } from "@/hooks/useToday";
 import { stopsOf, tallyOf, unroutedStops } from "@/lib/route";
 import type { Id } from "@/shared/primitives";
@@ -20,7 +21,8 @@ export function RouteList({ onAssign, onInvite }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const book = useBook(({ clients, loans, members }) => ({ clients, loans, members }));
+  const book = useBookInView(({ clients, loans, members }) => ({ clients, loans, members }));
+  const devices = useTeamDevices().data;
   const [handingOver, setHandingOver] = useState<Member>();
 
   const unrouted = useMemo(() => unroutedStops(book, today), [book, today]);
@@ -41,7 +43,10 @@ export function RouteList({ onAssign, onInvite }: Props): ReactElement {
         columns
         data={routes}
         keyOf={({ member }) => member.id}
-        renderItem={(route) => <RouteCard {...route} onHandOver={() => setHandingOver(route.member)} />}
+        renderItem={(route) => (
+          <RouteCard {...route} devices={devices} onHandOver={() => setHandingOver(route.member)} />
+        )}
+        extraData={devices}
         header={
           <>
             {routes.length > 0 && unrouted.length > 0 && (

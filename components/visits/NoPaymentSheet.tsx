@@ -6,12 +6,20 @@ import { useFormat } from "@/hooks/useFormat";
 import { useSave } from "@/hooks/useSave";
 import { useToday } from "@/hooks/useToday";
 import type { Stop } from "@/lib/route";
-import { readVisit, type VisitForm } from "@/lib/route/visit";
+import { isAbsence, readVisit, type VisitForm } from "@/lib/route/visit";
+import type { Draft } from "@/shared/changes";
 import { addDays } from "@/shared/days";
 import { reasonSchema } from "@/shared/primitives";
 import { VISIT_OUTCOMES } from "@/shared/records";
 
-export function NoPaymentSheet({ stop, onClose }: { stop: Stop; onClose(): void }): ReactElement {
+interface NoPaymentSheetProps {
+  stop: Stop;
+  /** The day's stops, among which the client may have more loans. */
+  stops: readonly Stop[];
+  onClose(): void;
+}
+
+export function NoPaymentSheet({ stop, stops, onClose }: NoPaymentSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useBookStore();
@@ -30,10 +38,18 @@ export function NoPaymentSheet({ stop, onClose }: { stop: Stop; onClose(): void 
   const change = (part: Partial<VisitForm>): void => setForm((last) => ({ ...last, ...part }));
   const { body, problem } = readVisit(form, stop, today, format);
   const shown = tried ? problem : undefined;
+  const otherLoans = isAbsence(form.outcome)
+    ? stops.filter(({ id, client, done }) => client.id === stop.client.id && id !== stop.id && !done)
+    : [];
 
   async function saveVisit(): Promise<void> {
     setTried(true);
-    if (!body || !(await save({ id: visitId, name: "visit.record", body }))) return;
+    if (!body) return;
+    const others = otherLoans.map(({ id }): Draft => ({
+      name: "visit.record",
+      body: { loanId: id, day: today, outcome: body.outcome },
+    }));
+    if (!(await save([{ id: visitId, name: "visit.record", body }, ...others]))) return;
     onClose();
     toast(t("visits.saved"));
   }
@@ -57,6 +73,7 @@ export function NoPaymentSheet({ stop, onClose }: { stop: Stop; onClose(): void 
         options={VISIT_OUTCOMES.map((value) => ({ value, label: t(`visits.outcome.${value}`) }))}
         value={form.outcome}
         onChange={(outcome) => change({ outcome })}
+        hint={otherLoans.length > 0 ? t("visits.allLoans") : undefined}
         error={shown === "noReason" ? t("visits.problem.noReason") : undefined}
       />
       <SwitchRow

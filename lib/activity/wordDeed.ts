@@ -7,6 +7,7 @@ import { wordEdits, type Wording } from "./wordEdits";
 
 export interface DeedText {
   title: string;
+  /** Never a promised one, which would read as money that moved. */
   amount?: string;
   /** Its particulars, then each edit, then the reason that was given. */
   lines: string[];
@@ -32,6 +33,8 @@ export function wordDeed(deed: Deed, wording: Wording, timeZone: string): DeedTe
   const { action, details } = deed;
   const decides = action === "entry.void" || action === "held.decide";
   const outcome = TITLED_KINDS.find((kind) => kind === details.kind);
+  const amount = details.amount === undefined ? undefined : format.money(details.amount);
+  const isPromise = action === "visit.record";
   const particulars = [
     details.kind && !outcome && wordKind(details.kind, wording),
     details.receipt && t("activity.receipt", { number: details.receipt }),
@@ -39,14 +42,14 @@ export function wordDeed(deed: Deed, wording: Wording, timeZone: string): DeedTe
   ];
   if (details.day) {
     const day = format.day(details.day);
-    if (action === "visit.record") particulars.push(t("activity.promise", { day }));
+    if (isPromise) particulars.push(t("visits.promisedFor", { amount, day }));
     else if (action === "loan.moveDates") particulars.push(t("activity.fromDay", { day }));
     else if (action.startsWith("holiday.")) particulars.push(day);
     else if (details.day !== dayOf(deed.at, timeZone)) particulars.push(t("activity.forDay", { day }));
   }
   return {
     title: decides && outcome ? t(`activity.outcome.${outcome}`) : t(`activity.action.${action}`),
-    amount: details.amount === undefined ? undefined : format.money(details.amount),
+    amount: isPromise ? undefined : amount,
     lines: [
       particulars.filter(Boolean).join(" · "),
       ...wordEdits(details.changed ?? {}, wording),

@@ -1,3 +1,4 @@
+import { chunked } from "@/lib/store/chunked";
 import type { Draft } from "@/shared/changes";
 import { MAX_CLIENTS_PER_CHANGE } from "@/shared/changes/clients";
 import type { Id } from "@/shared/primitives";
@@ -38,8 +39,5 @@ export function moveInRoute(clients: Iterable<Placed>, movedId: Id, targetId: Id
 }
 
 export function reorderDrafts(order: readonly Placed[]): Draft[] {
-  return Array.from({ length: Math.ceil(order.length / MAX_CLIENTS_PER_CHANGE) }, (_, part) => ({
-    name: "route.reorder",
-    body: { order: order.slice(part * MAX_CLIENTS_PER_CHANGE, (part + 1) * MAX_CLIENTS_PER_CHANGE) },
-  }));
+  return chunked(order, MAX_CLIENTS_PER_CHANGE).map((part) => ({ name: "route.reorder", body: { order: part } }));
 }

@@ -29,3 +29,18 @@ export function readVisit(form: VisitForm, stop: Stop, day: Day, format: Format)
   if (amount > stop.standing.balance) return { problem: "overBalance" };
   return { body: { ...body, promise: { day: form.promisedDay, amount } } };
 }
+
+/** A client who is not there is not there for any of their loans. */
+export function isAbsence(outcome: VisitOutcome | undefined): boolean {
+  return outcome === "notHome" || outcome === "closed";
+}
+
+/** Visited, and yet to be called on again before the day ends. */
+export function awaitsReturn({ standing: { visited, collected, promise } }: Stop, day: Day): boolean {
+  return visited !== undefined && collected === 0 && (promise ? promise.day === day : visited === "comeLater");
+}
+
+/** The day of the last promise, when it was broken and nothing has been paid since. */
+export function brokenPromiseDay({ loan: { promise, lastPaid } }: Stop, day: Day): Day | undefined {
+  return promise && promise.day < day && (!lastPaid || lastPaid[0] <= promise.day) ? promise.day : undefined;
+}

@@ -1,4 +1,5 @@
 import { chunked } from "@/lib/store/chunked";
+import type { Book } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
 import { MAX_CLIENTS_PER_CHANGE } from "@/shared/changes/clients";
 import { seesArea } from "@/shared/permissions";
@@ -35,26 +36,75 @@ export function grantDraft({ member, areaIds }: AreaGrant): Draft {
   return areasDraft(member, [...member.areaIds, ...areaIds]);
 }
 
-export function placedBy({ areaId, collectorId }: Assignment, client: Placing): Placing {
-  return {
-    areaId: areaId === undefined ? client.areaId : (areaId ?? undefined),
-    collectorId: collectorId === undefined ? client.collectorId : (collectorId ?? undefined),
-  };
-}
-
-export function assignmentDrafts(ids: readonly Id[], assignment: Assignment): Draft[] {
-  return chunked(ids, MAX_CLIENTS_PER_CHANGE).map((some) => ({
+function assignmentDrafts(clients: readonly Client[], assignment: Assignment): Draft[] {
+  return chunked(clients, MAX_CLIENTS_PER_CHANGE).map((some) => ({
     name: "clients.assign",
-    body: { ids: some, ...assignment },
+    body: { ids: some.map(({ id }) => id), ...assignment },
   }));
 }
 
-/** Makes the chosen collectors, and no others of `collectors`, work the area. */
-export function staffingDrafts(areaId: Id, collectors: readonly Member[], chosenIds: readonly Id[]): Draft[] {
-  return collectors.flatMap((member) => {
+interface AssignmentPlan {
+  drafts: Draft[];
+  grants: AreaGrant[];
+  /** How many clients leave their collector by moving. */
+  released: number;
+  obstacle?: "choose" | "needsArea";
+}
+
+/** Only a collector chosen by name gains an area. Clients who move beyond their collector's leave that collector. */
+export function planAssignment(
+  clients: readonly Client[],
+  assignment: Assignment,
+  members: readonly Member[],
+): AssignmentPlan {
+  const { areaId, collectorId } = assignment;
+  const areaOf = (client: Client): Id | undefined => (areaId === undefined ? client.areaId : (areaId ?? undefined));
+  const collectors = activeCollectors(members);
+  const isReleased = (client: Client): boolean =>
+    collectorId === undefined &&
+    collectors.some((member) => member.id === client.collectorId && !seesArea(member, areaOf(client)));
+
+  const released = clients.filter(isReleased);
+  const grants = collectorId
+    ? grantsNeeded(
+        clients.map((client) => ({ areaId: areaOf(client), collectorId })),
+        members,
+      )
+    : [];
+  const drafts = [
+    ...assignmentDrafts(
+      clients.filter((client) => !isReleased(client)),
+      assignment,
+    ),
+    ...assignmentDrafts(released, { areaId, collectorId: null }),
+    ...grants.map(grantDraft),
+  ];
+  const plan = { drafts, grants, released: released.length };
+  if (areaId === undefined && collectorId === undefined) return { ...plan, released: 0, obstacle: "choose" };
+  const needsArea = collectors.some(({ id }) => id === collectorId) && clients.some((client) => !areaOf(client));
+  return needsArea ? { ...plan, obstacle: "needsArea" } : plan;
+}
+
+/** Passes a member's clients in the areas that they lose to whoever works there, or nobody would be sent to them. */
+export function releaseDrafts(memberId: Id, lostAreaIds: readonly Id[], clients: readonly Client[]): Draft[] {
+  const left = clients.filter(
+    ({ collectorId, areaId }) => collectorId === memberId && areaId && lostAreaIds.includes(areaId),
+  );
+  return assignmentDrafts(left, { collectorId: null });
+}
+
+/** Makes the chosen collectors, and no others, work the area. */
+export function staffingDrafts(
+  areaId: Id,
+  chosenIds: readonly Id[],
+  { members, clients }: Pick<Book, "members" | "clients">,
+): Draft[] {
+  return activeCollectors(members).flatMap((member) => {
     const chosen = chosenIds.includes(member.id);
     if (chosen === member.areaIds.includes(areaId)) return [];
-    return areasDraft(member, chosen ? [...member.areaIds, areaId] : member.areaIds.filter((id) => id !== areaId));
+    if (chosen) return grantDraft({ member, areaIds: [areaId] });
+    const kept = member.areaIds.filter((id) => id !== areaId);
+    return [areasDraft(member, kept), ...releaseDrafts(member.id, [areaId], [...clients.values()])];
   });
 }
 

@@ -1,10 +1,12 @@
 import { z } from "zod";
 import type { Translate } from "@/lib/i18n";
+import type { Book } from "@/lib/store/types";
 import { changeBodies, type BodyOf, type Draft } from "@/shared/changes";
 import type { Format } from "@/shared/format";
 import { amountSchema, type Id } from "@/shared/primitives";
-import type { Member } from "@/shared/records";
+import type { Client, Member } from "@/shared/records";
 import { patched } from "@/shared/rules/edits";
+import { releaseDrafts } from "./assignments";
 
 export type MemberDetails = Omit<BodyOf<"member.invite">, "id">;
 export type MemberValues = Omit<MemberDetails, "lendingLimit"> & { lends: boolean; limit: string };
@@ -49,16 +51,24 @@ export function memberFormSchema(
 export function memberEdit(
   before: Member,
   { email, lendingLimit, ...details }: MemberDetails & { active?: boolean },
+  clients: readonly Client[],
 ): Draft[] {
   const changes = Object.entries(patched(before, { ...details, lendingLimit: lendingLimit ?? null }).changed);
   const patch = Object.fromEntries(changes.map(([field, [, after]]) => [field, after]));
-  return changes.length > 0 ? [{ name: "member.edit", body: { id: before.id, patch } }] : [];
+  if (changes.length === 0) return [];
+  // An Owner has no areas, and keeps their clients in all of them.
+  const lost = details.role === "owner" ? [] : before.areaIds.filter((id) => !details.areaIds.includes(id));
+  return [{ name: "member.edit", body: { id: before.id, patch } }, ...releaseDrafts(before.id, lost, clients)];
 }
 
 /** Inviting a former member brings them back, so that one person keeps one history. */
-export function invitation(details: MemberDetails, members: readonly Member[], id: Id): Draft[] {
+export function invitation(
+  details: MemberDetails,
+  { members, clients }: Pick<Book, "members" | "clients">,
+  id: Id,
+): Draft[] {
   const former = members.find((member) => !member.active && member.email === details.email);
   return former
-    ? memberEdit(former, { ...details, active: true })
+    ? memberEdit(former, { ...details, active: true }, [...clients.values()])
     : [{ name: "member.invite", body: { ...details, id } }];
 }

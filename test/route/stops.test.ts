@@ -1,6 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { historyOf } from "@/lib/clients/history";
+import { takesPayments, withoutMistakes } from "@/lib/mistakes";
 import { nextDueDay, stopNumbers, stopsOf, tallyByArea, tallyOf, unroutedStops } from "@/lib/route";
+import { awaitsReturn, brokenPromiseDay } from "@/lib/route/visit";
 import { summaryOf } from "@/shared/digest";
 import { entry, payment, visit } from "@/test/lending/loans";
 import { bookOf, client, loan, member } from "./book";
@@ -38,6 +40,33 @@ describe("a day's stops", () => {
     expect(stopsOn("2027-02-04", promised)).toEqual([]);
     expect(stopsOn("2027-02-05", promised)).toMatchObject([{ done: false, standing: { amountDue: 0 } }]);
     expect(stopsOn("2027-02-05", promised, payment("2027-02-03", 100_00))).toEqual([]);
+  });
+
+  it("tells of a broken promise until the client pays something after it", () => {
+    const promised = visit(DUE_DAY, { day: "2027-02-17", amount: 100_00 });
+    const brokenOn = (day, ...paid) => brokenPromiseDay(stopsOn(day, promised, ...paid)[0], day);
+    expect(brokenOn("2027-02-17")).toBeUndefined();
+    expect(brokenOn("2027-02-18", payment("2027-02-17", 99_99))).toBe("2027-02-17");
+    expect(brokenOn("2027-02-18", payment("2027-02-17", 100_00))).toBeUndefined();
+    expect(brokenOn("2027-02-19", payment("2027-02-18", 1))).toBeUndefined();
+  });
+
+  it("remembers whom to go back to the same day", () => {
+    const awaited = (...entries) => awaitsReturn(stopsOn(DUE_DAY, ...entries)[0], DUE_DAY);
+    const comeLater = (promise?) => ({ ...visit(DUE_DAY, promise), outcome: "comeLater" });
+    expect(awaited(comeLater())).toBe(true);
+    expect(awaited(visit(DUE_DAY, { day: DUE_DAY, amount: 1 }))).toBe(true);
+    expect(awaited(visit(DUE_DAY))).toBe(false);
+    expect(awaited(comeLater({ day: "2027-02-16", amount: 1 }))).toBe(false);
+    expect(awaited(comeLater(), payment(DUE_DAY, 1))).toBe(false);
+  });
+
+  it("can be collected again after a mistaken payoff, until the Owner keeps that", () => {
+    const at = `${DUE_DAY}T16:00:00.000Z`;
+    const mistake = payment(DUE_DAY, 1_100_00, { voidRequest: { at, reason: "Wrong button" } });
+    const [marked, kept] = [mistake, { ...mistake, keptAt: at }].map((each) => loan("loan", "ana", {}, [each]));
+    expect([marked, kept].map((file) => takesPayments(summaryOf(file)))).toEqual([true, false]);
+    expect([marked, kept].map((file) => withoutMistakes(file).entries.length)).toEqual([0, 1]);
   });
 });
 

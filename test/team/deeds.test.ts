@@ -81,6 +81,13 @@ test("an edit says what each field was and became", async () => {
   expect(told(edit)).toBe("Client edited / Phone: from 555 to 777 / Notes: removed (was Mornings) / Area: Río");
 });
 
+test("a promised amount does not read as money that moved", () => {
+  const details = { kind: "noMoney", day: "2027-03-05", amount: 50_00 };
+  expect(told({ action: "visit.record", details } as Deed)).toMatch(
+    /^[^$]+ \/ No money · Promised \$50.00 for 5 Mar 2027$/,
+  );
+});
+
 test("a place is told by its distance from the client", () => {
   const place = (at: object, point?: object) => wordPlace(at as Deed, point, wordingIn("en"));
   expect(place({})).toBeUndefined();

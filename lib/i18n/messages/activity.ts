@@ -19,7 +19,6 @@ export const activity = {
   },
   receipt: { en: "Receipt {{number}}", es: "Recibo {{number}}", pt: "Recibo {{number}}" },
   forDay: { en: "for {{day}}", es: "del {{day}}", pt: "de {{day}}" },
-  promise: { en: "promised for {{day}}", es: "prometido para el {{day}}", pt: "prometido para {{day}}" },
   fromDay: { en: "starting {{day}}", es: "desde el {{day}}", pt: "a partir de {{day}}" },
   atClient: { en: "at the client's point", es: "en el punto del cliente", pt: "no ponto do cliente" },
   fromClient: {

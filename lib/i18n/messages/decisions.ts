@@ -115,6 +115,24 @@ export const decisions = {
       },
     },
   },
+  round: {
+    title: {
+      en: "{{number}} payments taken by {{name}} are held",
+      es: "Hay {{number}} pagos retenidos que cobró {{name}}",
+      pt: "Há {{number}} pagamentos retidos que {{name}} recebeu",
+    },
+    total: {
+      en: "{{amount}} is not in the book yet.",
+      es: "Son {{amount}} que aún no están en la cartera.",
+      pt: "São {{amount}} que ainda não estão na carteira.",
+    },
+    effect: {
+      en: "{{amount}} goes into the book, each payment on its own loan and day.",
+      es: "Entran {{amount}} a la cartera, cada pago en su préstamo y su día.",
+      pt: "Entram {{amount}} na carteira, cada pagamento no seu empréstimo e no seu dia.",
+    },
+    accept: { en: "Accept all", es: "Aceptar todos", pt: "Aceitar todos" },
+  },
   close: {
     counted: { en: "Counted", es: "Contado", pt: "Contado" },
     open: { en: "Check and confirm", es: "Revisar y confirmar", pt: "Conferir e confirmar" },

@@ -68,6 +68,7 @@ export const route = {
     },
     closeCash: { en: "Close the day's cash", es: "Cerrar la caja del día", pt: "Fechar o caixa do dia" },
   },
+  goBack: { en: "Still to go back to today", es: "Falta volver hoy a ver a", pt: "Falta voltar hoje para ver" },
   notStarted: {
     title: { en: "No stop is done yet", es: "Aún no hay paradas hechas", pt: "Nenhuma parada feita ainda" },
     message: {

@@ -56,11 +56,6 @@ export const team = {
       es: "{{done}} de {{stops}} paradas hechas",
       pt: "{{done}} de {{stops}} paradas feitas",
     },
-    collected: {
-      en: "{{collected}} of {{expected}}",
-      es: "{{collected}} de {{expected}}",
-      pt: "{{collected}} de {{expected}}",
-    },
     noStops: { en: "No stops today", es: "Sin paradas hoy", pt: "Sem paradas hoje" },
     open: { en: "Open route", es: "Ver ruta", pt: "Ver rota" },
     handOver: { en: "Hand over", es: "Traspasar", pt: "Repassar" },
@@ -76,7 +71,7 @@ export const team = {
       es: "Sus zonas y clientes asignados pasan al cobrador que elijas, y salen del teléfono de {{name}} en su próxima sincronización.",
       pt: "As áreas e os clientes atribuídos passam para o cobrador que você escolher e saem do celular de {{name}} na próxima sincronização.",
     },
-    to: { en: "To", es: "A", pt: "Para" },
+    to: { en: "To", es: "Pasa a", pt: "Passa para" },
     choose: { en: "Choose a collector.", es: "Elige un cobrador.", pt: "Escolha um cobrador." },
     nobody: {
       en: "There is no other collector. Invite one first.",
@@ -108,6 +103,16 @@ export const team = {
       en: "Choose an area too: a collector cannot see clients who have none.",
       es: "Elige también una zona: un cobrador no ve a los clientes sin zona.",
       pt: "Escolha também uma área: um cobrador não vê clientes sem área.",
+    },
+    released_one: {
+      en: "{{count}} client leaves the route of a collector who does not work there.",
+      es: "{{count}} cliente sale de la ruta de un cobrador que no recorre esa zona.",
+      pt: "{{count}} cliente sai da rota de um cobrador que não atende essa área.",
+    },
+    released_other: {
+      en: "{{count}} clients leave the routes of collectors who do not work there.",
+      es: "{{count}} clientes salen de las rutas de cobradores que no recorren esa zona.",
+      pt: "{{count}} clientes saem das rotas de cobradores que não atendem essa área.",
     },
     grant: {
       en: "{{name}} will also work {{areas}}, and see all the clients there.",

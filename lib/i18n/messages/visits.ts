@@ -30,6 +30,11 @@ export const visits = {
     comeLater: { en: "Come back later", es: "Volver más tarde", pt: "Voltar mais tarde" },
     other: { en: "Other reason", es: "Otro motivo", pt: "Outro motivo" },
   },
+  allLoans: {
+    en: "This counts for each of their loans still to visit.",
+    es: "Cuenta para todos sus préstamos por visitar.",
+    pt: "Vale para todos os empréstimos do cliente a visitar.",
+  },
   promiseSwitch: { en: "Promised to pay", es: "Prometió pagar", pt: "Prometeu pagar" },
   promiseHint: {
     en: "Puts the client on that day's route.",
@@ -50,6 +55,11 @@ export const visits = {
     en: "Promised {{amount}} for today",
     es: "Prometió {{amount}} para hoy",
     pt: "Prometeu {{amount}} para hoje",
+  },
+  brokePromise: {
+    en: "Broke a promise for {{day}}",
+    es: "Incumplió la promesa del {{day}}",
+    pt: "Não cumpriu a promessa de {{day}}",
   },
   history: { en: "Visits and promises", es: "Visitas y promesas", pt: "Visitas e promessas" },
   promise: {
