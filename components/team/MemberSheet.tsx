@@ -30,7 +30,8 @@ export function MemberSheet({ member, onClose }: { member?: Member; onClose(): v
       ? memberEdit(asOpened, details, [...book.clients.values()])
       : invitation(details, book, store.newId());
     if (drafts.length > 0 && !(await save(drafts))) return;
-    toast(t("common.saved"));
+    const joining = drafts[0]?.name === "member.invite" ? "sent" : "back";
+    toast(asOpened ? t("common.saved") : t(`team.member.joining.${joining}`, { name: details.name }));
     onClose();
   });
 

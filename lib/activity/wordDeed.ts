@@ -1,4 +1,5 @@
 import { activity } from "@/lib/i18n/messages/activity";
+import { offsetFrom } from "@/lib/route/map";
 import { dayOf } from "@/shared/days";
 import type { Position } from "@/shared/primitives";
 import { ROLES } from "@/shared/records";
@@ -58,7 +59,6 @@ export function wordDeed(deed: Deed, wording: Wording, timeZone: string): DeedTe
   };
 }
 
-const METRES_PER_DEGREE = 111_195;
 /** A cheap phone's fix is often this far out. */
 const NEAR_METRES = 100;
 
@@ -71,7 +71,8 @@ export function wordPlace(
   if (lat === undefined || lng === undefined) return undefined;
   const coordinates = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
   if (point?.lat === undefined || point.lng === undefined) return coordinates;
-  const metres = METRES_PER_DEGREE * Math.hypot(lat - point.lat, (lng - point.lng) * Math.cos((lat * Math.PI) / 180));
+  const { x, y } = offsetFrom({ lat: point.lat, lng: point.lng }, { lat, lng });
+  const metres = Math.hypot(x, y);
   if (metres < NEAR_METRES) return `${coordinates} · ${t("activity.atClient")}`;
   const distance =
     metres < 2000

@@ -1,3 +1,4 @@
+import type { Position } from "@/shared/primitives";
 import type { Stop } from "./stops";
 
 export interface Point {
@@ -25,22 +26,28 @@ export interface Marker extends Point {
   stops: PlacedStop[];
 }
 
-const METRES_PER_DEGREE = 111_320;
+const METRES_PER_DEGREE = 111_195;
 /** A phone's position is good to a few metres, so a closer view would only show its error. */
 const CLOSEST = 0.25;
 const FARTHEST = 200_000;
 /** Keeps points off the edges, and above and below clear of the map's own buttons. */
 const MARGIN: Point = { x: 32, y: 76 };
 
-/** Leaves out clients with no position. Over the length of a route the earth is as good as flat. */
+/** Metres east and south. Over the length of a route the earth is as good as flat. */
+export function offsetFrom(origin: Position, { lat, lng }: Position): Point {
+  const metresEast = METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
+  return { x: (lng - origin.lng) * metresEast, y: (origin.lat - lat) * METRES_PER_DEGREE };
+}
+
+/** Leaves out clients with no position. */
 export function placeStops(stops: readonly Stop[]): PlacedStop[] {
   const placed: PlacedStop[] = [];
-  let origin: { lat: number; lng: number; metresEast: number } | undefined;
+  let origin: Position | undefined;
   for (const stop of stops) {
     const { lat, lng } = stop.client;
     if (lat === undefined || lng === undefined) continue;
-    origin ??= { lat, lng, metresEast: METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180) };
-    placed.push({ stop, x: (lng - origin.lng) * origin.metresEast, y: (origin.lat - lat) * METRES_PER_DEGREE });
+    origin ??= { lat, lng };
+    placed.push({ stop, ...offsetFrom(origin, { lat, lng }) });
   }
   return placed;
 }

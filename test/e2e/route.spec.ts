@@ -60,6 +60,18 @@ test("a collector works a round with no signal", async ({ server, openDevice }) 
     await expect(shownText(page, "$0.00 of $440.00")).toBeVisible();
     await press(page, "Receipt of Fito");
     await expect(receiptOn(page)).toContainText("$60.00");
+  });
+
+  await test.step("the payment that replaces a mistake is priced as if the mistake had not been made", async () => {
+    await press(page, "Mark as a mistake");
+    await page.getByRole("textbox", { name: "Reason" }).fill("It was 110");
+    await press(page, "Ask the Owner to void it");
+    await press(page, "Done");
+    await expect(stopCards(page, "Fito")).toContainText("A mistake awaits the Owner");
+    await press(page, "Collect: Fito");
+    await tap(page, "Pay due");
+    await tap(page, "Confirm");
+    await expect(receiptOn(page)).toContainText(/\$110\.00.*Balance\s*\$990\.00/s);
     await press(page, "Done");
   });
 
@@ -83,14 +95,25 @@ test("the Owner sees everyone's route or one collector's, and an empty one names
   const [centro, norte] = [await book.area("Centro"), await book.area("Norte")];
   await server.addMember(owner, { role: "collector", name: "Luis", areaIds: [centro] });
   await server.addMember(owner, { role: "collector", name: "Rosa", areaIds: [norte] });
-  await book.loan(await book.client("Ana"));
+  const ana = await book.client("Ana");
+  await Promise.all([book.loan(ana), book.loan(ana)]);
   const loanId = await book.loan(await book.client("Beto", { areaId: centro }), { frequency: "weekly" });
   const promise = { day: book.today, amount: 50_00 };
   await book.save("visit.record", { loanId, day: book.day(-1), outcome: "comeLater", promise });
   await book.loan(await book.client("Caro", { areaId: norte }), { frequency: "weekly" });
   const page = await openDevice(owner, { viewport: DESK });
   await page.goto("/route");
-  await expect(stopCards(page)).toHaveText([/Ana/, /Beto.*Promised \$50.00 for today/]);
+  await expect(stopCards(page)).toHaveText([/^1Ana/, /^1Ana/, /Beto.*Promised \$50.00 for today/]);
+  await press(page, "No payment from Beto");
+  await page.getByRole("radio", { name: "Come back later" }).click();
+  await tap(page, "Save visit");
+  await expect(stopCards(page)).toHaveCount(2);
+  await page.getByRole("button", { name: "No payment from Ana" }).first().click();
+  await page.getByRole("radio", { name: "Not home" }).click();
+  await tap(page, "Save visit");
+  await expect(shownText(page, "Still to go back to today")).toBeVisible();
+  await press(page, 'Look under "Done"');
+  await expect(stopCards(page, "Ana")).toHaveText([/Not home/, /Not home/]);
 
   await press(page, "Collector:");
   await page.getByRole("radio", { name: "Luis" }).click();
@@ -146,6 +169,16 @@ test("the route is reordered, pinned and paid from the map, offline", async ({ s
   await tap(page, "Pin here");
   await press(page, "Show map");
   await expect(page.getByRole("button", { name: /^Stop / })).toHaveText(["1", "2+1", "4"]);
+  await test.step("a drag that starts on a point moves the map and opens nothing", async () => {
+    const point = page.getByRole("button", { name: "Stop 1: Dani" });
+    const { x, y } = await point.boundingBox();
+    await point.hover();
+    await page.mouse.down();
+    await page.mouse.move(x - 100, y, { steps: 8 });
+    await page.mouse.up();
+    await expect.poll(async () => (await point.boundingBox()).x).toBeLessThan(x - 50);
+    await press(page, "Show the whole route");
+  });
   await press(page, "Stop 1: Dani");
   await tap(page, "Pay due");
   await confirmThat(page, "Pays instalment 1.");

@@ -124,6 +124,10 @@ export const team = {
   member: {
     invite: { en: "Invite a member", es: "Invitar a un miembro", pt: "Convidar um membro" },
     send: { en: "Send invitation", es: "Enviar invitación", pt: "Enviar convite" },
+    joining: {
+      sent: { en: "{{name}} is invited", es: "Invitaste a {{name}}", pt: "Você convidou {{name}}" },
+      back: { en: "{{name}} is back on the team", es: "{{name}} vuelve al equipo", pt: "{{name}} voltou à equipe" },
+    },
     emailHint: {
       en: "They sign in to Ronda with this address and accept the invitation there.",
       es: "Inicia sesión en Ronda con este correo y acepta allí la invitación.",
