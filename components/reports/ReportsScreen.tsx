@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import {
   AreaFilter,
   CollectorFilter,
+  Column,
   Columns,
   ErrorState,
   FilterBar,
@@ -12,6 +13,7 @@ import {
   Screen,
   Section,
 } from "@/components/ui";
+import { space } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
 import { useBookQuery } from "@/hooks/useBookQuery";
 import { useFormat } from "@/hooks/useFormat";
@@ -44,14 +46,16 @@ export function ReportsScreen(): ReactElement {
       <>
         <CollectedCards summary={summary} />
         <Section title={t("reports.files.title")}>
-          <Columns>
-            <ExportRow file="collectionsPdf" selection={selection} />
-            <ExportRow file="collectionsCsv" selection={selection} />
-          </Columns>
-          <Columns>
-            <ExportRow file="loansCsv" selection={selection} />
-            <ExportRow file="movementsCsv" selection={selection} />
-          </Columns>
+          <Column gap={space.lg}>
+            <Columns>
+              <ExportRow file="collectionsPdf" selection={selection} />
+              <ExportRow file="collectionsCsv" selection={selection} />
+            </Columns>
+            <Columns>
+              <ExportRow file="loansCsv" selection={selection} />
+              <ExportRow file="movementsCsv" selection={selection} />
+            </Columns>
+          </Column>
         </Section>
         <SummaryLists summary={summary} />
         {collectorId && <Notice message={t("reports.balance.ofRoute")} />}

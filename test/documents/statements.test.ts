@@ -49,7 +49,10 @@ test("the route sheet lists everyone's stops or one collector's, in order, with 
   office.lend("Zoe", { startDate: "2026-03-29" }, { addressText: "Calle 4\n# 12", phone: "300 111" });
   office.pay(office.lend("Ana", { startDate: "2026-03-30" }), 60_00, "2026-03-31");
   office.visit(office.lend("Bruno", {}, { areaId: "south" }), "2026-03-31", "notHome");
-  expect(await textOf(routeSheetPdf(office.job()))).toContain("3 Bruno Not home South");
+  office.lend("Bruno", { principal: 500_00 });
+  expect(await textOf(routeSheetPdf(office.job()))).toMatch(
+    /3 Bruno Loan of 1,000.00, 1 Mar 2026 Not home South .* 3 Bruno Loan of 500.00/,
+  );
   const text = await textOf(routeSheetPdf(office.job(), "caio"));
   expect(text).toContain("STOPS 2 TO COLLECT $330.00 COLLECTED $60.00");
   expect(text).toContain("1 Zoe Calle 4 # 12 300 111 1 1,100.00 220.00 2 Ana 1,040.00 110.00 60.00 Total");

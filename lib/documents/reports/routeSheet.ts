@@ -16,6 +16,9 @@ function stopsTable(context: DocumentContext, stops: Stop[]): Table {
       visited && t(`visits.outcome.${visited}`),
       promise && t("visits.promisedFor", { amount: format.amount(promise.amount), day: format.day(promise.day) }),
     ]);
+  const whichLoan = ({ client, loan }: Stop, index: number): string | false =>
+    [stops[index - 1], stops[index + 1]].some((beside) => beside?.client.id === client.id) &&
+    t("reports.statement.loan", { amount: format.amount(loan.principal), day: format.day(loan.startDate) });
   const severalAreas = stops.some(({ client }) => client.areaId !== stops[0].client.areaId);
   const place = ({ client }: Stop): string =>
     joined([severalAreas && nameIn(areas, client.areaId), client.addressText?.replace(/\s+/g, " ")]);
@@ -27,7 +30,7 @@ function stopsTable(context: DocumentContext, stops: Stop[]): Table {
       {
         heading: t("terms.client"),
         holds: "words",
-        cell: (stop) => joined([stop.client.name, news(stop)], "\n"),
+        cell: (stop, index) => joined([stop.client.name, whichLoan(stop, index), news(stop)], "\n"),
         total: t("terms.total"),
       },
       {

@@ -1,6 +1,7 @@
 import { moneyFacts, type DocumentContext } from "@/lib/documents/context";
 import type { Block, Report } from "@/lib/documents/report";
 import { present, type Fact } from "@/lib/documents/slip";
+import { paidSoFar } from "@/lib/loans/paidSoFar";
 import { termFacts } from "@/lib/loans/termFacts";
 import { ledgerOf, replayToday, type LedgerLine } from "@/shared/digest";
 import type { LoanState } from "@/shared/lending";
@@ -21,13 +22,11 @@ function figures(context: DocumentContext, loans: Replayed[]): Block {
   const { t } = context;
   const total = (label: string, cents: (loan: Replayed) => number): Fact =>
     moneyFacts(context)(label, sumOf(loans, cents));
-  const paid = ({ state }: Replayed): number =>
-    sumOf(state.movements, ({ event }) => (event.kind === "payment" || event.kind === "opening" ? event.amount : 0));
   return {
     kind: "figures",
     figures: [
       total(t("reports.balance.lent"), ({ file }) => file.loan.terms.principal),
-      total(t("reports.statement.paid"), paid),
+      total(t("reports.statement.paid"), ({ file }) => paidSoFar(file)),
       total(t("reports.statement.dueNow"), ({ state }) => state.amountDue),
       total(t("terms.balance"), ({ state }) => state.balance),
     ],
@@ -95,7 +94,7 @@ function loanBlocks(context: DocumentContext, loan: Replayed, alone: boolean): B
     movementsTable(context, file, state),
     terms.lateCharges && { kind: "note", text: t("reports.statement.withCharges") },
     arrangementsTable(context, file),
-    (!state.closed || (alone && state.closed.by === "payment")) && instalmentsTable(context, state),
+    (alone || !state.closed) && instalmentsTable(context, state),
   ]);
 }
 

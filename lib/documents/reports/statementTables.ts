@@ -1,5 +1,6 @@
 import type { DocumentContext } from "@/lib/documents/context";
 import { tableOf, type Column, type Table } from "@/lib/documents/report";
+import { fateText, scheduleLines } from "@/lib/loans/schedule";
 import { dayOfEntry, promisesOf } from "@/shared/digest";
 import { datedTermsOf } from "@/shared/digest/file";
 import type { LoanState } from "@/shared/lending";
@@ -60,8 +61,9 @@ export function movementsTable(context: DocumentContext, file: LoanFile, state: 
   });
 }
 
-export function instalmentsTable(context: DocumentContext, { instalments }: LoanState): Table {
-  const { t } = context;
+export function instalmentsTable(context: DocumentContext, state: LoanState): Table {
+  const { t, today } = context;
+  const instalments = scheduleLines(state, today);
   return tableOf({
     title: t("reports.schedule.title"),
     items: instalments,
@@ -71,7 +73,7 @@ export function instalmentsTable(context: DocumentContext, { instalments }: Loan
         t("reports.statement.covered"),
         (row) => row.paidPrincipal + row.paidInterest,
       ),
-      { heading: t("reports.status"), holds: "figure", cell: ({ status }) => t(`instalmentStatus.${status}`) },
+      { heading: t("reports.status"), holds: "figure", cell: (line) => fateText(line, t) },
     ],
   });
 }
