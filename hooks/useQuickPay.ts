@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { unreadableAmount } from "@/lib/i18n/unreadableAmount";
+import { withoutMistakes } from "@/lib/mistakes";
 import { isTyped, proposalOf, type PayChoice, type Proposal } from "@/lib/pay/choice";
 import { refusalText } from "@/lib/pay/wording";
 import type { Picture } from "@/lib/store/types";
@@ -42,11 +43,12 @@ export interface QuickPay {
   submit(): { draft: Draft; pictures?: Record<Id, Picture> } | undefined;
 }
 
-export function useQuickPay(file: LoanFile): QuickPay {
+export function useQuickPay(stored: LoanFile): QuickPay {
   const { t } = useTranslation();
   const store = useBookStore();
   const format = useFormat();
   const today = useToday();
+  const file = useMemo(() => withoutMistakes(stored), [stored]);
   const { loan } = file;
 
   const [paymentId] = useState(() => store.newId());

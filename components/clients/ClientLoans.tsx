@@ -24,7 +24,7 @@ export const ClientLoans = memo(function ClientLoans({ clientId, loans, onPay }:
   const me = useBook((book) => book.me);
   const inView = loans.filter((loan) => !loan.closed).length + CLOSED_IN_VIEW;
   const cards = loans.map((loan) => (
-    <LoanCard key={loan.id} summary={loan} onPay={can(me, "collect") && !loan.closed ? onPay : undefined} />
+    <LoanCard key={loan.id} summary={loan} onPay={can(me, "collect") ? onPay : undefined} />
   ));
 
   return (

@@ -8,6 +8,10 @@ import { tapFeedback } from "@/lib/device/haptics";
 const FONT_SIZE = 13;
 const PADDING = 3;
 
+function widthOnTwoLines(text: string, fontSize: number): number {
+  return Math.max(textWidth(text, fontSize) / 2, ...text.split(" ").map((word) => textWidth(word, fontSize)));
+}
+
 interface SegmentsProps<Value> {
   label: string;
   options: readonly Option<Value>[];
@@ -15,11 +19,9 @@ interface SegmentsProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A few choices on one line of a phone, where chips would take two. Each is as wide as its longest word, or wider. */
+/** A few choices on one line of a phone, where chips would take two. */
 export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const widthOf = (text: string): number =>
-    Math.max(...text.split(" ").map((word) => textWidth(word, FONT_SIZE * fontScale))) + PADDING;
 
   function choose(chosen: Value): void {
     tapFeedback();
@@ -36,7 +38,11 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             role="radio"
             aria-checked={selected}
             onPress={() => choose(option.value)}
-            style={[styles.segment, { flexBasis: widthOf(option.label) }, selected && styles.selected]}
+            style={[
+              styles.segment,
+              { flexBasis: widthOnTwoLines(option.label, FONT_SIZE * fontScale) + PADDING },
+              selected && styles.selected,
+            ]}
           >
             <Text variant="strong" align="center" style={[styles.text, selected && styles.selectedText]}>
               {option.label}

@@ -8,6 +8,7 @@ import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { useToday } from "@/hooks/useToday";
 import type { Translate } from "@/lib/i18n";
+import { takesPayments } from "@/lib/mistakes";
 import { standingOf, type LoanSummary } from "@/shared/digest";
 import type { Format } from "@/shared/format";
 import type { Balances } from "@/shared/lending";
@@ -42,7 +43,7 @@ export const LoanCard = memo(function LoanCard({ summary, showClient, onPay }: L
   const name = useBook((book) => (showClient ? book.clients.get(summary.clientId)?.name : undefined));
   const status = statusPill(standing, summary.closedBy, t);
   const lent = { amount: format.money(summary.principal), day: format.day(summary.startDate) };
-  const pay = onPay && !summary.closed && (
+  const pay = onPay && takesPayments(summary) && (
     <Button small grow icon="cash-outline" label={t("loans.pay")} onPress={() => onPay(summary.id)} />
   );
 

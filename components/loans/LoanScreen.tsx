@@ -5,6 +5,8 @@ import { QuickPaySheet } from "@/components/pay/QuickPaySheet";
 import { Button, Columns, Row, Screen } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { actionsOn, type LoanAction } from "@/lib/loans/actions";
+import { withoutMistakes } from "@/lib/mistakes";
+import { isOpen } from "@/shared/digest";
 import { can } from "@/shared/permissions";
 import { FooterColumn } from "./FooterColumn";
 import { LoanNotices } from "./LoanNotices";
@@ -29,7 +31,7 @@ function LoanDetail(loan: ReplayedLoan): ReactElement {
   const { file, state } = loan;
   const { id } = file.loan;
   const actions = actionsOn(file, state, me);
-  const pays = can(me, "collect") && !state.closed;
+  const pays = can(me, "collect") && (!state.closed || isOpen(withoutMistakes(file)));
   const sheet = { ...loan, onClose: () => setOpen(undefined) };
   const opener = (action: LoanAction) => (actions.includes(action) ? () => setOpen(action) : undefined);
 
