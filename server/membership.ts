@@ -47,7 +47,8 @@ export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: Ne
     await refuseIfDeleted(tx, settings.id);
     await editBook(tx, settings.id, async (book) => {
       if (isNew) book.put([{ ...NEW_BUSINESS, ...settings }, owner]);
-      else if (!(await book.get("member", id))) throw new ApiError("forbidden", "Another business has this id.");
+      else if ((await book.get("member", id))?.userId !== user.id)
+        throw new ApiError("forbidden", "Another business has this id.");
     });
   });
 }
@@ -103,6 +104,8 @@ export async function rejoin(db: Db, user: User, businessId: Id, memberId: Id): 
     // A newer invitation is the user's to answer, and taking an older place would shut it out.
     const lost = unclaimed.find(isInvited) ?? unclaimed.find(({ id }) => id === memberId);
     if (lost?.id !== memberId || !book.restoredAt) throw unknown;
+    // Only someone who took a lost business's id would invite its founder, whose phone must not send them its book.
+    if (memberId === founderIdOf(businessId, user.id)) throw unknown;
     book.put([{ ...lost, userId: user.id }]);
   });
 }

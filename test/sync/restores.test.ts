@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
+import { createBusiness } from "@/dev/apiClient";
 import { openDevice, type TestDevice } from "@/test/support/device";
 import { paymentDraft, TINY_PICTURE } from "@/test/support/deviceDrafts";
-import { newEmail, newId, startTestServer } from "@/test/support/server";
+import { change, newEmail, newId, startTestServer } from "@/test/support/server";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -44,7 +45,7 @@ const idsOf = (records: readonly { id: string }[]) => records.map(({ id }) => id
 let teams: Awaited<ReturnType<typeof newTeam>>[];
 beforeAll(async () => {
   const backup = await server.backup();
-  teams = await Promise.all(Array.from({ length: 4 }, newTeam));
+  teams = await Promise.all(Array.from({ length: 5 }, newTeam));
   await server.restore(backup);
 }, 120_000);
 
@@ -102,4 +103,16 @@ test("a business that was deleted is not brought back by a phone that had not he
 
   await signInAgain(office);
   expect([office.state.phase, await office.disk.holds("Inés")]).toEqual(["noBusiness", false]);
+});
+
+test("someone who takes a lost business's id is sent nothing by its founder's phone", async () => {
+  const { office, businessId, invitation } = teams.pop();
+  const impostor = await createBusiness(await server.signIn(invitation.email), { id: businessId });
+  const founder = { id: office.book.me.id, email: office.email, areaIds: [] };
+  await impostor.save([change("member.invite", { ...invitation, ...founder })]);
+
+  await signInAgain(office);
+  await office.sync();
+  expect(JSON.stringify((await impostor.pull()).records)).not.toContain("Inés");
+  expect(await office.disk.holds("Inés")).toBe(true);
 });
