@@ -9,11 +9,13 @@ import { acknowledge, giveUpOn } from "./acknowledge";
 
 /** A character takes up to three bytes. */
 const MAX_PUSH_CHARACTERS = MAX_PUSH_BYTES / 3 - MAX_CHANGES_PER_PUSH;
+/** A payment holds no free text, so it need not be written out to be measured. */
+const MAX_PAYMENT_CHARACTERS = 1000;
 
 function firstThatFit(queued: Queued[], most: number): Queued[] {
   let characters = 0;
   return queued.slice(0, most).filter(({ change }, index) => {
-    characters += JSON.stringify(change).length;
+    characters += change.name === "payment.take" ? MAX_PAYMENT_CHARACTERS : JSON.stringify(change).length;
     return index === 0 || characters <= MAX_PUSH_CHARACTERS;
   });
 }

@@ -32,7 +32,7 @@ export function concernsOf({ account, movements }: Run<MoneyEntry>): Concern[] {
     if (event.voidRequest) concerns.push({ kind: "voidRequest", paymentId });
     if (flags) concerns.push(...flags.map((kind) => ({ kind, paymentId })));
     if (cancelled && !flags?.includes("loanCancelled")) concerns.push({ kind: "loanCancelled", paymentId });
-    isCreditInDoubt ||= cancelled;
+    isCreditInDoubt ||= cancelled || event.voidRequest !== undefined;
   }
   if (account.credit > 0 && !isCreditInDoubt) concerns.unshift({ kind: "credit", amount: account.credit });
   return concerns.concat(duplicatesAmong(mayBeRepeats));

@@ -42,7 +42,7 @@ export function stateBeforePayment(file: LoanFile, paidOn: Day): LoanState {
   return stateOf(runBeforePayment(file, paidOn));
 }
 
-function receiptOf(movement: Movement, after: LoanState): ReceiptFigures {
+export function receiptOf(movement: Movement, after: LoanState): ReceiptFigures {
   const { toPrincipal, toInterest, toCharges, extra, firstSeq, lastSeq } = movement;
   const receipt: ReceiptFigures = {
     toPrincipal,

@@ -39,6 +39,8 @@ describe("concerns", () => {
     const disputed = { ...first, flags: ["futureDate"], voidRequest: { at: NOW, reason: "Wrong client" } };
     expect(concernsOf(disputed)).toEqual(["voidRequest", "futureDate"]);
     expect(concernsOf({ ...disputed, keptAt: NOW })).toEqual([]);
+    const mistakenPayoff = payment("2027-01-15", 100_001, { voidRequest: disputed.voidRequest });
+    expect(concernsOf(mistakenPayoff)).toEqual(["voidRequest"]);
     for (const flags of [undefined, ["loanCancelled"]]) {
       expect(concernsOf(entry("cancellation", "2027-02-01"), { ...first, flags })).toEqual(["loanCancelled"]);
     }
