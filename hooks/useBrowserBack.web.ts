@@ -3,18 +3,25 @@ import { useEffect, useEffectEvent } from "react";
 
 const takers: ((event: PopStateEvent) => void)[] = [];
 
+/** How far the last move through history went. A browser that cannot tell is taken to have gone one back. */
+let steps = -1;
+window.navigation?.addEventListener("currententrychange", ({ navigationType, from }) => {
+  const { currentEntry } = window.navigation;
+  if (navigationType === "traverse" && currentEntry) steps = currentEntry.index - from.index;
+});
+
 // Added on import, so that it runs before the router's listener, which leaves the screen without asking it.
 window.addEventListener("popstate", (event) => takers.at(-1)?.(event));
 
-/** While active, the browser's Back calls `onBack` and leaves the page where it is. The newest caller wins. */
+/** While active, Back and Forward leave the page where it is, and Back calls `onBack`. The newest caller wins. */
 export function useBrowserBack(active: boolean, onBack: () => void): void {
   const pathname = usePathname();
   const onPopState = useEffectEvent((event: PopStateEvent) => {
     const isCatchingUp = location.pathname === pathname;
     if (isCatchingUp) return;
     event.stopImmediatePropagation();
-    history.forward();
-    onBack();
+    history.go(-steps);
+    if (steps < 0) onBack();
   });
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useCallback, useEffect, useRef } from "react";
 import { Platform } from "react-native";
-import { askToDiscard } from "@/lib/overlays";
+import { addUnsavedForm, askToDiscard } from "@/lib/overlays";
 import { useBrowserBack } from "./useBrowserBack";
 import { useGoBack } from "./useGoBack";
 
@@ -17,6 +17,8 @@ export function useLeaveGuard(dirty: boolean): () => void {
     if (allowed.current) leave();
     else askToDiscard(leave);
   });
+
+  useEffect(() => (dirty ? addUnsavedForm() : undefined), [dirty]);
 
   useEffect(() => {
     if (!dirty) return;

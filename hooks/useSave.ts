@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { showRefusedDate } from "@/lib/device/refusedDate";
 import { offerUpgrade } from "@/lib/overlays";
 import type { Picture } from "@/lib/store/types";
 import type { Change, Draft } from "@/shared/changes";
@@ -25,7 +26,11 @@ export function useSave(): Save {
   const store = useBookStore();
   const { attempt, running, error, clearError } = useAttempt();
   const save = useCallback<Save["save"]>(
-    (drafts, pictures) => attempt(() => store.save([drafts].flat(), pictures).catch(offerUpgradeOnLimit)),
+    async (drafts, pictures) => {
+      // The form still holds the date from before, which is not the one on show.
+      if (showRefusedDate()) return undefined;
+      return attempt(() => store.save([drafts].flat(), pictures).catch(offerUpgradeOnLimit));
+    },
     [attempt, store],
   );
   return { save, saving: running, error, clearError };

@@ -27,6 +27,20 @@ export function askToDiscard(discard: () => void): void {
   useOverlays.setState({ discard });
 }
 
+let unsavedForms = 0;
+
+/** Counts a form that holds typed text, until the result is called. */
+export function addUnsavedForm(): () => void {
+  unsavedForms++;
+  return () => void unsavedForms--;
+}
+
+/** For what closes every screen without navigating, which gives no form the chance to ask. */
+export function askIfUnsaved(proceed: () => void): void {
+  if (unsavedForms > 0) askToDiscard(proceed);
+  else proceed();
+}
+
 export function offerUpgrade(upgrade: UpgradeReason): void {
   useOverlays.setState({ upgrade });
 }

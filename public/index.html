@@ -25,6 +25,11 @@
       * {
         scrollbar-width: thin;
       }
+      /* Room for a field's label and its error. */
+      input,
+      textarea {
+        scroll-margin: 32px 0;
+      }
     </style>
   </head>
   <body>

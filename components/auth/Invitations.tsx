@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, ErrorNotice, ListRow } from "@/components/ui";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useSession } from "@/hooks/useSession";
+import { askIfUnsaved } from "@/lib/overlays";
 
 const CHECK_EVERY_MS = 10_000;
 
 export function Invitations({ onAccepted }: { onAccepted?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { me, refreshMe, acceptInvitation, declineInvitation } = useSession();
-  const { attempt, error } = useAttempt();
+  const { attempt, running, error } = useAttempt();
   // A new collector often signs in first, and is invited while this is on screen.
   useQuery({ queryKey: ["invitations"], queryFn: () => refreshMe().then(() => null), refetchInterval: CHECK_EVERY_MS });
 
@@ -34,7 +35,8 @@ export function Invitations({ onAccepted }: { onAccepted?: () => void }): ReactE
                 small
                 grow
                 label={t("auth.invitation.accept")}
-                onPress={() => attempt(() => acceptInvitation(businessId).then(onAccepted))}
+                busy={running}
+                onPress={() => askIfUnsaved(() => attempt(() => acceptInvitation(businessId).then(onAccepted)))}
               />
             </>
           }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Banner } from "@/components/shell/Banners";
 import { Column, Text } from "@/components/ui";
-import { AboveKeyboard } from "@/components/ui/Keyboard";
+import { AboveKeyboard, FormScroll } from "@/components/ui/Keyboard";
 import { colors, space } from "@/constants/theme";
 import { Mark } from "./Mark";
 
@@ -14,7 +14,7 @@ export function WelcomePage({ children }: { children: ReactNode }): ReactElement
   return (
     <SafeAreaView style={styles.page}>
       <AboveKeyboard style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column align="center" style={styles.brand}>
             <Mark size={84} />
             <Text variant="figure" role="heading" aria-level={1}>
@@ -26,7 +26,7 @@ export function WelcomePage({ children }: { children: ReactNode }): ReactElement
           </Column>
           <Banner />
           {children}
-        </ScrollView>
+        </FormScroll>
       </AboveKeyboard>
     </SafeAreaView>
   );

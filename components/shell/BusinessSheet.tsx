@@ -4,6 +4,8 @@ import { Invitations } from "@/components/auth/Invitations";
 import { Avatar, ErrorNotice, ListRow, Pill, Sheet, Text } from "@/components/ui";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useSession } from "@/hooks/useSession";
+import { askIfUnsaved } from "@/lib/overlays";
+import type { Id } from "@/shared/primitives";
 
 interface BusinessSheetProps {
   visible: boolean;
@@ -26,6 +28,8 @@ export function BusinessSheet({ visible, onClose, onLeave }: BusinessSheetProps)
     onLeave();
   }
 
+  const open = (id: Id): void => askIfUnsaved(() => attempt(() => switchBusiness(id).then(leave)));
+
   return (
     <Sheet visible={visible} onClose={onClose} title={t("shell.businesses.title")} subtitle={me?.user.email}>
       {me?.memberships.map((membership) => {
@@ -37,7 +41,7 @@ export function BusinessSheet({ visible, onClose, onLeave }: BusinessSheetProps)
             title={membership.businessName}
             subtitle={t(`role.${membership.role}`)}
             trailing={isOpen && <Pill tone="success" icon="checkmark" label={t("shell.businesses.open")} />}
-            onPress={isOpen ? undefined : () => attempt(() => switchBusiness(membership.businessId).then(leave))}
+            onPress={isOpen ? undefined : () => open(membership.businessId)}
           />
         );
       })}

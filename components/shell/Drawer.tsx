@@ -21,6 +21,7 @@ import { useBook } from "@/hooks/useBook";
 import { useDecisionCount } from "@/hooks/useDecisionCount";
 import { useSession } from "@/hooks/useSession";
 import { useUnreadCount } from "@/hooks/useUnreadCount";
+import { askIfUnsaved } from "@/lib/overlays";
 import { BusinessSheet } from "./BusinessSheet";
 import { menuFor, type MenuItem } from "./menu";
 
@@ -81,7 +82,7 @@ export function Drawer({ routeNames, currentPath, onOpen, onClose }: DrawerProps
           icon="log-out-outline"
           tone="danger"
           label={t("shell.signOut")}
-          onPress={() => setSheet("signOut")}
+          onPress={() => askIfUnsaved(() => setSheet("signOut"))}
         />
       </ScrollView>
       <BusinessSheet visible={sheet === "business"} onClose={closeSheet} onLeave={() => onOpen("/home")} />
@@ -115,7 +116,7 @@ function DrawerRow({ icon, label, hint, tone = "ink", badge, current, onPress }:
       style={[styles.row, current && styles.current]}
     >
       <IconTile icon={icon} tone={tone} size={30} />
-      <Text variant="strong" numberOfLines={2} style={[styles.label, { color }]}>
+      <Text variant="strong" numberOfLines={3} style={[styles.label, { color }]}>
         {label}
       </Text>
       {badge}

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactNode } from "react";
+import { useEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from "react";
 import type { ScenesProps } from "./Scenes";
 
 /**
@@ -7,11 +7,27 @@ import type { ScenesProps } from "./Scenes";
  */
 export function Scenes({ state, descriptors }: ScenesProps): ReactNode {
   return state.routes.map(({ key }, index) => (
-    <div key={key} style={index === state.index ? scene : covered}>
+    <Scene key={key} inFront={index === state.index}>
       {descriptors[key].render()}
-    </div>
+    </Scene>
   ));
 }
 
-const scene: CSSProperties = { position: "absolute", inset: 0, display: "flex", flexDirection: "column" };
+function Scene({ inFront, children }: { inFront: boolean; children: ReactNode }): ReactElement {
+  const element = useRef<HTMLDivElement>(null);
+  // So that Tab and a screen reader go on from the new screen, and not from the rest of the drawer.
+  useEffect(() => {
+    const focused = document.activeElement;
+    if (!inFront || element.current?.contains(focused) || focused?.closest("[aria-modal]")) return;
+    element.current?.focus({ preventScroll: true });
+  }, [inFront]);
+
+  return (
+    <div ref={element} tabIndex={-1} style={inFront ? scene : covered}>
+      {children}
+    </div>
+  );
+}
+
+const scene: CSSProperties = { position: "absolute", inset: 0, display: "flex", flexDirection: "column", outline: 0 };
 const covered: CSSProperties = { ...scene, visibility: "hidden" };

@@ -25,13 +25,14 @@ export function CopyingScreen(): ReactElement {
       <Text tone="muted" align="center">
         {t("shell.copying.message")}
       </Text>
-      <LoadingState message={copied ? t("shell.copying.progress", { count: copied }) : undefined} />
-      {(state === "offline" || state === "failing") && (
+      {state === "offline" || state === "failing" ? (
         <Notice
           tone="warning"
           message={t("shell.copying.stalled")}
           action={{ label: t("common.retry"), onPress: syncNow }}
         />
+      ) : (
+        <LoadingState message={copied ? t("shell.copying.progress", { count: copied }) : undefined} />
       )}
       <Button small variant="ghost" label={t("shell.signOut")} onPress={signOut} />
     </WelcomePage>

@@ -29,6 +29,7 @@ export function SyncBadge(): ReactElement | null {
     return (
       <Badge tone="danger" icon="alert-circle" count={rejected} label={t("shell.rejected", { count: rejected })} />
     );
+  if (state === "failing") return <Badge tone="warning" icon="warning" label={t("shell.notSyncing")} />;
   return offline ? <Badge tone="muted" icon="cloud-offline" label={t("shell.offline")} /> : null;
 }
 

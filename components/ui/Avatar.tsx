@@ -3,10 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius } from "@/constants/theme";
 import { Text } from "./Text";
 
+const PARTICLE = /^(d[aeo]s?|del|l[ao]s?|[ey])$/;
+
 export function Avatar({ name, size = 42 }: { name: string; size?: number }): ReactElement {
   const initials = name
     .trim()
-    .split(/\s+/, 2)
+    .split(/\s+/)
+    .filter((word) => !PARTICLE.test(word))
+    .slice(0, 2)
     .map(([first]) => first)
     .join("")
     .toUpperCase();

@@ -3,7 +3,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform } from "react-native";
+import { Platform } from "react-native";
 import { colors } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import type { Day } from "@/shared/primitives";
@@ -33,7 +33,6 @@ export function DateInput({ label, value, onChange, min, max, invalid }: DateInp
   };
 
   function open(): void {
-    Keyboard.dismiss();
     if (Platform.OS === "android") return DateTimePickerAndroid.open(picker);
     // The calendar reports only changes, so the day that it opens on could not otherwise be chosen.
     if (!value) choose(picker.value);

@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useReducer, type ReactElement, type ReactNode } from "react";
-import { Modal, Platform } from "react-native";
 import { useBrowserBack } from "@/hooks/useBrowserBack";
 import { Backdrop } from "./Backdrop";
+import { Layer } from "./Layer";
 import { OverlayOutlet } from "./OverlayOutlet";
 
 const CoverContext = createContext<((change: 1 | -1) => void) | undefined>(undefined);
@@ -13,7 +13,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** The layer under a sheet or the drawer. A browser must be told to hide a covered one from screen readers. */
+/** What a sheet or the drawer is shown in. */
 export function Dialog({ label, onClose, children }: DialogProps): ReactElement {
   const [covers, cover] = useReducer((count: number, change: 1 | -1) => count + change, 0);
   const coverOuter = useContext(CoverContext);
@@ -24,20 +24,12 @@ export function Dialog({ label, onClose, children }: DialogProps): ReactElement 
   useBrowserBack(true, onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={label}
-      aria-hidden={Platform.OS === "web" && covers > 0}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} nested={coverOuter !== undefined} covered={covers > 0} onClose={onClose}>
       <CoverContext value={cover}>
         <Backdrop onPress={onClose} />
         {children}
         <OverlayOutlet />
       </CoverContext>
-    </Modal>
+    </Layer>
   );
 }

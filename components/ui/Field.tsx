@@ -32,14 +32,18 @@ export function Field({
         </Text>
       )}
       {children}
-      {error ? (
-        <Text role="alert" variant="small" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? <Text variant="small">{hint}</Text> : null}
     </Column>
   );
+}
+
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+  return message ? (
+    <Text role="alert" aria-live="polite" variant="small" tone="danger">
+      {message}
+    </Text>
+  ) : null;
 }
 
 export const fieldStyles = StyleSheet.create({

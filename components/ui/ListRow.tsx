@@ -4,6 +4,7 @@ import { space, TOUCH, type Tone } from "@/constants/theme";
 import { Icon, IconTile, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { textRoom } from "./textWidth";
 import { Touchable } from "./Touchable";
 
 interface ListRowProps {
@@ -42,7 +43,7 @@ export function ListRow({
     </>
   );
   return (
-    <Row>
+    <Row wrap>
       {onPress ? (
         <Touchable onPress={() => onPress()} style={styles.main}>
           {content}
@@ -56,7 +57,15 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 1, minHeight: TOUCH, flexDirection: "row", alignItems: "center", gap: space.md },
+  main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textRoom(120),
+    minHeight: TOUCH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+  },
   texts: { rowGap: 2 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110) },
 });

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatWithMask, type MaskArray } from "react-native-mask-input";
 import { useFormat } from "@/hooks/useFormat";
+import { unreadableAmount } from "@/lib/i18n/unreadableAmount";
 import { groupDigits } from "@/shared/format";
 import { TextField, type TextFieldProps } from "./TextField";
-
-const EXAMPLE_CENTS = 125_075;
 
 /** Groups thousands with spaces, which mean the same in every language, and never moves or adds a decimal mark. */
 function amountMask(text = ""): MaskArray {
@@ -31,8 +30,7 @@ export function MoneyField({ value, onChangeText, hint, ...props }: TextFieldPro
   const [edited, setEdited] = useState("");
   const shown = masking(edited).unmasked === value ? edited : masking(value).masked;
   const cents = format.readAmount(value);
-  const understood =
-    cents === undefined ? t("invalid.amount", { example: format.amount(EXAMPLE_CENTS) }) : format.money(cents);
+  const understood = cents === undefined ? unreadableAmount(t, format) : format.money(cents);
 
   return (
     <TextField

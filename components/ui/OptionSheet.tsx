@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "@/constants/theme";
+import { fold } from "@/lib/search/text";
 import { Button } from "./Button";
 import type { Option } from "./Chips";
 import { Icon } from "./Icon";
@@ -13,12 +14,6 @@ import { Touchable } from "./Touchable";
 
 const SEARCH_FROM = 10;
 const PAGE_SIZE = 40;
-
-const fold = (text: string): string =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
 
 export interface Choice<Value> {
   label: string;

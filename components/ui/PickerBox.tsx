@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
 import { fieldStyles } from "./Field";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -18,7 +19,10 @@ export function PickerBox({ label, text, placeholder, icon, invalid, onPress }: 
   return (
     <Touchable
       aria-label={`${label}: ${text ?? placeholder}`}
-      onPress={onPress}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
       style={[fieldStyles.box, invalid && fieldStyles.invalid]}
     >
       <Text tone={text ? "ink" : "muted"} style={fieldStyles.value}>

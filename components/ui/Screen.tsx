@@ -1,13 +1,13 @@
 import type { Href } from "expo-router";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, space, widths } from "@/constants/theme";
 import { FrameContext } from "@/context/FrameContext";
 import { useGoBack } from "@/hooks/useGoBack";
 import { IconButton } from "./Button";
-import { AboveKeyboard } from "./Keyboard";
+import { AboveKeyboard, FormScroll } from "./Keyboard";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { usePullToRefresh } from "./usePullToRefresh";
@@ -56,11 +56,18 @@ export function Screen({
             openMenu && <IconButton icon="menu" label={t("ui.menu")} onPress={openMenu} />
           )}
           <Column grow gap={0} style={(back || openMenu) && styles.titles}>
-            <Text variant="heading" role="heading" aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="heading"
+              role="heading"
+              aria-level={1}
+              numberOfLines={title.includes(" ") ? 2 : 1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {subtitle}
               </Text>
             ) : null}
@@ -70,14 +77,14 @@ export function Screen({
         </Row>
         <View style={page}>{banners}</View>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[page, styles.body]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[page, styles.fill]}>{children}</View>
         )}

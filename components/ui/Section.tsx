@@ -5,6 +5,7 @@ import { Card } from "./Card";
 import { IconTile, type IconName } from "./Icon";
 import { Divider, Row } from "./Layout";
 import { Text } from "./Text";
+import { textRoom } from "./textWidth";
 
 interface SectionProps {
   title: string;
@@ -51,7 +52,7 @@ export function InfoRow({ label, value, tone, strong }: InfoRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 110 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110) },
   row: { columnGap: space.md, rowGap: 2 },
   value: { flexGrow: 1 },
 });

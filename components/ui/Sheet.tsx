@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space, widths } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
 import { askToDiscard } from "@/lib/overlays";
 import { IconButton } from "./Button";
 import { Dialog } from "./Dialog";
-import { AboveKeyboard } from "./Keyboard";
+import { AboveKeyboard, FormScroll } from "./Keyboard";
 import { Column, Row } from "./Layout";
 import { SlideIn } from "./SlideIn";
 import { Text } from "./Text";
@@ -36,7 +36,7 @@ function OpenSheet({ onClose, title, subtitle, footer, dirty, scroll = true, chi
 
   return (
     <Dialog label={title} onClose={close}>
-      <AboveKeyboard style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xl }]}>
+      <AboveKeyboard style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.md }]}>
         <SlideIn
           from="bottom"
           onAccessibilityEscape={close}
@@ -45,15 +45,19 @@ function OpenSheet({ onClose, title, subtitle, footer, dirty, scroll = true, chi
           <View style={[styles.handle, wide && styles.hidden]} />
           <Row style={styles.header}>
             <Column grow gap={2}>
-              <Text variant="heading" role="heading" aria-level={2}>
+              <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={1.2}>
                 {title}
               </Text>
-              {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text tone="muted" maxFontSizeMultiplier={1.2}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </Column>
             <IconButton icon="close" label={t("common.close")} onPress={close} />
           </Row>
           {scroll ? (
-            <ScrollView
+            <FormScroll
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
@@ -61,7 +65,7 @@ function OpenSheet({ onClose, title, subtitle, footer, dirty, scroll = true, chi
               contentContainerStyle={styles.body}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={[styles.shrink, styles.body]}>{children}</View>
           )}
@@ -96,5 +100,11 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   shrink: { flexGrow: 0, flexShrink: 1 },
   body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
-  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
 });

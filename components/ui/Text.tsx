@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { fonts, tones, type Tone } from "@/constants/theme";
+import { textWidth } from "./textWidth";
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof styles;
@@ -15,11 +16,33 @@ function figureSize(length: number): number {
   return length <= 14 ? 30 : length <= 18 ? 24 : 20;
 }
 
-export function Text({ variant = "body", tone, align, style, ...props }: TextProps): ReactElement {
+const FIGURE_ROOM = 280;
+
+/** Type that is large already grows less with the system's text size, and a figure only as far as it stays whole. */
+function fit(variant: TextProps["variant"], content: ReactNode): { fontSize?: number; mostScale?: number } {
+  if (variant === "heading") return { mostScale: 1.5 };
+  if (variant !== "figure" || typeof content !== "string") return {};
+  const fontSize = figureSize(content.length);
+  return { fontSize, mostScale: Math.max(1, FIGURE_ROOM / textWidth(content || "0", fontSize)) };
+}
+
+/** A sentence must not break its line between a currency sign and the amount. */
+function keepAmountsWhole(content: ReactNode): ReactNode {
+  return typeof content === "string" ? content.replace(/(\p{Sc}) (?=\d)/gu, "$1\u00a0") : content;
+}
+
+export function Text({ variant = "body", tone, align, style, children, ...props }: TextProps): ReactElement {
   const { color } = tones[tone ?? (variant === "small" || variant === "label" ? "muted" : "ink")];
-  const fitted = variant === "figure" &&
-    typeof props.children === "string" && { fontSize: figureSize(props.children.length) };
-  return <NativeText {...props} style={[styles[variant], { color, textAlign: align }, fitted, style]} />;
+  const { mostScale, ...size } = fit(variant, children);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostScale}
+      {...props}
+      style={[styles[variant], { color, textAlign: align }, size, style]}
+    >
+      {variant === "body" || variant === "small" ? keepAmountsWhole(children) : children}
+    </NativeText>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { Card } from "./Card";
 import { Column, Row } from "./Layout";
 import { Pill, type PillProps } from "./Pill";
 import { Text } from "./Text";
+import { textRoom } from "./textWidth";
 
 export interface InsetAmount {
   label: string;
@@ -39,13 +40,15 @@ interface TopCardProps {
 export function TopCard({ title, subtitle, status, amounts, children }: TopCardProps): ReactElement {
   return (
     <Card white>
-      <Row wrap align="flex-start">
-        <Column gap={2} style={styles.names}>
-          <Text variant="heading">{title}</Text>
-          {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-        </Column>
-        {status && <Pill {...status} />}
-      </Row>
+      <Column gap={space.xs}>
+        <Row wrap align="flex-start">
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {status && <Pill {...status} />}
+        </Row>
+        {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+      </Column>
       {amounts && <InsetAmounts amounts={amounts} />}
       {children}
     </Card>
@@ -53,7 +56,7 @@ export function TopCard({ title, subtitle, status, amounts, children }: TopCardP
 }
 
 const styles = StyleSheet.create({
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(170) },
   inset: {
     flexGrow: 1,
     minWidth: "26%",

@@ -35,3 +35,4 @@ export * from "./Text";
 export * from "./TextField";
 export * from "./TopCard";
 export * from "./Touchable";
+export { textRoom } from "./textWidth";

@@ -114,6 +114,8 @@ test("the system's Back asks before it drops text typed in a sheet", async () =>
   await press("Keep editing");
   expect(screen.getByLabelText("Business name")).toHaveDisplayValue("Half a na");
   pressAndroidBack();
+  // iOS would be left frozen by two modals that close together.
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === "ios" ? 1 : 2);
   await press("Discard");
   expect(screen.queryByLabelText("Business name")).toBeNull();
 });

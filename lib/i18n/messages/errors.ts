@@ -276,6 +276,11 @@ export const invalid = {
   },
   tooSmall: { en: "This is too low.", es: "Este valor es demasiado bajo.", pt: "Este valor é baixo demais." },
   tooBig: { en: "This is too high.", es: "Este valor es demasiado alto.", pt: "Este valor é alto demais." },
+  date: {
+    en: "Enter the day, month and year.",
+    es: "Escribe el día, el mes y el año.",
+    pt: "Informe o dia, o mês e o ano.",
+  },
   tooEarly: { en: "Choose {{day}} or later.", es: "Elige el {{day}} o después.", pt: "Escolha {{day}} ou depois." },
   tooLate: { en: "Choose {{day}} or earlier.", es: "Elige el {{day}} o antes.", pt: "Escolha {{day}} ou antes." },
 } satisfies Messages;

@@ -21,6 +21,7 @@ export const shell = {
   },
   signOut: { en: "Sign out", es: "Cerrar sesión", pt: "Sair" },
   goHome: { en: "Go to Home", es: "Ir al inicio", pt: "Ir para o início" },
+  notSyncing: { en: "no server", es: "sin servidor", pt: "sem servidor" },
   offline: { en: "offline", es: "sin señal", pt: "sem sinal" },
   rejected_one: { en: "rejected", es: "rechazado", pt: "recusada" },
   rejected_other: { en: "rejected", es: "rechazados", pt: "recusadas" },
