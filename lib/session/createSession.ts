@@ -33,13 +33,12 @@ export function createSession(parts: DeviceParts): Session {
       await phases.move(() => phases.begin(force)).catch(() => {});
       configLane.soon();
     };
-    const arrive = async (me: Me, businessId?: Id) => {
-      await phases.enter(me, businessId);
-      set({ ended: undefined });
-    };
-    // A reply can come after its user has signed out, and must not open their book for whoever is next.
     const enter = (me: Me, businessId?: Id) =>
-      phases.move(async () => (get().me?.user.id === me.user.id ? arrive(me, businessId) : undefined));
+      phases.move(async () => {
+        // A reply can come after its user has signed out, and must not open their book for whoever is next.
+        if (get().me?.user.id !== me.user.id) return;
+        await phases.enter(me, businessId);
+      });
     const onNetworkChange = () => {
       phases.book?.engine.networkChanged();
       configLane.restart();
@@ -80,7 +79,10 @@ export function createSession(parts: DeviceParts): Session {
         const { me, sessionToken, refreshToken } = await api.signIn(email, code);
         await phases.move(() => phases.account.keepTokens({ sessionToken, refreshToken }));
         newBusinessId = undefined;
-        await phases.move(() => arrive(me));
+        await phases.move(async () => {
+          await phases.enter(me);
+          set({ ended: undefined });
+        });
       },
       refreshMe: async () => enter(await api.me()),
       async createBusiness(business, logo) {

@@ -94,6 +94,8 @@ export class Phases {
     const { businessId, memberId } = membership;
     const book: KeptBook = { userId: me.user.id, businessId, memberId, holds: "book" };
     if (this.book?.name === vaultNameOf(book)) return session.setState({ me });
+    // Someone who was left with no business and has one again need no longer be told.
+    if (session.getState().phase === "noBusiness") session.setState({ ended: undefined });
     await this.closeBook({ phase: "starting", me });
     await this.closedBooks.beforeOpening(book);
     const onMembershipEnded = () => this.moveUnasked(() => this.loseMembership(businessId, "membershipEnded"));

@@ -104,6 +104,7 @@ test("when a member is deactivated with changes unsent, they are held and the ph
 
   expect(owner.book.held).toMatchObject([{ id, reason: "memberInactive" }]);
   expect(await owner.store.picture(signatureKey)).toEqual(TINY_PICTURE);
+  await collector.state.refreshMe();
   expect(collector.state).toMatchObject({ phase: "noBusiness", ended: "membershipEnded", store: undefined });
   expect([...(await collector.disk.decrypted()).keys()]).toEqual(["ronda account"]);
 });
