@@ -3,6 +3,8 @@ import { unpackPage } from "@/shared/protocol";
 import type { Interceptor } from "@/test/support/device";
 import type { Dice } from "./dice";
 
+const HUNG_MS = 5 * 60_000;
+
 const page = (config, status: number) => {
   return { status, statusText: "", data: "<html></html>", headers: { "content-type": "text/html" }, config };
 };
@@ -32,10 +34,12 @@ export class FaultyNetwork {
     },
   };
 
-  readonly carry: Interceptor = (request, deliver) =>
-    this.dice.chance(this.faultPercent)
-      ? this.faults[this.dice.weighted(this.faults)].carry(request, deliver)
-      : deliver();
+  readonly carry: Interceptor = (request, deliver) => {
+    // Time-outs come from the dice, not from how busy the machine is.
+    request.timeout = HUNG_MS;
+    if (!this.dice.chance(this.faultPercent)) return deliver();
+    return this.faults[this.dice.weighted(this.faults)].carry(request, deliver);
+  };
 
   async deliverStragglers() {
     for (const deliver of this.stragglers.splice(0).reverse()) await deliver().catch(() => {});

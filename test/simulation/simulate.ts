@@ -63,8 +63,8 @@ export async function simulate(seeds: number[], planted: Record<number, Intercep
     // Until the window ends, a change waits for a loan whose last copy was on a wiped phone.
     now += PAST_THE_RESEND_WINDOW_MS;
     for (const step of [catchUp, catchUp, letTimersRun]) await inEach(step);
+    await inEach(checkPhones);
     await inEach(async (world) => {
-      await checkPhones(world);
       const excused = await excusedPayments(world);
       await returnToOldPhones(world);
       tallies.set(world, await checkServer(world, excused));
