@@ -31,11 +31,7 @@ export const ClientCard = memo(function ClientCard({ client, loans = [] }: Clien
           <Text variant="strong" numberOfLines={2}>
             {client.name}
           </Text>
-          {particulars !== "" && (
-            <Text variant="small" numberOfLines={1}>
-              {particulars}
-            </Text>
-          )}
+          {particulars !== "" && <Text variant="small">{particulars}</Text>}
         </Column>
       </Row>
       <Row between wrap>

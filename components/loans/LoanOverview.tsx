@@ -41,7 +41,8 @@ export function LoanOverview({ file, state }: ReplayedLoan): ReactElement {
             grow
             variant="secondary"
             icon="person-outline"
-            label={t("loans.detail.viewClient")}
+            label={t("terms.client")}
+            accessibilityLabel={t("loans.detail.viewClient")}
             onPress={() => router.push(`/clients/${clientId}`)}
           />
         )}

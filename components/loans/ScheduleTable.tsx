@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Table, Text, type TableColumn } from "@/components/ui";
 import { statusTones, type Tone } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -34,6 +34,8 @@ export function ScheduleTable({ instalments }: { instalments: readonly Line[] })
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
+  // The table widens its columns for large text. On a phone these must wrap instead, or the total leaves the screen.
+  const { fontScale } = useWindowDimensions();
   const rows = useRowsInSteps(instalments, wide ? FIRST_ROWS.wide : FIRST_ROWS.narrow);
   const totalOf = (line: Line): string => format.amount(line.principalDue + line.interestDue);
 
@@ -69,10 +71,10 @@ export function ScheduleTable({ instalments }: { instalments: readonly Line[] })
         { title: t("terms.interest"), align: "right", cell: (line) => format.amount(line.interestDue) },
         { title: t("terms.total"), align: "right", cell: totalOf },
       ]
-    : [{ title: t("loans.detail.parts"), align: "right", cell: stackedCell, width: STACKED_WIDTH }];
+    : [{ title: t("loans.detail.parts"), align: "right", cell: stackedCell, width: STACKED_WIDTH / fontScale }];
   const columns: TableColumn<Line>[] = [
     { title: "#", cell: (line) => String(line.seq) },
-    { title: t("terms.date"), cell: dateCell, width: DATE_WIDTH },
+    { title: t("terms.date"), cell: dateCell, width: DATE_WIDTH / fontScale },
     ...amounts,
   ];
   return <Table label={t("loans.detail.tab.schedule")} columns={columns} rows={rows} keyOf={(line) => line.seq} />;

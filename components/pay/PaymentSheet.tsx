@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SignaturePad } from "@/components/media/SignaturePad";
 import { Column, Notice, Sheet } from "@/components/ui";
@@ -7,10 +7,12 @@ import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
 import { useQuickPay } from "@/hooks/useQuickPay";
 import { isTyped, mainOffers } from "@/lib/pay/choice";
-import type { LoanFile } from "@/shared/records";
+import { paymentIn } from "@/shared/digest";
+import type { LoanFile, Payment } from "@/shared/records";
 import { Confirmation } from "./Confirmation";
 import { MoreOptions } from "./MoreOptions";
 import { OfferTiles } from "./OfferTiles";
+import { PaidReceipt } from "./PaidReceipt";
 import { Standing } from "./Standing";
 import { TypedAmount } from "./TypedAmount";
 
@@ -20,13 +22,9 @@ export const PaymentSheet = memo(function PaymentSheet({ file, onClose }: { file
   const { loan } = file;
   const clientName = useBook((book) => book.clients.get(loan.clientId)?.name);
   const pay = useQuickPay(file);
+  const [taken, setTaken] = useState<Payment>();
   const { form, state } = pay;
   const typing = isTyped(form.offer);
-
-  function openReceipt(): void {
-    onClose();
-    router.push(`/receipts/${loan.id}/${pay.paymentId}`);
-  }
 
   function renew(): void {
     onClose();
@@ -38,6 +36,15 @@ export const PaymentSheet = memo(function PaymentSheet({ file, onClose }: { file
     subtitle: t("pay.loan", { amount: format.money(loan.terms.principal), day: format.day(loan.terms.startDate) }),
   };
 
+  // The file is read again a moment after the save, and the receipt does not wait for that.
+  const payment = paymentIn(file, pay.paymentId) ?? taken;
+  if (payment) {
+    return (
+      <Sheet visible title={t("documents.receipt.title")} scroll={false} onClose={onClose}>
+        <PaidReceipt loan={loan} payment={payment} onDone={onClose} />
+      </Sheet>
+    );
+  }
   if (state.status === "paid" || state.status === "cancelled") {
     return (
       <Sheet visible {...heading} onClose={onClose}>
@@ -51,7 +58,7 @@ export const PaymentSheet = memo(function PaymentSheet({ file, onClose }: { file
       {...heading}
       dirty={(typing && form.amountText !== "") || form.signature !== null}
       onClose={onClose}
-      footer={<Confirmation pay={pay} onSaved={openReceipt} />}
+      footer={<Confirmation pay={pay} loanId={loan.id} onSaved={setTaken} />}
     >
       {/* The field goes first, where the keyboard cannot cover it. */}
       {typing ? <TypedAmount pay={pay} /> : <Standing state={state} loanId={loan.id} />}

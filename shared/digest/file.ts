@@ -1,7 +1,7 @@
 import { stateOf, type LoanState } from "@/shared/lending/replay";
 import { compareEvents, runLoan, type Run } from "@/shared/lending/run";
 import type { DatedTerms } from "@/shared/lending/terms";
-import type { Day } from "@/shared/primitives";
+import type { Day, Id } from "@/shared/primitives";
 import type { Loan, LoanEntry, LoanFile, MoneyEntry, Payment } from "@/shared/records";
 
 export function datedTermsOf(loan: Loan): DatedTerms {
@@ -15,6 +15,10 @@ export function moneyEntriesOf(file: LoanFile): MoneyEntry[] {
 /** Newest first, voided ones included. */
 export function paymentsOf(file: LoanFile): Payment[] {
   return file.entries.filter((entry) => entry.kind === "payment").sort((a, b) => compareEvents(b, a));
+}
+
+export function paymentIn(file: LoanFile | undefined, id: Id): Payment | undefined {
+  return file?.entries.find((entry): entry is Payment => entry.id === id && entry.kind === "payment");
 }
 
 export function dayOfEntry(entry: LoanEntry): Day {

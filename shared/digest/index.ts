@@ -1,5 +1,14 @@
 export { DIGEST_VERSION, digestLoan, type LoanDigest } from "./digest";
-export { dayOfEntry, isOpen, moneyEntriesOf, paymentsOf, presentDayOf, replayFile, replayToday } from "./file";
+export {
+  dayOfEntry,
+  isOpen,
+  moneyEntriesOf,
+  paymentIn,
+  paymentsOf,
+  presentDayOf,
+  replayFile,
+  replayToday,
+} from "./file";
 export { payingHabit, type PayingHabit } from "./habit";
 export { ledgerOf } from "./ledger";
 export * from "./preview";

@@ -41,7 +41,7 @@ test("a bad amount or a refused write saves nothing and keeps what was typed, an
   await tap(page, "Confirm");
   await expect(sheet.getByRole("alert")).toContainText("could not store the change");
   await expect(amountField(page)).toHaveValue("60");
-  await expect(page).toHaveURL("/route");
+  await expect(receiptOn(page)).toBeHidden();
 
   await freeStorage.evaluate((free) => free());
   await amountField(page).fill("70");
