@@ -1,5 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewProps } from "react-native";
+
+/** The chart library makes each bar a control. Only browsers know this prop. */
+const OUT_OF_TAB_ORDER = Platform.select({ web: { inert: true } });
 
 interface Props extends Pick<ViewProps, "style" | "onLayout"> {
   label: string;
@@ -23,7 +26,7 @@ export function PlotSurface({ label, onTouch, children, ...props }: Props): Reac
       onResponderGrant={touch}
       onResponderMove={touch}
     >
-      <View aria-hidden style={styles.drawing}>
+      <View aria-hidden {...OUT_OF_TAB_ORDER} style={styles.drawing}>
         {children}
       </View>
       <View style={StyleSheet.absoluteFill} />

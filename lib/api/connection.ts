@@ -1,5 +1,5 @@
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from "axios";
-import { ERROR_STATUS, type ErrorCode, type Tokens } from "@/shared/protocol";
+import { CONFIG_HEADER, ERROR_STATUS, type ErrorCode, type Tokens } from "@/shared/protocol";
 import { ApiError, isApiError } from "./errors";
 
 /** A call, and what its reply must be like: a hotspot's login page also answers 200. */
@@ -30,14 +30,18 @@ function errorOf(response: AxiosResponse): ApiError {
   return new ApiError(code, Number(headers["retry-after"]) * 1000 || undefined);
 }
 
+/** What a reply gave away about the remote config. */
+export type ConfigNews = "maintenance" | "changed";
+
 /** Carries calls to the server, and renews the session token when it runs out. */
 export class Connection {
   private readonly renewals = new WeakMap<Tokens, Promise<Tokens>>();
+  private configChangedAt = new Date(0).toISOString();
 
   constructor(
     private readonly http: AxiosInstance,
     private readonly tokens: TokenKeeper,
-    private readonly onMaintenance: () => void,
+    private readonly onConfigNews: (news: ConfigNews) => void,
   ) {}
 
   async anonymous<Data>({ expects, ...request }: Call): Promise<AxiosResponse<Data>> {
@@ -47,16 +51,24 @@ export class Connection {
     if (!response?.status) throw new ApiError("offline");
     if (response.status >= 300) {
       const error = errorOf(response);
-      if (error.code === "maintenance") this.onMaintenance();
+      if (error.code === "maintenance") this.onConfigNews("maintenance");
       throw error;
     }
     if (expects === "nothing" ? response.status !== 204 : !hasType(response, expects)) throw new ApiError("offline");
+    const configChangedAt = response.headers[CONFIG_HEADER.toLowerCase()];
+    if (configChangedAt) {
+      this.configChangedAt = configChangedAt;
+      this.onConfigNews("changed");
+    }
     return response;
   }
 
   async signedIn<Data>(call: Call): Promise<AxiosResponse<Data>> {
     const send = ({ sessionToken }: Tokens) =>
-      this.anonymous<Data>({ ...call, headers: { ...call.headers, Authorization: `Bearer ${sessionToken}` } });
+      this.anonymous<Data>({
+        ...call,
+        headers: { ...call.headers, Authorization: `Bearer ${sessionToken}`, [CONFIG_HEADER]: this.configChangedAt },
+      });
     let tokens = this.tokens.current();
     if (!tokens) throw new ApiError("sessionExpired");
     try {

@@ -50,7 +50,7 @@ export async function scheduleDigests(digests: readonly Digest[]): Promise<void>
 
 export function onNotificationTapped(handler: () => void): () => void {
   tapHandlers.add(handler);
-  // Sent by public/notification-tap.js.
+  // Sent by scripts/notificationTap.js.
   const onMessage = ({ data }: MessageEvent) => data === "notificationTapped" && handler();
   navigator.serviceWorker?.addEventListener("message", onMessage);
   return () => {

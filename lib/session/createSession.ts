@@ -16,7 +16,9 @@ const BETWEEN_CONFIGS_MS = 60_000;
 /** Who is signed in and which book is open, with everything that changes either. It does nothing until started. */
 export function createSession(parts: DeviceParts): Session {
   return createStore<SessionState & SessionActions>((set, get, session) => {
-    const phases: Phases = new Phases(parts, session, () => !get().config.maintenance && configLane.soon());
+    const phases: Phases = new Phases(parts, session, (news) => {
+      if (news === "changed" || !get().config.maintenance) configLane.soon();
+    });
     const { api, review } = phases;
 
     const configLane = new Lane(parts.clock, async (signal) => {

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { Connection } from "@/lib/api/connection";
+import { Connection, type ConfigNews } from "@/lib/api/connection";
 import { createApi } from "@/lib/api/createApi";
 import type { Api } from "@/lib/api/types";
 import { StorageError } from "@/lib/store/errors";
@@ -30,7 +30,7 @@ export class Phases {
   constructor(
     private readonly parts: DeviceParts,
     private readonly session: Session,
-    onMaintenance: () => void,
+    onConfigNews: (news: ConfigNews) => void,
   ) {
     const current = () => this.stored?.account.tokens;
     this.connection = new Connection(
@@ -40,7 +40,7 @@ export class Phases {
         replace: async (old, renewed) => (current() === old ? this.account.keepTokens(renewed) : undefined),
         refused: (tokens, why) => this.moveUnasked(async () => (current() === tokens ? this.leave(why) : undefined)),
       },
-      onMaintenance,
+      onConfigNews,
     );
     this.api = createApi(this.connection);
     this.review = new Lane(parts.clock, (signal) => this.reviewMemberships(signal));

@@ -12,6 +12,7 @@ import { pull } from "@/server/sync/pull";
 import { push } from "@/server/sync/push";
 import {
   BUSINESS_HEADER,
+  CONFIG_HEADER,
   DEVICE_HEADER,
   MAX_CHANGES_PER_PUSH,
   MAX_PUSH_BYTES,
@@ -32,6 +33,11 @@ export function syncRoutes(services: Services, chores: Chores): Router {
     return access;
   }
 
+  function configNewsFor(request: Request): string | undefined {
+    const [known, changedAt] = [request.get(CONFIG_HEADER), feed.configChangedAt()];
+    return known && changedAt && changedAt > known ? changedAt : undefined;
+  }
+
   return Router()
     .post("/sync/push", async (request, response) => {
       const access = await admitDevice(request, true);
@@ -42,9 +48,11 @@ export function syncRoutes(services: Services, chores: Chores): Router {
     .get("/sync/pull", async (request, response) => {
       const { since, wait } = parse(pullQuerySchema, request.query);
       // Watching starts before anything is read, so that no commit falls between the reading and the waiting.
-      const watch = feed.watch(idInHeader(request, BUSINESS_HEADER) ?? "", wait * 1000);
+      const watch = feed.watch(idInHeader(request, BUSINESS_HEADER) ?? "", configNewsFor(request) ? 0 : wait * 1000);
       response.once("close", watch.stop);
       const page = await pull(db, () => admitDevice(request, false), since, watch);
+      const configNews = configNewsFor(request);
+      if (configNews) response.set(CONFIG_HEADER, configNews);
       response.type("json").send(pageJson(page, clock()));
     });
 }

@@ -1,7 +1,8 @@
 import { EventEmitter } from "node:events";
 import pg from "pg";
-import type { Id } from "@/shared/primitives";
+import type { Id, Instant } from "@/shared/primitives";
 import { CHANGES_CHANNEL, connectionConfig } from "./database";
+import { CONFIG_CHANNEL } from "./serverState";
 
 const RECONNECT_MS = 1000;
 
@@ -14,6 +15,8 @@ export interface Watch {
 /** Hears of every copy's commits on one connection, so that a waiting pull holds none. */
 export interface ChangeFeed {
   watch(businessId: Id, forMs: number): Watch;
+  /** Of the last change of the remote config that this copy heard of. Each one ends every watch. */
+  configChangedAt(): Instant | undefined;
   /** Ends every watch. */
   close(): Promise<void>;
 }
@@ -25,17 +28,24 @@ export async function openChangeFeed(databaseUrl: string): Promise<ChangeFeed> {
   let client: pg.Client;
   let reconnect: NodeJS.Timeout | undefined;
   let closed = false;
+  let configChangedAt: Instant | undefined;
+
+  function onNotification({ channel, payload }: pg.Notification): void {
+    if (channel === CHANGES_CHANNEL) return void watchers.emit(topicOf(payload));
+    configChangedAt = payload;
+    wakeAll();
+  }
 
   async function listen(): Promise<void> {
     client = new pg.Client(connectionConfig(databaseUrl))
-      .on("notification", ({ payload }) => watchers.emit(topicOf(payload)))
+      .on("notification", onNotification)
       .on("error", () => {})
       .once("end", () => {
         if (!closed) reconnect = setTimeout(listen, RECONNECT_MS);
       });
     try {
       await client.connect();
-      await client.query(`listen ${CHANGES_CHANNEL}`);
+      await client.query(`listen ${CHANGES_CHANNEL}; listen ${CONFIG_CHANNEL}`);
       // Whatever was committed while nobody listened.
       wakeAll();
     } catch {
@@ -45,6 +55,7 @@ export async function openChangeFeed(databaseUrl: string): Promise<ChangeFeed> {
   await listen();
 
   function watch(businessId: Id, forMs: number): Watch {
+    const configAtStart = configChangedAt;
     let heard = false;
     let over = forMs === 0;
     let wake = (): void => {};
@@ -65,13 +76,14 @@ export async function openChangeFeed(databaseUrl: string): Promise<ChangeFeed> {
       async changed() {
         if (!heard && !over && !closed) await new Promise<void>((resolve) => (wake = resolve));
         heard = false;
-        return !over && !closed;
+        return !over && !closed && configChangedAt === configAtStart;
       },
     };
   }
 
   return {
     watch,
+    configChangedAt: () => configChangedAt,
     async close() {
       closed = true;
       clearTimeout(reconnect);

@@ -4,6 +4,8 @@ import type { RemoteConfig } from "@/shared/protocol";
 import type { Db } from "./database";
 import { serverState, sessions, signInCodes } from "./schema";
 
+export const CONFIG_CHANNEL = "ronda_config";
+
 export async function readRemoteConfig({ orm }: Db): Promise<RemoteConfig> {
   const [{ minVersion, maintenance, message, premiumContact }] = await orm.select().from(serverState);
   return { minVersion, maintenance, message, premiumContact };
@@ -11,6 +13,7 @@ export async function readRemoteConfig({ orm }: Db): Promise<RemoteConfig> {
 
 export async function setRemoteConfig({ orm }: Db, patch: Partial<RemoteConfig>): Promise<void> {
   await orm.update(serverState).set(patch);
+  await orm.execute(sql`select pg_notify(${CONFIG_CHANNEL}, ${new Date().toISOString()})`);
 }
 
 /** Makes every device sign in, send its recent changes again and take a fresh copy. */

@@ -2,6 +2,8 @@
 export const BUSINESS_HEADER = "X-Ronda-Business";
 /** Sync calls name the device, so that the Owner sees when each phone last synced. */
 export const DEVICE_HEADER = "X-Ronda-Device";
+/** When the remote config last changed: in a pull as its device knows it, and in the reply if the server knows better. */
+export const CONFIG_HEADER = "X-Ronda-Config";
 
 /** POST /media takes the multipart fields `key`, which the device makes, and `file`, and answers { key }. */
 export const MAX_PICTURE_BYTES = 512_000;

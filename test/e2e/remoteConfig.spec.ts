@@ -17,7 +17,6 @@ test("acceptance 11: maintenance blocks saving a client and shows its message", 
 
   await server.admin("message", "Back at noon.");
   await server.admin("maintenance", "on");
-  await page.reload();
   await expect(message).toBeVisible();
 
   await goOffline(page);
@@ -38,8 +37,8 @@ test("acceptance 11: maintenance blocks saving a client and shows its message", 
 
 test("a version below the minimum asks for an update", async ({ server, openDevice }) => {
   const owner = await server.newBusiness();
-  await server.admin("min-version", "99.0.0");
   const page = await openDevice(owner);
+  await server.admin("min-version", "99.0.0");
   await expect(page.getByText("This version is out of date")).toBeVisible();
 
   const reloaded = page.waitForEvent("load");
