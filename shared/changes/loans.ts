@@ -43,6 +43,8 @@ export const loanBodies = {
       .array(z.object({ seq: z.int().min(1), dueDate: daySchema }))
       .min(1)
       .max(MAX_INSTALMENTS),
+    /** Of the terms that the dates were worked out from. */
+    loanRevision: z.int().min(0).optional(),
     reason: reasonSchema.optional(),
   }),
   "payment.take": onLoan.extend({

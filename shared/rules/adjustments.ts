@@ -1,21 +1,40 @@
-import { isOpen } from "@/shared/digest";
+import type { BodyOf } from "@/shared/changes";
+import { isOpen, replayFile, replayToday } from "@/shared/digest";
 import type { Id } from "@/shared/primitives";
-import type { Client, Loan } from "@/shared/records";
-import { broughtBack } from "./edits";
+import type { Client, LoanFile, Settlement } from "@/shared/records";
+import { loanBroughtBack } from "./comingBack";
 import { aboutLoan, entryParts } from "./entryParts";
 import { loanInScope, requireHands, requireRight } from "./guards";
 import { fileOf } from "./loanFiles";
 import { refuseUnless } from "./refusal";
 import type { RuleContext, Rules } from "./types";
 
-async function openLoanToManage(context: RuleContext, loanId: Id): Promise<{ loan: Loan; client: Client }> {
+const FORGIVING = ["writeOff", "discount", "waiver"];
+
+async function openLoanToManage(context: RuleContext, loanId: Id): Promise<LoanFile & { client: Client }> {
   requireRight(context, "manage");
-  const subject = await loanInScope(context, loanId);
-  refuseUnless(!subject.loan.deletedAt && isOpen(await fileOf(context.book, subject.loan)), "loanNotOpen");
-  return subject;
+  const { loan, client } = await loanInScope(context, loanId);
+  const file = await fileOf(context.book, loan);
+  refuseUnless(isOpen(file), "loanNotOpen");
+  return { ...file, client };
 }
 
-/** The Owner's entries on a running loan. Their amounts are checked where they are typed, like a payment's. */
+/** Two Owners who each forgive one debt mean it once. Twice over, it would turn what the client paid into credit. */
+function requireNotForgivenYet(file: LoanFile, { kind, amount, paidOn }: BodyOf<"loan.forgive">, authorId: Id): void {
+  const earlier = file.entries.filter(
+    (entry): entry is Settlement => FORGIVING.includes(entry.kind) && !entry.voidedAt,
+  );
+  if (earlier.length === 0) return;
+  const alike = earlier.filter((entry) => entry.kind === kind && entry.amount === amount && entry.paidOn === paidOn);
+  refuseUnless(
+    alike.every((entry) => entry.createdBy === authorId),
+    "alreadyDecided",
+  );
+  const { charges, payoff } = replayToday(file, paidOn);
+  refuseUnless(amount <= (kind === "waiver" ? charges : payoff), "overBalance");
+}
+
+/** The Owner's entries on a loan. One that meets a payment stands, and what is over becomes credit. */
 export const adjustmentRules: Rules<"loan.cancel" | "loan.forgive" | "loan.refund" | "loan.moveDates"> = {
   async "loan.cancel"(change, context) {
     const { loanId, paidOn, reason } = change.body;
@@ -29,6 +48,7 @@ export const adjustmentRules: Rules<"loan.cancel" | "loan.forgive" | "loan.refun
   async "loan.forgive"(change, context) {
     const { loanId, paidOn, kind, amount, reason } = change.body;
     const subject = await openLoanToManage(context, loanId);
+    requireNotForgivenYet(subject, change.body, context.author.id);
     return {
       records: [{ ...entryParts(change, loanId, paidOn, context), kind, amount, reason }],
       facts: aboutLoan(subject, { kind, amount, reason }, change.id),
@@ -40,9 +60,11 @@ export const adjustmentRules: Rules<"loan.cancel" | "loan.forgive" | "loan.refun
     requireRight(context, "manage");
     const { loan, client } = await loanInScope(context, loanId);
     await requireHands(context, memberId);
+    // It is held, since only the Owner knows whether the cash left twice or was only noted twice.
+    refuseUnless(context.wasHeld || amount <= replayFile(await fileOf(context.book, loan)).credit, "overCredit");
     return {
       records: [
-        ...broughtBack(client, loan),
+        ...(await loanBroughtBack(context.book, { loan, client })),
         { ...entryParts(change, loanId, paidOn, context), kind: "refund", amount, memberId, tender },
       ],
       facts: aboutLoan({ loan, client }, { amount }, change.id),
@@ -50,8 +72,9 @@ export const adjustmentRules: Rules<"loan.cancel" | "loan.forgive" | "loan.refun
   },
 
   async "loan.moveDates"(change, context) {
-    const { loanId, paidOn, ...move } = change.body;
+    const { loanId, paidOn, loanRevision, ...move } = change.body;
     const subject = await openLoanToManage(context, loanId);
+    refuseUnless(loanRevision === undefined || loanRevision === subject.loan.revision, "termsChanged");
     const { dates } = move;
     const ascending = dates
       .slice(1)

@@ -1,4 +1,4 @@
-import { isOpen } from "@/shared/digest";
+import { replayFile } from "@/shared/digest";
 import { can, seesArea } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Area, AuditFacts, Client } from "@/shared/records";
@@ -52,7 +52,12 @@ export const clientRules: Rules<
     requireRight(context, "manage");
     const client = await clientInScope(context, id);
     const loans = (await context.book.loans({ clientIds: [id] })).filter((loan) => !loan.deletedAt);
-    refuseUnless(!(await filesOf(context.book, loans)).some((file) => isOpen(file)), "clientHasActiveLoan");
+    const states = (await filesOf(context.book, loans)).map((file) => replayFile(file));
+    refuseUnless(
+      states.every((state) => state.closed),
+      "clientHasActiveLoan",
+    );
+    refuseUnless(!states.some((state) => state.credit > 0), "clientHasCredit");
     return { records: [{ ...client, deletedAt: at }], facts: about(client) };
   },
 

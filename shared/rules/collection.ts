@@ -1,25 +1,10 @@
-import {
-  receiptNumberOf,
-  type BookRecord,
-  type Loan,
-  type LoanEntry,
-  type Payment,
-  type PaymentFlag,
-} from "@/shared/records";
-import { broughtBack } from "./edits";
+import { receiptNumberOf, type BookRecord, type Payment, type PaymentFlag } from "@/shared/records";
+import { loanBroughtBack } from "./comingBack";
 import { aboutLoan, entryParts } from "./entryParts";
 import { businessDay, loanInScope, requireHands, requireRight } from "./guards";
 import { noticesToOwners } from "./notices";
 import { refuseUnless } from "./refusal";
-import type { BookReader, Rules } from "./types";
-
-/** A deleted renewal that comes back closes the old loan again, or its balance would be owed twice. */
-async function renewalBroughtBack(book: BookReader, loan: Loan): Promise<LoanEntry[]> {
-  if (!loan.renews) return [];
-  return (await book.entries([loan.renews.loanId]))
-    .filter((entry) => entry.kind === "renewal" && entry.renewedAs === loan.id)
-    .map(({ voidedAt, voidedBy, voidReason, ...entry }) => entry);
-}
+import type { Rules } from "./types";
 
 export const collectionRules: Rules<"payment.take" | "visit.record"> = {
   /** Cash that was taken is never refused for its amount or the loan's state: it stands, and the Owner is shown it. */
@@ -36,14 +21,11 @@ export const collectionRules: Rules<"payment.take" | "visit.record"> = {
       ...change.position,
       ...entryParts(change, loanId, body.paidOn, context),
     };
-    const records: BookRecord[] = [...broughtBack(client, loan), payment];
+    const records: BookRecord[] = [...(await loanBroughtBack(context.book, { loan, client })), payment];
     const flags: PaymentFlag[] = [];
     if (loan.revision !== loanRevision) flags.push("loanEdited");
     if (await context.book.isCancelled(loanId)) flags.push("loanCancelled");
-    if (loan.deletedAt) {
-      flags.push("loanDeleted");
-      records.push(...(await renewalBroughtBack(context.book, loan)));
-    }
+    if (loan.deletedAt) flags.push("loanDeleted");
     if (payment.paidOn < body.paidOn) {
       flags.push("futureDate");
       records.push(

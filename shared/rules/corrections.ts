@@ -7,7 +7,7 @@ import {
   type Loan,
   type LoanEntry,
 } from "@/shared/records";
-import { broughtBack } from "./edits";
+import { loanBroughtBack } from "./comingBack";
 import { aboutLoan } from "./entryParts";
 import { found, loanInScope, requireHands, requireRight } from "./guards";
 import { hasStandingPayments } from "./loanFiles";
@@ -89,7 +89,7 @@ export const correctionRules: Rules<"payment.requestVoid" | "payment.keep" | "en
     if (entry.voidedAt) return { records: [], facts };
 
     const records: BookRecord[] = [
-      ...broughtBack(client, loan),
+      ...(await loanBroughtBack(context.book, subject)),
       { ...entry, voidedAt: at, voidedBy: context.author.id, voidReason: body.reason },
     ];
     if (entry.kind === "payment") {

@@ -20,7 +20,9 @@ export function entryParts(
   context: RuleContext,
 ): EntryParts {
   const paidOn = businessDay(context, day, at);
-  return { type: "entry", id, loanId, createdBy: context.author.id, paidOn, paidAt: paidOn < day ? context.now : at };
+  // A time that has not come yet would replay after entries that are made later, such as a cancellation.
+  const paidAt = at < context.now ? at : context.now;
+  return { type: "entry", id, loanId, createdBy: context.author.id, paidOn, paidAt };
 }
 
 export function aboutLoan(

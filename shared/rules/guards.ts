@@ -40,14 +40,15 @@ export async function requireHands(context: RuleContext, memberId: Id): Promise<
   await findMember(context, memberId);
 }
 
-/**
- * The day that money counts on. Only the Owner dates it before the day it was entered, and a day that has not come
- * yet, from a fast clock, becomes today: a future date would hide it from every total.
- */
+/** Only the Owner puts money on a day before the one that it was entered on. */
+export function requireRightToDate(context: RuleContext, day: Day, enteredAt: Instant): void {
+  if (day < context.today && day < dayOf(enteredAt, context.business.timeZone)) requireRight(context, "manage");
+}
+
+/** The day that money counts on. One that has not come yet, from a fast clock, would hide it from every total. */
 export function businessDay(context: RuleContext, day: Day, enteredAt: Instant): Day {
-  if (day >= context.today) return context.today;
-  if (day < dayOf(enteredAt, context.business.timeZone)) requireRight(context, "manage");
-  return day;
+  requireRightToDate(context, day, enteredAt);
+  return day < context.today ? day : context.today;
 }
 
 export async function requireRoomFor({ book, business, now }: RuleContext, type: "client" | "loan"): Promise<void> {

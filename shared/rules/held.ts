@@ -2,10 +2,10 @@ import { cashLineOfChange } from "@/shared/cashLines";
 import type { Change, ChangeName } from "@/shared/changes";
 import { dayOf } from "@/shared/days";
 import type { Id } from "@/shared/primitives";
-import type { AuditEntry, BookRecord, HeldChange } from "@/shared/records";
+import type { AuditEntry, BookRecord, HeldChange, LoanEntry } from "@/shared/records";
 import { findMember, found, requireRight } from "./guards";
 import { noticeOfDecision, noticesToOwners, noticeTo } from "./notices";
-import { refuseUnless } from "./refusal";
+import { refuseUnless, type Refusal } from "./refusal";
 import type { Accepted, BookReader, Refused, Rule, RuleContext, Submission } from "./types";
 
 const HELD_WHEN_REFUSED: ChangeName[] = [
@@ -15,10 +15,15 @@ const HELD_WHEN_REFUSED: ChangeName[] = [
   "loan.refund",
   "cash.record",
   "client.create",
+  // Without it, the Owner would accept a payment that its collector had marked as a mistake.
+  "payment.requestVoid",
 ];
 
+/** These leave the Owner nothing to decide. */
+const SETTLED: Refusal[] = ["alreadyExists", "alreadyDecided"];
+
 /** An imported row moved no cash and is still in its file, so thousands of them never wait for the Owner. */
-export function isHeldWhenRefused(change: Change): boolean {
+function isHeldWhenRefused(change: Change): boolean {
   return HELD_WHEN_REFUSED.includes(change.name) && !isImported(change);
 }
 
@@ -43,7 +48,7 @@ export async function recordsOfRefusal({ change, reason }: Refused, submission: 
   const { book, author, now } = submission;
   const facts = { changeName: change.name, reason, amount: cashLineOfChange(change)?.amount };
   const toAuthor = noticeTo(author.id, change.id, { topic: "changeRejected", ...facts }, submission);
-  if (!isHeldWhenRefused(change) || reason === "alreadyExists") return [toAuthor];
+  if (!isHeldWhenRefused(change) || SETTLED.includes(reason)) return [toAuthor];
 
   const before = await book.get("held", change.id);
   if (before) return before.status === "waiting" && before.memberId === author.id ? [{ ...before, reason }] : [];
@@ -55,25 +60,47 @@ export async function recordsOfRefusal({ change, reason }: Refused, submission: 
   ];
 }
 
-/** The held client and loan that a held change rests on, then the change itself. */
+function restsOn({ change }: HeldChange, other: HeldChange): boolean {
+  if (change.id === other.id) return false;
+  if (change.name === "payment.requestVoid") return change.body.entryId === other.id;
+  const neededId = idNeededBy(change);
+  return neededId !== undefined && neededId === idMadeBy(other.change);
+}
+
+/** The held client, loan and payment that a held change rests on, then the change itself. */
 function withWhatItNeeds(held: HeldChange, waiting: HeldChange[]): HeldChange[] {
-  const neededId = idNeededBy(held.change);
   const others = waiting.filter((other) => other.id !== held.id);
-  const needed = neededId && others.find((other) => idMadeBy(other.change) === neededId);
+  const needed = others.find((other) => restsOn(held, other));
   return needed ? [...withWhatItNeeds(needed, others), held] : [held];
 }
 
-/** Lets each link of a chain find the client or loan that the one before it made. */
+/** A payment takes its mark as a mistake with it. Cash that rests on a dismissed change could never be let in. */
+function dismissalOf(held: HeldChange, waiting: HeldChange[]): HeldChange[] {
+  const resting = waiting.filter((other) => restsOn(other, held));
+  refuseUnless(
+    resting.every(({ change }) => change.name === "payment.requestVoid"),
+    "neededByHeld",
+  );
+  return [held, ...resting].map((each) => ({ ...each, status: "dismissed" }));
+}
+
+/** Lets each link of a chain find what the ones before it made. */
 function alsoReading(records: BookRecord[], book: BookReader): BookReader {
   const get = async (type: Parameters<BookReader["get"]>[0], id: Id): Promise<BookRecord | undefined> =>
     records.findLast((record) => record.type === type && record.id === id) ?? book.get(type, id);
+  async function entries(loanIds: Id[]): Promise<LoanEntry[]> {
+    const made = records.filter(
+      (record): record is LoanEntry => record.type === "entry" && loanIds.includes(record.loanId),
+    );
+    return [...new Map([...(await book.entries(loanIds)), ...made].map((entry) => [entry.id, entry])).values()];
+  }
   return {
     get: get as BookReader["get"],
     business: () => book.business(),
     members: () => book.members(),
     clients: (where) => book.clients(where),
     loans: (where) => book.loans(where),
-    entries: (loanIds) => book.entries(loanIds),
+    entries,
     isCancelled: (loanId) => book.isCancelled(loanId),
     waitingHeld: () => book.waitingHeld(),
     countClients: (enough) => book.countClients(enough),
@@ -89,10 +116,11 @@ export function heldDecisionRule(
     requireRight(context, "manage");
     const held = found(await context.book.get("held", id), id);
     refuseUnless(held.status === "waiting", "alreadyDecided");
-    const records: BookRecord[] = accept ? [] : [{ ...held, status: "dismissed" }];
+    const waiting = await context.book.waitingHeld();
+    const records: BookRecord[] = accept ? [] : dismissalOf(held, waiting);
     const letIn: AuditEntry[] = [];
 
-    for (const link of accept ? withWhatItNeeds(held, await context.book.waitingHeld()) : []) {
+    for (const link of accept ? withWhatItNeeds(held, waiting) : []) {
       const applied = await apply(link.change, {
         ...context,
         book: alsoReading(records, context.book),

@@ -14,7 +14,7 @@ import { settingsRules } from "./settings";
 import { teamRules } from "./team";
 import type { Accepted, Outcome, Rule, RuleContext, Rules, Submission } from "./types";
 
-export { idMadeBy, idNeededBy, isHeldWhenRefused, recordsOfRefusal } from "./held";
+export { idMadeBy, idNeededBy, recordsOfRefusal } from "./held";
 export { hasStandingPayments } from "./loanFiles";
 export { RefusalError, type Refusal } from "./refusal";
 export type { Accepted, BookReader, Outcome, Refused, Submission } from "./types";

@@ -1,14 +1,23 @@
 import type { BodyOf, ChangeOf } from "@/shared/changes";
 import { dayOf } from "@/shared/days";
-import { isOpen } from "@/shared/digest";
+import { isOpen, replayToday } from "@/shared/digest";
 import { termsProblem } from "@/shared/lending";
 import { can } from "@/shared/permissions";
 import type { Day, Id, Instant } from "@/shared/primitives";
-import type { Loan, LoanEntry, Settlement } from "@/shared/records";
-import { broughtBack, patched } from "./edits";
+import type { Loan, LoanEntry, LoanFile, Settlement } from "@/shared/records";
+import { clientBroughtBack, loanBroughtBack } from "./comingBack";
+import { patched } from "./edits";
 import { aboutLoan, entryParts } from "./entryParts";
-import { businessDay, clientInScope, loanInScope, requireHands, requireRight, requireRoomFor } from "./guards";
-import { fileOf, hasStandingPayments } from "./loanFiles";
+import {
+  businessDay,
+  clientInScope,
+  loanInScope,
+  requireHands,
+  requireRight,
+  requireRightToDate,
+  requireRoomFor,
+} from "./guards";
+import { fileOf, hasStandingPayments, renewalThatOpened } from "./loanFiles";
 import { refuseUnless } from "./refusal";
 import type { RuleContext, Rules } from "./types";
 
@@ -51,8 +60,10 @@ function entriesUnderNewTerms(
   context: RuleContext,
 ): LoanEntry[] {
   const { id, alreadyPaid } = change.body;
+  // A loan that is imported again starts as its row says, even if it was cancelled before the undo.
+  const replaced = ["opening", "datesMoved", ...(change.name === "loan.create" ? ["cancellation"] : [])];
   const voided = old
-    .filter((entry) => !entry.voidedAt && (entry.kind === "opening" || entry.kind === "datesMoved"))
+    .filter((entry) => !entry.voidedAt && replaced.includes(entry.kind))
     .map((entry) => ({ ...entry, voidedAt: change.at, voidedBy: context.author.id }));
   if (alreadyPaid || voided.length > 0) requireRight(context, "manage");
   if (!alreadyPaid) return voided;
@@ -70,8 +81,10 @@ function handOverUnder(loan: Loan, startDate: Day, { authority, business }: Rule
   return { ...handedOver, day: startDate < enteredOn ? startDate : enteredOn };
 }
 
-function standingRenewal(entries: LoanEntry[]): Settlement | undefined {
-  return entries.find((entry): entry is Settlement => entry.kind === "renewal" && !entry.voidedAt);
+/** A renewed loan can owe again, as when a payment is voided afterwards, and that much may be renewed. */
+function isSecondRenewal(file: LoanFile, { balance, handedOver }: BodyOf<"loan.renew">): boolean {
+  const wasRenewed = file.entries.some((entry) => entry.kind === "renewal" && !entry.voidedAt);
+  return wasRenewed && balance > replayToday(file, handedOver.day).payoff;
 }
 
 export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loan.renew"> = {
@@ -93,7 +106,7 @@ export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loa
     // A loan brought in already repaid takes no room in the free plan.
     if (!body.alreadyPaid || isOpen({ loan, entries })) await requireRoomFor(context, "loan");
     return {
-      records: [...broughtBack(client), loan, ...entries],
+      records: [...(await clientBroughtBack(context.book, client)), loan, ...entries],
       facts: aboutLoan({ loan, client }, { amount: loan.terms.principal, count: loan.terms.count }),
     };
   },
@@ -107,8 +120,9 @@ export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loa
     refuseUnless(!loan.deletedAt, "loanNotOpen");
     requireWithinLimit(context, loan.terms.principal);
     requireSoundTerms(context, change.body);
-    // An edit rewrites the cash that was handed over, which a collector may do only to their own.
+    // An edit rewrites the cash that was handed over, which a collector may do only to their own, on the same day.
     if (loan.handedOver?.memberId !== context.author.id) requireRight(context, "manage");
+    else if (terms.principal !== loan.terms.principal) requireRightToDate(context, loan.handedOver.day, change.at);
     refuseUnless(terms.principal >= (loan.renews?.balance ?? 0), "renewalTooSmall");
 
     const opening = entries.find((entry): entry is Settlement => entry.kind === "opening" && !entry.voidedAt);
@@ -135,8 +149,8 @@ export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loa
     const { loan, client } = await loanInScope(context, body.id);
     refuseUnless(!hasStandingPayments(await context.book.entries([loan.id])), "loanHasPayments");
     // The balance that it took over is owed on the old loan again.
-    const renewal = loan.renews && standingRenewal(await context.book.entries([loan.renews.loanId]));
-    const reopened = renewal?.renewedAs === loan.id ? [{ ...renewal, voidedAt: at, voidedBy: context.author.id }] : [];
+    const renewal = await renewalThatOpened(context.book, loan);
+    const reopened = renewal && !renewal.voidedAt ? [{ ...renewal, voidedAt: at, voidedBy: context.author.id }] : [];
     return {
       records: [{ ...loan, deletedAt: at }, ...reopened],
       facts: aboutLoan({ loan, client }, { amount: loan.terms.principal }),
@@ -152,7 +166,7 @@ export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loa
     refuseUnless(body.terms.principal >= balance, "renewalTooSmall");
     const file = await fileOf(context.book, old);
     // If the Owner accepts it all the same, the balance that was kept back twice becomes the client's credit.
-    refuseUnless(context.wasHeld || !standingRenewal(file.entries), "alreadyRenewed");
+    refuseUnless(context.wasHeld || !isSecondRenewal(file, body), "alreadyRenewed");
     if (old.deletedAt || !isOpen(file)) await requireRoomFor(context, "loan");
 
     const loan: Loan = { ...(await newLoan(body, client.id, at, context)), renews: { loanId, balance } };
@@ -163,7 +177,7 @@ export const loanRules: Rules<"loan.create" | "loan.edit" | "loan.delete" | "loa
       renewedAs: loan.id,
     };
     return {
-      records: [...broughtBack(client, old), closing, loan],
+      records: [...(await loanBroughtBack(context.book, { loan: old, client })), closing, loan],
       facts: aboutLoan({ loan, client }, { amount: loan.terms.principal, count: loan.terms.count }),
     };
   },

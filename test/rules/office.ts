@@ -8,6 +8,7 @@ export const TODAY = "2027-03-10";
 const NOW = "2027-03-10T15:00:00.000Z";
 
 export const OWNER = "owner-id";
+export const PARTNER = "partner-id";
 export const COLLECTOR = "collector-id";
 export const NORTH = "north-id";
 export const SOUTH = "south-id";
@@ -29,7 +30,7 @@ export function scheduled(given = {}) {
 
 export const handedOverBy = (memberId) => ({ memberId, day: TODAY, tender: "cash" });
 
-/** A free business with an Owner, and a collector of the north who may lend up to 2,000.00. */
+/** A free business with two Owners, and a collector of the north who may lend up to 2,000.00. */
 export function openOffice() {
   const member = (id, role, rest) => ({
     type: "member",
@@ -54,6 +55,7 @@ export function openOffice() {
     { type: "area", id: NORTH, name: "North" },
     { type: "area", id: SOUTH, name: "South" },
     member(OWNER, "owner"),
+    member(PARTNER, "owner", { email: "partner@example.com" }),
     member(COLLECTOR, "collector", { areaIds: [NORTH], lendingLimit: 2000_00 }),
   ]);
 

@@ -70,7 +70,11 @@ export async function soundChanges(owner: Actor, areaId: string) {
     }),
     "loan.cancel": async (by) => ({ ...(await onLoan(by)), reason }),
     "loan.forgive": async (by) => ({ ...(await onLoan(by)), kind: "discount", amount: 1_00, reason }),
-    "loan.refund": async (by) => ({ ...(await onLoan(by)), amount: 1_00, memberId: by, tender: "cash" }),
+    async "loan.refund"(by) {
+      const overpayment = { ...(await bodies["payment.take"](by)), amount: 200_00 };
+      await book.save("payment.take", overpayment);
+      return { loanId: overpayment.loanId, paidOn: today, amount: 1_00, memberId: by, tender: "cash" };
+    },
     "loan.moveDates": async (by) => ({ ...(await onLoan(by)), dates: [{ seq: 2, dueDate: book.day(9) }] }),
     "payment.take": async (by) => ({
       ...(await onLoan(by)),

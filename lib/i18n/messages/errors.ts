@@ -52,6 +52,11 @@ export const refusal = {
     es: "No se puede eliminar un cliente con un préstamo activo.",
     pt: "Não é possível excluir um cliente com empréstimo ativo.",
   },
+  clientHasCredit: {
+    en: "This client is owed credit. Refund it, or void the payment behind it, first.",
+    es: "Este cliente tiene saldo a favor. Primero devuélvelo o anula el pago que lo generó.",
+    pt: "Este cliente tem crédito a receber. Antes, devolva o valor ou estorne o pagamento que o gerou.",
+  },
   loanHasPayments: {
     en: "This loan has payments, so it cannot be edited or deleted.",
     es: "Este préstamo tiene pagos, así que no se puede editar ni eliminar.",
@@ -67,6 +72,11 @@ export const refusal = {
     es: "Estas condiciones no dan un plan de cuotas válido.",
     pt: "Estas condições não geram um cronograma válido.",
   },
+  termsChanged: {
+    en: "The loan's terms were edited meanwhile. Check its dates and move them again.",
+    es: "Las condiciones del préstamo cambiaron mientras tanto. Revisa sus fechas y muévelas de nuevo.",
+    pt: "As condições do empréstimo mudaram nesse meio-tempo. Confira as datas e altere-as de novo.",
+  },
   badDates: {
     en: "The dates must be in order, and none before the loan starts.",
     es: "Las fechas deben ir en orden, y ninguna antes del inicio del préstamo.",
@@ -76,6 +86,11 @@ export const refusal = {
     en: "The amount is more than what is owed.",
     es: "El monto es mayor que lo que se debe.",
     pt: "O valor é maior do que o devido.",
+  },
+  overCredit: {
+    en: "The refund is more than the client's credit. It may have been refunded already.",
+    es: "La devolución supera el saldo a favor del cliente. Puede que ya se haya devuelto.",
+    pt: "A devolução passa do crédito do cliente. Talvez ele já tenha sido devolvido.",
   },
   alreadyRenewed: {
     en: "This loan has already been renewed.",
@@ -118,6 +133,11 @@ export const refusal = {
     pt: "Há pagamentos posteriores a esta importação, por isso ela não pode ser desfeita.",
   },
   alreadyDecided: { en: "This has already been decided.", es: "Esto ya se decidió.", pt: "Isso já foi decidido." },
+  neededByHeld: {
+    en: "A held loan or payment depends on this. Accept or dismiss that first.",
+    es: "Un préstamo o pago retenido depende de esto. Acéptalo o descártalo primero.",
+    pt: "Um empréstimo ou pagamento retido depende disto. Aceite-o ou descarte-o primeiro.",
+  },
   dismissed: {
     en: "The Owner dismissed this change.",
     es: "El propietario descartó este cambio.",
