@@ -29,7 +29,7 @@ export function heldDecision(id: Id, accept: boolean): Draft {
   return { name: "held.decide", body: { id, accept } };
 }
 
-/** One member's held payments. */
+/** One member's held payments, without those that they marked as mistakes. */
 export interface HeldRound {
   memberId: Id;
   ids: Id[];
@@ -38,9 +38,12 @@ export interface HeldRound {
 
 /** A collector who loses a route while offline brings back a whole round, which the Owner can accept at once. */
 export function heldRounds(held: readonly HeldChange[]): HeldRound[] {
+  const mistakes = new Set(
+    held.flatMap(({ change }) => (change.name === "payment.requestVoid" ? change.body.entryId : [])),
+  );
   const rounds = new Map<Id, HeldRound>();
   for (const { id, memberId, change } of held) {
-    if (change.name !== "payment.take") continue;
+    if (change.name !== "payment.take" || mistakes.has(id)) continue;
     const round = rounds.get(memberId) ?? { memberId, ids: [], total: 0 };
     round.ids.push(id);
     round.total += change.body.amount;

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button, Card, Column, ProgressBar, Row, Text } from "@/components/ui";
+import { Button, Card, Column, ProgressBar, Row, Text, textRoom } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
 import { useFormat } from "@/hooks/useFormat";
@@ -22,8 +22,8 @@ export const RouteProgress = memo(function RouteProgress({ stops }: { stops: rea
 
   return (
     <Card>
-      <Row gap={0}>
-        <Column gap={0} grow>
+      <Row gap={0} wrap>
+        <Column gap={0} style={[styles.flexible, { flexBasis: textRoom(170) }]}>
           <Text variant="heading">{t("route.collected", { amount: format.money(total.collected) })}</Text>
           <Text variant="small">{t("route.ofExpected", { amount: format.money(total.expected) })}</Text>
         </Column>
@@ -57,7 +57,7 @@ function AreaTally({ name, tally }: { name: string; tally: Tally }): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Column gap={space.xs} style={styles.area}>
+    <Column gap={space.xs} style={[styles.flexible, { flexBasis: textRoom(260) }]}>
       <Row between wrap>
         <Text variant="strong">{name}</Text>
         <Text variant="small">
@@ -71,5 +71,5 @@ function AreaTally({ name, tally }: { name: string; tally: Tally }): ReactElemen
 
 const styles = StyleSheet.create({
   areas: { columnGap: space.xl },
-  area: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
 });

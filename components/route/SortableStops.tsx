@@ -71,14 +71,8 @@ function OrderRow({ stop, index, total, onMove, onPlace }: Moves & { stop: Stop;
         <StopNumber stop={stop} number={index + 1} />
       </Touchable>
       <Column gap={0} grow>
-        <Text variant="strong" numberOfLines={2}>
-          {name}
-        </Text>
-        {addressText ? (
-          <Text variant="small" numberOfLines={1}>
-            {addressText}
-          </Text>
-        ) : null}
+        <Text variant="strong">{name}</Text>
+        {addressText ? <Text variant="small">{addressText}</Text> : null}
       </Column>
       <IconButton
         icon="arrow-up"

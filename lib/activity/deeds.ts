@@ -61,9 +61,12 @@ export function changeTeller(
 ): (change: Change, memberId: Id) => Deed {
   const names = new Map<Id, string>([...book.members, ...book.areas].map(({ id, name }) => [id, name]));
   const borrowers = new Map<Id, Id | undefined>();
+  const payments = new Map<Id, Details>();
   const borrowerOf = (loanId: Id): Id | undefined => book.loans.get(loanId)?.clientId ?? borrowers.get(loanId);
   for (const { change } of [...book.held, ...book.rejected]) {
     if (change.name === "client.create") names.set(change.body.id, change.body.name);
+    if (change.name === "payment.take")
+      payments.set(change.id, { amount: change.body.amount, receipt: receiptNumberOf(change.body) });
     if (change.name === "loan.create") borrowers.set(change.body.id, change.body.clientId);
     if (change.name === "loan.renew") borrowers.set(change.body.id, borrowerOf(change.body.loanId));
   }
@@ -84,7 +87,7 @@ export function changeTeller(
       loanId,
       clientId,
       ...position,
-      details: { subject, ...detailsOf(change) },
+      details: { subject, ...payments.get(entityId), ...detailsOf(change) },
     };
   };
 }

@@ -1,3 +1,4 @@
+import { LANGUAGE_OPTIONS } from "@/constants/languages";
 import type { Translate } from "@/lib/i18n";
 import { activity } from "@/lib/i18n/messages/activity";
 import type { Format } from "@/shared/format";
@@ -47,7 +48,7 @@ function wordValue(field: EditedField, value: unknown, wording: Wording): string
     case "restWeekdays":
       return format.weekday(Number(value));
     case "language":
-      return String(value).toUpperCase();
+      return LANGUAGE_OPTIONS.find((option) => option.value === value)?.label;
     case "role":
       return t(`role.${value as Role}`);
     case "method":

@@ -44,7 +44,12 @@ export async function moveOffDaysOff(store: BookStore, progress: Progress): Prom
     const drafts = files.flatMap((file): Draft[] => {
       const dates = file ? datesOffHolidays(replayToday(file, today), store.book().calendar, today) : [];
       return file && dates.length > 0
-        ? [{ name: "loan.moveDates", body: { loanId: file.loan.id, paidOn: today, dates } }]
+        ? [
+            {
+              name: "loan.moveDates",
+              body: { loanId: file.loan.id, loanRevision: file.loan.revision, paidOn: today, dates },
+            },
+          ]
         : [];
     });
     if (drafts.length > 0) await store.save(drafts);
