@@ -32,7 +32,12 @@ export function MoveDatesSheet({ file: { loan }, state, onClose }: LoanSheetProp
       confirmLabel={t("loans.action.moveDates")}
       error={error}
       onConfirm={(reason) =>
-        last ? confirm({ name: "loan.moveDates", body: { loanId: loan.id, paidOn, dates, reason } }) : setTried(true)
+        last
+          ? confirm({
+              name: "loan.moveDates",
+              body: { loanId: loan.id, loanRevision: loan.revision, paidOn, dates, reason },
+            })
+          : setTried(true)
       }
       onClose={onClose}
     >
