@@ -104,12 +104,14 @@ export async function push(
   { businessId, member }: Access,
   changes: Sent[],
 ): Promise<PushReply> {
-  const now = clock().toISOString();
+  const arrivedAt = clock().getTime();
   const judgeAll = async (book: LockedBook): Promise<PushResult[]> => {
     const results: PushResult[] = [];
     for (const change of changes) {
       // Read under the lock, and for each change, since the one before may have altered the author's own rights.
       const author = (await book.get("member", member.id)) ?? { ...member, active: false };
+      // Entries from a fast clock are brought back to this time, and must keep their order.
+      const now = new Date(arrivedAt + results.length).toISOString();
       results.push(await judge(change, { book, author, now }, log));
     }
     return results;

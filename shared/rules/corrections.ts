@@ -83,7 +83,7 @@ export const correctionRules: Rules<"payment.requestVoid" | "payment.keep" | "en
   async "entry.void"({ id, at, body }, context) {
     requireRight(context, "manage");
     const subject = await entryInScope(context, body);
-    const { loan, client, entry } = subject;
+    const { loan, entry } = subject;
     const facts = aboutEntry(subject, body.reason);
     // Two Owners who void one entry agree, and the first reason stands.
     if (entry.voidedAt) return { records: [], facts };
