@@ -5,7 +5,7 @@ import { Section, Select, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import type { ImportReading } from "@/hooks/useImportReading";
 import { columnLetter, isBlank } from "@/lib/import/cells";
-import { extraNote, FIELDS } from "@/lib/import/fields";
+import { extraNote, FIELDS, payment } from "@/lib/import/fields";
 import { quoted } from "@/lib/import/wording";
 
 export function ColumnMatches({ source: { table, columns, match } }: { source: ImportReading }): ReactElement {
@@ -13,6 +13,7 @@ export function ColumnMatches({ source: { table, columns, match } }: { source: I
   const optionsFor = (column: number) => [
     { value: undefined, label: t("importer.columns.unused") },
     { value: extraNote(column), label: t("importer.columns.toNotes") },
+    { value: payment(column), label: t("importer.columns.toPaid") },
     ...FIELDS.map((value) => ({ value, label: t(`importer.field.${value}`) })),
   ];
   const samples = useMemo(
@@ -34,7 +35,7 @@ export function ColumnMatches({ source: { table, columns, match } }: { source: I
                 label={[columnLetter(column), quoted(heading)].filter(Boolean).join(" · ")}
                 hint={samples[column] && t("importer.columns.sample", { value: samples[column] })}
                 options={optionsFor(column)}
-                value={[...FIELDS, extraNote(column)].find((field) => columns[field] === column)}
+                value={[...FIELDS, extraNote(column), payment(column)].find((field) => columns[field] === column)}
                 onChange={(field) => match(column, field)}
               />
             </View>

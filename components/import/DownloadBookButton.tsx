@@ -4,6 +4,7 @@ import { Button, Column, ErrorNotice, Text } from "@/components/ui";
 import { useApi } from "@/hooks/useApi";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useBook } from "@/hooks/useBook";
+import { useStillSignedIn } from "@/hooks/useStillSignedIn";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { useToday } from "@/hooks/useToday";
 import { deliverFile } from "@/lib/device/files";
@@ -15,6 +16,7 @@ export function DownloadBookButton(): ReactElement | null {
   const api = useApi();
   const today = useToday();
   const { syncNow } = useSyncStatus();
+  const stillSignedIn = useStillSignedIn();
   const allowed = useBook((book) => can(book.me, "manage"));
   const { attempt, error } = useAttempt();
   if (!allowed) return null;
@@ -22,7 +24,8 @@ export function DownloadBookButton(): ReactElement | null {
   async function download(): Promise<void> {
     // The server writes the file, so this device's own changes must reach it first.
     await syncNow();
-    await deliverFile({ name: `ronda-${today}.json`, type: "application/json", parts: [await api.exportBook()] });
+    const parts = [await api.exportBook()];
+    if (stillSignedIn()) await deliverFile({ name: `ronda-${today}.json`, type: "application/json", parts });
   }
 
   return (

@@ -4,7 +4,7 @@ import { Notice, Section, Select, Text } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
 import { placingOf, type CollectorChoices } from "@/lib/import/placing";
 import type { PreviewRow } from "@/lib/import/preview";
-import { listed } from "@/lib/import/wording";
+import { listed } from "@/lib/import/cells";
 import { activeCollectors, areaNames, grantsNeeded } from "@/lib/team/assignments";
 import { can } from "@/shared/permissions";
 

@@ -5,7 +5,8 @@ import { useFormat } from "@/hooks/useFormat";
 import type { ImportReading } from "@/hooks/useImportReading";
 import type { PreviewRow } from "@/lib/import/preview";
 import { totalsOf } from "@/lib/import/totals";
-import { listed, wordRows } from "@/lib/import/wording";
+import { listed } from "@/lib/import/cells";
+import { wordRows } from "@/lib/import/wording";
 import { DaysOffCheck } from "./DaysOffCheck";
 
 interface Props {

@@ -1,26 +1,23 @@
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
+import { useAttempt } from "@/hooks/useAttempt";
 import { useBook } from "@/hooks/useBook";
-import { useFormat } from "@/hooks/useFormat";
-import { shortfallOf } from "@/lib/import/saveImport";
+import { useBookStore } from "@/hooks/useBookStore";
+import { forgetUnfinished, unfinishedImportOf } from "@/lib/import/saveImport";
 
 export function UnfinishedImport(): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const book = useBook(({ imports, clients }) => ({ imports, clients }));
-  const shortfall = useMemo(() => shortfallOf(book), [book]);
-  if (!shortfall) return null;
-  const { batch, present } = shortfall;
+  const store = useBookStore();
+  const { attempt, error } = useAttempt();
+  const name = useBook((book) => unfinishedImportOf(book)?.fileName);
+  if (name === undefined) return null;
   return (
     <Notice
       tone="warning"
-      title={t("importer.past.short", {
-        name: batch.fileName,
-        present: format.number(present),
-        clients: format.number(batch.clientCount),
-      })}
-      message={t("importer.past.shortHint")}
+      title={t("importer.past.short", { name })}
+      message={error ?? t("importer.past.shortHint")}
+      action={{ label: t("common.close"), onPress: () => attempt(() => forgetUnfinished(store)) }}
     />
   );
 }

@@ -25,7 +25,11 @@ function paidForPrincipal(schedule: ScheduledInstalment[], principal: Cents): Ce
 function statedPaid(row: LoanRow, schedule: ScheduledInstalment[], total: Cents): Cents | Fault {
   const { paidCount, balance } = row;
   if (paidCount !== undefined && paidCount > row.count) return { field: "paidCount", cause: "overCount" };
-  const stated = row.paid ?? (paidCount === undefined ? undefined : scheduleTotals(schedule.slice(0, paidCount)).total);
+  const byCount = paidCount === undefined ? undefined : scheduleTotals(schedule.slice(0, paidCount)).total;
+  const stated = row.paid ?? byCount;
+  // An amount far below the instalments counted is more likely the last payment than all of them.
+  if (!balance && stated !== undefined && (byCount ?? 0) - stated > amountOf(schedule[0]))
+    return { field: "paid", cause: "countDisagrees" };
   if (!balance || (stated ?? 0) > total + slackOf(row)) return stated ?? 0;
 
   if (balance.is === "principal") {

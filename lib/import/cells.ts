@@ -38,6 +38,13 @@ export function isBlank(cell: Cell): boolean {
   return typeof cell === "string" && /^(?:[ \-–—]*|n\/a)$/i.test(tidy(cell));
 }
 
+const LONGEST_LIST = 12;
+
+export function listed(items: readonly Cell[]): string {
+  const shown = items.slice(0, LONGEST_LIST).join(", ");
+  return items.length > LONGEST_LIST ? `${shown} (+${items.length - LONGEST_LIST})` : shown;
+}
+
 /** A spreadsheet's name for a column: A, B, … Z, AA. */
 export function columnLetter(column: number): string {
   const letter = String.fromCharCode(65 + (column % 26));

@@ -36,7 +36,7 @@ function fromSerial(serial: number): Day | undefined {
   return new Date(Date.UTC(1899, 11, 30 + serial)).toISOString().slice(0, 10);
 }
 
-function monthNamed(word: string): number {
+export function monthNamed(word: string): number {
   return word.length < 3 ? 0 : MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
 }
 

@@ -1,7 +1,7 @@
 export const NAME_FIELDS = ["name", "surname", "secondSurname"] as const;
 export const CLIENT_FIELDS = [...NAME_FIELDS, "idNumber", "phone", "address", "area", "collector", "notes"] as const;
 export const INTEREST_FIELDS = ["total", "interest", "instalment", "rate"] as const;
-export const PROGRESS_FIELDS = ["paid", "paidCount", "balance"] as const;
+export const PROGRESS_FIELDS = ["paid", "paidCount", "leftCount", "balance"] as const;
 /** Dates and a status are no sign of loans: a list of clients often says when each one joined, and who is active. */
 export const LOAN_FIELDS = [
   "principal",
@@ -23,8 +23,13 @@ export const AMOUNT_FIELDS = ["principal", "total", "interest", "instalment", "p
 export type ExtraNote = `note${number}`;
 export const extraNote = (column: number): ExtraNote => `note${column}`;
 
+/** Any number of columns can be added up as what is paid: one for each week, or principal and interest apart. */
+export type Payment = `payment${number}`;
+export const payment = (column: number): Payment => `payment${column}`;
+export const isPayment = (field: string): field is Payment => field.startsWith("payment");
+
 /** Which column, counted from 0, holds each field. */
-export type Columns = Partial<Record<Field | ExtraNote, number>>;
+export type Columns = Partial<Record<Field | ExtraNote | Payment, number>>;
 
 export const hasAny = (columns: Columns, fields: readonly Field[]): boolean =>
   fields.some((field) => columns[field] !== undefined);

@@ -1,6 +1,7 @@
 import { wordsOf, type Cell } from "./cells";
+import { monthNamed } from "./dates";
 import { CLIENT_FIELDS, FIELDS, type Columns, type Field } from "./fields";
-import { HEADINGS, VAGUE_HEADINGS } from "./headingWords";
+import { HEADINGS, ONE_PAYMENT, VAGUE_HEADINGS } from "./headingWords";
 import { CURRENCY_WORDS } from "./numbers";
 import { readRatePeriod, readRhythm, readTermUnit, saysHowOften } from "./words";
 
@@ -16,15 +17,19 @@ const SPELLINGS: [RegExp, string][] = [
   [/^(vlr|vl|vr|monto|importe)$/, "valor"],
   [/^(1(st|o|a|er|ra)|primer[oa]?|primeir[oa])$/, "first"],
   [/^amt$/, "amount"],
+  [/^py?mt/, "payment"],
+  [/^freq$/, "frequency"],
+  [/^(disb|disbursement|granted|released|issued|financed|sanctioned)$/, "disbursed"],
   [/^(f|fec|fch)$/, "fecha"],
   [/^dt$/, "data"],
   [/^(int|interes|intereses|juros)$/, "interest"],
   [/^parc$/, "parcelas"],
   [/^bal$/, "balance"],
-  [/^(c|com)$/, "con"],
+  [/^(c|com|w|with)$/, "con"],
 ];
 /** Words that a heading can add and still mean the same: "Teléfono de contacto", "Monto autorizado". */
-const OF_CLIENT = /^(client|customer|borrower|cliente|deudor|acreditado|devedor|contact|contacto|contato|completo)$/;
+const OF_CLIENT =
+  /^(client|customer|borrower|party|cliente|socio|socia|deudor|acreditado|devedor|contact|contacto|contato|completo)$/;
 const OF_LOAN =
   /^(loan|prestamo|credito|emprestimo|approved|agreed|fixed|(autorizad|aprobad|aprovad|pactad|combinad|fij|fix)[oa])$/;
 
@@ -92,6 +97,12 @@ export function matchHeading(cell: Cell): Match | undefined {
   if (match) return match;
   const [first, ...others] = heading.split("/").map(lookUp);
   return others.every((other) => other?.field === first?.field) ? first : undefined;
+}
+
+/** One of a run of columns, such as "Abono 3", "3", "Nov" or a date. */
+export function headsOnePayment(heading: string): boolean {
+  const rest = headingWords(heading.replace(/(\p{L})(\d)/u, "$1 $2")).filter((word) => !ONE_PAYMENT.test(word));
+  return rest.length > 0 && rest.every((word) => /^(\d+[a-z]{0,2}|first)$/.test(word) || monthNamed(word) > 0);
 }
 
 /** The clearer heading wins. Of two phones the first is taken, but between two figures of a loan the user must choose. */

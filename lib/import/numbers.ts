@@ -10,8 +10,8 @@ export const CURRENCY_WORDS = (
   "peso pesos real reais sol soles dollar dollars dolar dolares euro euros quetzales lempiras colones guaranies bolivianos"
 ).split(" ");
 
-const SIGN = `[a-z]{0,3}\\p{Sc}|(?:${CURRENCY_WORDS.join("|")}|bs|gs|rs|kz|ksh|lps)(?![a-z])\\.?`;
-const SIGN_BEFORE = new RegExp(`^(?:(?:${SIGN}|(?:[sb]/|[ql])\\.?) ?){1,2}`, "u");
+const SIGN = `[a-z]{0,3}\\p{Sc}|(?:${CURRENCY_WORDS.join("|")}|bs|gs|rs|kz|kshs?|lps)(?![a-z])\\.?`;
+const SIGN_BEFORE = new RegExp(`^(?:(?:${SIGN}|(?:[sb]/|[qlp])\\.?) ?){1,2}`, "u");
 /** Amounts are also closed with a stroke: 6,250/= in East Africa, 500/- in India, 500.000= in Colombia. */
 const SIGN_AFTER = new RegExp(`(\\d) ?(?:${SIGN}|/[=-]|=)$`, "u");
 
@@ -52,22 +52,31 @@ function readWhole(text: string): number | undefined {
   return hundredths % 100 === 0 && others.every((other) => other === hundredths) ? hundredths / 100 : undefined;
 }
 
+const LENGTH = /^([\d.,]+(?:e[+-]?\d+)?) ?([a-z]*)\.?$/;
+const QUOTE = /^(\d+ ?(?:x|[a-z]+(?= de | of )))(?: de | of | )?(\D{0,4}[\d.,]+)$/;
+const OUT_OF = /^(\d+) ?(?:\/|de|of) ?(\d+)$/;
+
 /** A whole number and the word after it, as in "24", "24x de 50" or "14 semanas". */
 export function readLength(cell: Cell): { number: number; unit: string } | undefined {
-  const [, figures = "", unit = ""] =
-    /^([\d.,]+(?:e[+-]?\d+)?) ?([a-z]*)\.?(?: (?:de|of) \D{0,4}[\d.,]+)?$/.exec(plain(cell)) ?? [];
+  const [, figures = "", unit = ""] = LENGTH.exec(plain(cell).replace(QUOTE, "$1")) ?? [];
   const number = readWhole(figures);
-  // "5 de 10" is no length.
-  return number === undefined || (!unit && plain(cell).includes(" ")) ? undefined : { number, unit };
+  return number === undefined ? undefined : { number, unit };
+}
+
+/** The 50 of "24x de 50". */
+export function readQuoted(cell: Cell, mark: DecimalMark): Cents | undefined {
+  return readAmount(QUOTE.exec(plain(cell))?.[2] ?? "", mark);
 }
 
 /** Instalments paid are also written out of the whole: "5/10" or "5 de 10". */
 export function readPaidCount(cell: Cell): number | undefined {
-  const text = plain(cell)
-    .replace(NOTHING, "0")
-    .replace(/^(\d+) ?(?:\/|de|of) ?\d+$/, "$1");
-  const length = readLength(text);
+  const length = readLength(plain(cell).replace(NOTHING, "0").replace(OUT_OF, "$1"));
   return length && (!length.unit || readTermUnit(length.unit) === "instalments") ? length.number : undefined;
+}
+
+/** The 10 of "5/10". */
+export function readOutOf(cell: Cell): number | undefined {
+  return readWhole(OUT_OF.exec(plain(cell))?.[2] ?? "");
 }
 
 /** A percentage and whatever follows it, such as "monthly". No rate has thousands, so either mark is the decimal one. */

@@ -1,4 +1,4 @@
-import type { Field } from "./fields";
+import type { Field, Payment } from "./fields";
 
 export type Cause =
   | "empty"
@@ -26,13 +26,15 @@ export type Cause =
   | "overTotal"
   | "overCount"
   | "overPrincipal"
+  | "countDisagrees"
+  | "marksAmongAmounts"
   | "balanceDisagrees"
   | "balanceSaysNothing"
   | "idOfAnother"
   | "whichClient";
 
 export interface Fault {
-  field: Field;
+  field: Field | Payment;
   cause: Cause;
 }
 

@@ -14,6 +14,8 @@ export const CHOICES = {
   method: METHODS,
   balanceIs: ["everything", "principal"],
   markedRepaid: ["repaid", "stillOwed"],
+  payments: ["addUp", "leaveOut"],
+  cross: ["missed", "instalmentPaid"],
   progress: ["nothingPaid"],
 } as const;
 

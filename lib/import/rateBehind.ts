@@ -1,4 +1,12 @@
-import { buildSchedule, METHODS, NO_HOLIDAYS, scheduleTotals, termsProblem, type RatePeriod } from "@/shared/lending";
+import {
+  buildSchedule,
+  METHODS,
+  NO_HOLIDAYS,
+  scheduleTotals,
+  termsProblem,
+  type RatePeriod,
+  type ScheduledInstalment,
+} from "@/shared/lending";
 import { percentOf } from "@/shared/lending/rates";
 import { amountOf, termsOf, type LoanRow } from "./loanRow";
 
@@ -16,10 +24,14 @@ export function isOnePeriodsInterest(row: LoanRow, pct: string, period: RatePeri
   return outlastsPeriod && Math.abs(row.interest - percentOf(row.principal, pct)) <= HALF_UNIT;
 }
 
-function givesItsOwnSums(row: LoanRow): boolean {
+function scheduleOf(row: LoanRow): ScheduledInstalment[] {
   const terms = termsOf(row);
-  if (!terms || termsProblem(terms)) return false;
-  const schedule = buildSchedule(terms, NO_HOLIDAYS);
+  return !terms || termsProblem(terms) ? [] : buildSchedule(terms, NO_HOLIDAYS);
+}
+
+function givesItsOwnSums(row: LoanRow): boolean {
+  const schedule = scheduleOf(row);
+  if (schedule.length === 0) return false;
   if (row.instalment !== undefined) return Math.abs(row.instalment - amountOf(schedule[0])) <= HALF_UNIT;
   return Math.abs(statedTotal(row) - scheduleTotals(schedule).total) <= HALF_UNIT + row.count;
 }
@@ -28,15 +40,21 @@ function statedTotal({ principal, total, interest, instalment = 0, count }: Loan
   return total ?? (interest === undefined ? instalment * count : principal + interest);
 }
 
+/** A sheet shows a third of 1,240 as 413.33, and the cent that three of them lack is still owed. */
+function withExactTotal(row: LoanRow, total: number): LoanRow {
+  const isRounded = (row.total ?? row.interest) === undefined && Math.abs(statedTotal(row) - total) <= row.count / 2;
+  return isRounded ? { ...row, total } : row;
+}
+
 /**
  * A row with a rate and an instalment shows its method by its arithmetic: 1,000 at 10% a month in 6 of 229.61 is
- * compound. Undefined when the loan is flat, or when no method gives the row's sums.
+ * compound. When the loan is flat, or no method gives the row's sums, it goes by those sums.
  */
-export function methodBehind(row: LoanRow, pct: string, period?: RatePeriod): LoanRow | undefined {
-  const interest = statedTotal(row) - row.principal;
-  if (Math.abs(interest - percentOf(row.principal, pct)) <= HALF_UNIT) return undefined;
+export function methodBehind(row: LoanRow, pct: string, period?: RatePeriod): LoanRow {
+  const onWhole = row.principal + percentOf(row.principal, pct);
+  if (Math.abs(statedTotal(row) - onWhole) <= HALF_UNIT) return withExactTotal(row, onWhole);
   const found = (period ? [period] : (["month", "year"] as const))
     .flatMap((basis) => METHODS.map((method) => ({ ...row, method, rate: { pct, basis } })))
     .find(givesItsOwnSums);
-  return found?.method === "flat" ? undefined : found;
+  return found?.method === "flat" ? withExactTotal(row, scheduleTotals(scheduleOf(found)).total) : (found ?? row);
 }

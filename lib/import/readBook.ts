@@ -1,23 +1,24 @@
 import { mapInTurns, type Progress } from "@/lib/documents/progress";
-import { isBlank, tidy, type Cell } from "./cells";
+import { isBlank, listed, tidy, type Cell } from "./cells";
 import { DATE_ORDERS, readDay } from "./dates";
 import {
   AMOUNT_FIELDS,
   DATE_FIELDS,
   extraNote,
   hasAny,
+  isPayment,
   LOAN_FIELDS,
   PROGRESS_FIELDS,
   type Columns,
-  type Field,
 } from "./fields";
 import { columnReaders, type ColumnReader } from "./notation";
-import { DECIMAL_MARKS, readAmount } from "./numbers";
+import { DECIMAL_MARKS, readAmount, readQuoted } from "./numbers";
 import type { RowProblem } from "./problems";
 import { CHOICES, isFigure, TOPICS, type Answers, type Ask, type Choice, type Question, type Topic } from "./questions";
 import { readRow, type BookRow } from "./readRow";
 import type { Layout } from "./rowCells";
 import type { Table } from "./table";
+import { saysRepaid } from "./words";
 
 export type NeededColumn = "name" | "principal" | "startDate";
 
@@ -54,7 +55,7 @@ export async function readBook(
   const cellsOf = (column?: number): Cell[] =>
     column === undefined ? [] : table.rows.map(({ cells }) => cells[column] ?? "");
 
-  function byField<Name extends Field, Value>(
+  function byField<Name extends keyof Columns, Value>(
     fields: readonly Name[],
     topic: Choice,
     readersOf: (cells: Cell[][]) => ColumnReader<Value>[],
@@ -67,6 +68,10 @@ export async function readBook(
     });
     return Object.fromEntries(entries);
   }
+  const matched = hasLoans ? Object.keys(columns).filter(isPayment) : [];
+  const paymentHeadings = listed(matched.map((field) => table.headings[columns[field] ?? -1]));
+  // Such columns could also be what falls due, or only this month's payments.
+  const payments = matched.length > 0 && askAt()("payments", paymentHeadings) === "addUp" ? matched : [];
   const layout: Layout = {
     headings: table.headings,
     ratesMayBeFractions: cellsOf(columns.rate).every(
@@ -74,24 +79,30 @@ export async function readBook(
     ),
     columns,
     extraNotes: [...table.headings.keys()].filter((column) => extraNote(column) in columns),
-    amounts: byField(AMOUNT_FIELDS, "decimalMark", (cells) =>
+    payments,
+    amounts: byField([...AMOUNT_FIELDS, ...payments], "decimalMark", (cells) =>
       columnReaders(cells, DECIMAL_MARKS, readAmount, answers.decimalMark),
     ),
+    quoted: byField(["count"], "decimalMark", (cells) =>
+      columnReaders(cells, DECIMAL_MARKS, readQuoted, answers.decimalMark),
+    ).count,
     days: byField(hasLoans ? DATE_FIELDS : [], "dateOrder", (cells) =>
       columnReaders(cells, DATE_ORDERS, readDay, answers.dateOrder),
     ),
   };
 
-  if (hasLoans && !hasAny(columns, PROGRESS_FIELDS)) {
+  if (hasLoans && payments.length === 0 && !hasAny(columns, PROGRESS_FIELDS)) {
     // What was paid may be under a heading that is not known, and every loan would then come in overdue.
     const used = new Set(Object.values(columns));
     const figures = table.headings.filter(
       (heading, column) =>
         heading &&
         !used.has(column) &&
-        cellsOf(column).some((cell) => DECIMAL_MARKS.some((mark) => readAmount(cell, mark))),
+        [...new Set(cellsOf(column))].some(
+          (cell) => saysRepaid(cell) || DECIMAL_MARKS.some((mark) => readAmount(cell, mark)),
+        ),
     );
-    if (figures.length > 0) askAt()("progress", figures.join(", "));
+    if (figures.length > 0) askAt()("progress", listed(figures));
   }
 
   const results = (await mapInTurns(table.rows, (row) => readRow(row, layout, askAt(row.number)), progress)).flat();

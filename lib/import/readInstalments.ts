@@ -2,7 +2,7 @@ import { addMonths } from "@/shared/days";
 import { MAX_INSTALMENTS } from "@/shared/lending/terms";
 import { tidy } from "./cells";
 import type { LoanRow } from "./loanRow";
-import { readLength } from "./numbers";
+import { readLength, readOutOf } from "./numbers";
 import type { Ask } from "./questions";
 import type { RowCells } from "./rowCells";
 import { readRhythm, readTermUnit, rhythmWithin, termUnitWithin, type Rhythm, type TermUnit } from "./words";
@@ -41,6 +41,8 @@ function countIn(field: "count" | "term", cells: RowCells, ask: Ask): number | u
 
 function countOf(cells: RowCells, ask: Ask): number | undefined {
   if (cells.has("count")) return countIn("count", cells, ask);
+  const outOf = readOutOf(cells.cell("paidCount") ?? "");
+  if (outOf !== undefined) return asCount(outOf) ?? cells.fail("paidCount", "notCount");
   const [total, instalment] = [cells.amount("total"), cells.amount("instalment")];
   // The last instalment may be a smaller one, but what rounding leaves over makes no further one.
   if (total && instalment)

@@ -45,7 +45,7 @@ export function readInterest(loan: LoanRow, cells: RowCells, ask: Ask): LoanRow 
   if (rate && basis !== "loan" && percentSchema.safeParse(rate.pct).success) {
     if (isOnePeriodsInterest(loan, rate.pct, basis))
       return byRate({ ...loan, interest: undefined }, method, cells, ask);
-    if (!method) return methodBehind(loan, rate.pct, basis) ?? loan;
+    if (!method) return methodBehind(loan, rate.pct, basis);
   }
   if (!method || method === "flat") return loan;
   return cells.has("rate") ? byRate(loan, method, cells, ask) : cells.fail("method", "needsRate");

@@ -1,9 +1,9 @@
 import { tidy } from "./cells";
 import type { LoanRow } from "./loanRow";
-import { readPaidCount } from "./numbers";
 import type { Ask } from "./questions";
 import { readInstalments } from "./readInstalments";
 import { readInterest } from "./readInterest";
+import { readProgress } from "./readProgress";
 import type { RowCells } from "./rowCells";
 import { saysRepaid } from "./words";
 
@@ -20,15 +20,14 @@ function isRepaid(loan: LoanRow, cells: RowCells, ask: Ask): boolean {
 export function readLoan(cells: RowCells, ask: Ask): LoanRow | undefined {
   const principal = cells.amount("principal") ?? cells.fail("principal", "empty");
   if (principal === 0) cells.fail("principal", "zero");
+  const instalments = readInstalments(cells, ask);
   const figures = {
     total: cells.amount("total"),
     interest: cells.amount("interest"),
-    instalment: cells.amount("instalment"),
-    paid: cells.amount("paid"),
-    paidCount: cells.read("paidCount", readPaidCount, "notCount"),
+    instalment: cells.amount("instalment") ?? cells.layout.quoted.read(cells.cell("count") ?? ""),
+    ...readProgress(cells, instalments?.count ?? Infinity, ask),
   };
   const amount = cells.amount("balance");
-  const instalments = readInstalments(cells, ask);
   if (cells.problems.length > 0 || !principal || !instalments) return undefined;
   const loan = readInterest({ principal, method: "flat", ...figures, ...instalments }, cells, ask);
   if (!loan) return undefined;
@@ -38,7 +37,9 @@ export function readLoan(cells: RowCells, ask: Ask): LoanRow | undefined {
     const byPeriod = loan.rate && loan.rate.basis !== "loan";
     return { ...loan, balance: { amount, is: byPeriod ? ask("balanceIs") : "everything" } };
   }
-  // An empty balance could be a loan paid off or one not begun.
-  const onlyBalance = cells.hasColumn("balance") && !cells.hasColumn("paid") && !cells.hasColumn("paidCount");
-  return onlyBalance ? cells.fail("balance", "empty") : loan;
+  // An empty cell for what is left could be a loan paid off or one not begun.
+  const saysPaid =
+    cells.hasColumn("paid") || cells.hasColumn("paidCount") || (loan.paid ?? loan.paidCount) !== undefined;
+  const left = (["balance", "leftCount"] as const).find((field) => cells.hasColumn(field));
+  return left && !saysPaid ? cells.fail(left, "empty") : loan;
 }

@@ -1,20 +1,23 @@
 import type { Cents, Day } from "@/shared/primitives";
 import { isBlank, tidy, type Cell } from "./cells";
-import type { AMOUNT_FIELDS, Columns, DATE_FIELDS, Field } from "./fields";
+import type { AMOUNT_FIELDS, Columns, DATE_FIELDS, Field, Payment } from "./fields";
 import type { ColumnReader } from "./notation";
 import type { Cause, RowProblem } from "./problems";
 import type { TableRow } from "./table";
 
-type AmountField = (typeof AMOUNT_FIELDS)[number];
+type AmountField = (typeof AMOUNT_FIELDS)[number] | Payment;
 type DateField = (typeof DATE_FIELDS)[number];
 
 export interface Layout {
   headings: readonly string[];
   columns: Columns;
   extraNotes: readonly number[];
+  payments: readonly Payment[];
   /** No rate is above 1 or has a percent sign, so 0.2 could stand for 20%. */
   ratesMayBeFractions: boolean;
   amounts: Record<AmountField, ColumnReader<Cents>>;
+  /** Reads the instalment out of a count such as "10x de 130,00". */
+  quoted: ColumnReader<Cents>;
   days: Record<DateField, ColumnReader<Day>>;
 }
 
@@ -29,7 +32,7 @@ export class RowCells {
     this.layout = layout;
   }
 
-  cell(field: Field): Cell | undefined {
+  cell(field: Field | Payment): Cell | undefined {
     const cell = this.row.cells[this.layout.columns[field] ?? this.row.cells.length];
     return cell === undefined || isBlank(cell) ? undefined : cell;
   }
@@ -54,13 +57,13 @@ export class RowCells {
     });
   }
 
-  fail(field: Field, cause: Cause): undefined {
+  fail(field: Field | Payment, cause: Cause): undefined {
     if (!this.problems.some((problem) => problem.field === field))
       this.problems.push({ row: this.row.number, field, cause });
     return undefined;
   }
 
-  read<Value>(field: Field, read: (cell: Cell) => Value | undefined, cause: Cause): Value | undefined {
+  read<Value>(field: Field | Payment, read: (cell: Cell) => Value | undefined, cause: Cause): Value | undefined {
     const cell = this.cell(field);
     return cell === undefined ? undefined : (read(cell) ?? this.fail(field, cause));
   }

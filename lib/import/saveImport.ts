@@ -11,6 +11,8 @@ import type { PreviewRow } from "./preview";
 import { totalsOf } from "./totals";
 
 const ROWS_PER_SAVE = 100;
+/** The preference that holds the id of an import from its first save until its last. */
+const UNFINISHED = "unfinishedImport";
 
 export interface ImportJob {
   fileName: string;
@@ -45,6 +47,7 @@ export async function saveImport(
   const firstOrder = nextRouteOrder(book.clients.values());
   const created = new Set<Id>();
   const waiting = rows.filter((row) => row.isNew);
+  if (waiting.length > ROWS_PER_SAVE) await store.setPreference(UNFINISHED, importId);
   for (const [index, { client, loan }] of waiting.entries()) {
     const { isNew, area, collector, ...details } = client;
     if (isNew && !created.has(client.id)) {
@@ -63,19 +66,15 @@ export async function saveImport(
       progress((index + 1) / waiting.length);
     }
   }
+  if (unfinishedImportOf(store.book())) await forgetUnfinished(store);
 }
 
 export const latestFirst = (imports: readonly ImportBatch[]): ImportBatch[] =>
   [...imports].sort((one, other) => other.createdAt.localeCompare(one.createdAt));
 
-/** The latest import, when the book holds fewer of its clients than it set out to add. */
-export function shortfallOf(
-  book: Pick<Book, "imports" | "clients">,
-): { batch: ImportBatch; present: number } | undefined {
-  const [batch] = latestFirst(book.imports);
-  if (!batch || batch.undoneAt) return undefined;
-  const present = [...book.clients.values()].filter(({ importId }) => importId === batch.id).length;
-  // One that was saved in a single step cannot have stopped half way, so its clients were deleted.
-  const tookSteps = Math.max(batch.clientCount, batch.loanCount) > ROWS_PER_SAVE;
-  return tookSteps && present < batch.clientCount ? { batch, present } : undefined;
+/** The import that this device began and did not finish. */
+export function unfinishedImportOf({ imports, preferences }: Book): ImportBatch | undefined {
+  return imports.find(({ id, undoneAt }) => id === preferences[UNFINISHED] && !undoneAt);
 }
+
+export const forgetUnfinished = (store: BookStore): Promise<void> => store.setPreference(UNFINISHED, null);

@@ -1,33 +1,12 @@
-import { isBlank, keyOf, tidy, type Cell } from "./cells";
-import { extraNote, hasAny, INTEREST_FIELDS, type Columns, type Field } from "./fields";
+import { isBlank, keyOf, type Cell } from "./cells";
+import { extraNote, hasAny, type Columns } from "./fields";
 import { matchHeading } from "./headings";
 import { WORTH_NOTING } from "./headingWords";
-import { DECIMAL_MARKS, readAmount, readLength } from "./numbers";
-import { readRhythm, saysHowOften, saysRepaid } from "./words";
+import { hinting, textsOf, unusedOf, type Sample } from "./sample";
+import { countAsProgress, paidAsStatus, paidInParts, paymentAsInstalment } from "./settleProgress";
+import { periodWithin, readRhythm, rhythmWithin, saysHowOften } from "./words";
 
 const ROWS_SAMPLED = 500;
-
-interface Sample {
-  headings: readonly string[];
-  rows: readonly Cell[][];
-  /** Changed in place by each rule. */
-  columns: Columns;
-}
-
-function textsOf({ rows }: Sample, column = -1): string[] {
-  return rows.map((cells) => tidy(cells[column] ?? "")).filter((text) => !isBlank(text));
-}
-
-/** The one column whose heading only hints at a field. */
-function hinting({ headings }: Sample, field: Field): number | undefined {
-  const found = headings.map(matchHeading).flatMap((match, at) => (match?.field === field && match.vague ? at : []));
-  return found.length === 1 ? found[0] : undefined;
-}
-
-function unusedOf({ headings, columns }: Sample): number[] {
-  const used = Object.values(columns);
-  return [...headings.keys()].filter((column) => !used.includes(column));
-}
 
 /** A bare "Interest" heads rates in some books and sums of money in others. */
 function interestInMoney(sample: Sample): void {
@@ -36,39 +15,11 @@ function interestInMoney(sample: Sample): void {
   const texts = textsOf(sample, column);
   const isMoney =
     !texts.some((text) => text.includes("%")) &&
-    texts.some((text) => /\p{Sc}|^\d{3}|^\D*[1-9]\d?[., ]\d{3}\b/u.test(text));
+    texts.some((text) => /\p{Sc}|^(S\/|Rs|KSh)|^\D{0,4}\d{3}|^\D*[1-9]\d?[., ]\d{3}\b/iu.test(text));
   if (column === undefined || !isMoney) return;
   if (columns.rate === column) delete columns.rate;
   // "Interés mensual" in money is not the interest of the whole loan.
-  if (!keyOf(headings[column]).includes(" ")) columns.interest ??= column;
-}
-
-/** "Abono" is what was paid in Colombia, and the instalment in Mexico. */
-function paymentAsInstalment(sample: Sample): void {
-  const { rows, columns } = sample;
-  const column = hinting(sample, "paid");
-  if (column === undefined || columns.instalment !== undefined) return;
-  const filled = rows.filter((cells) => /[1-9]/.test(String(cells[column] ?? "")));
-  const makesTotal = (cells: Cell[]): boolean =>
-    DECIMAL_MARKS.some((mark) => {
-      const [each = 0, total] = [column, columns.total ?? -1].map((at) => readAmount(cells[at] ?? "", mark));
-      const count = readLength(cells[columns.count ?? columns.term ?? -1] ?? "")?.number ?? 0;
-      return count > 1 && each * count === total;
-    });
-  const isLeftOver = columns.paid !== column && !hasAny(columns, INTEREST_FIELDS);
-  if (filled.length === 0 || !(isLeftOver || filled.filter(makesTotal).length > rows.length / 2)) return;
-  // With nothing else to say what is paid, a young book could really have one instalment paid on most loans.
-  if (columns.paid === column) delete columns.paid;
-  if (hasAny(columns, ["paid", "paidCount", "balance"])) columns.instalment = column;
-}
-
-/** "Paid?" is answered with yes or no. */
-function paidAsStatus(sample: Sample): void {
-  const { columns } = sample;
-  const texts = textsOf(sample, columns.paid);
-  if (texts.length === 0 || texts.some((text) => /[\d#]/.test(text))) return;
-  if (!textsOf(sample, columns.status).some(saysRepaid)) columns.status = columns.paid;
-  delete columns.paid;
+  if (!periodWithin(headings[column]) && !rhythmWithin(headings[column])) columns.interest ??= column;
 }
 
 /** "ID" often only numbers the rows, and would then make two clients of a person with two loans. */
@@ -87,8 +38,8 @@ function frequencyByItsWords(sample: Sample): void {
   };
   if (columns.frequency === hinting(sample, "frequency") && !mostly(columns.frequency, readRhythm))
     delete columns.frequency;
-  const column = [...unusedOf(sample), columns.paid].find((at) => mostly(at, saysHowOften));
-  if (column === columns.paid) delete columns.paid;
+  const column = [...unusedOf(sample), columns.paid, columns.term].find((at) => mostly(at, saysHowOften));
+  for (const field of ["paid", "term"] as const) if (column === columns[field]) delete columns[field];
   if (column !== undefined && columns.principal !== undefined) columns.frequency ??= column;
 }
 
@@ -108,11 +59,13 @@ function keepInNotes(sample: Sample): void {
 
 const RULES = [
   dropRivalsOfCount,
+  countAsProgress,
   interestInMoney,
   paymentAsInstalment,
   frequencyByItsWords,
   paidAsStatus,
   idAsRowNumber,
+  paidInParts,
   keepInNotes,
 ];
 

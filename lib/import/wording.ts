@@ -1,9 +1,9 @@
 import type { Translate } from "@/lib/i18n";
 import type { Format } from "@/shared/format";
 import { MAX_INSTALMENTS, MAX_RATE_PCT } from "@/shared/lending/terms";
-import { columnLetter, tidy, type Cell } from "./cells";
+import { columnLetter, listed, tidy, type Cell } from "./cells";
 import { readDay } from "./dates";
-import type { Columns } from "./fields";
+import { isPayment, type Columns } from "./fields";
 import { MAX_COLUMNS, MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_BYTES, type FileError } from "./fileError";
 import { readAmount } from "./numbers";
 import type { Cause, RowProblem } from "./problems";
@@ -12,16 +12,10 @@ import type { Table } from "./table";
 
 const MEGABYTE = 1024 * 1024;
 const LONGEST_QUOTE = 60;
-const LONGEST_LIST = 12;
 
 export function quoted(cell: Cell = ""): string {
   const text = tidy(cell);
   return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
-}
-
-export function listed(items: readonly Cell[]): string {
-  const shown = items.slice(0, LONGEST_LIST).join(", ");
-  return items.length > LONGEST_LIST ? `${shown} (+${items.length - LONGEST_LIST})` : shown;
 }
 
 export function wordRows(numbers: readonly number[], t: Translate): string {
@@ -106,7 +100,7 @@ export function wordProblem(
         : t("importer.where", {
             row,
             letter: columnLetter(column),
-            heading: table.headings[column] || t(`importer.field.${field}`),
+            heading: table.headings[column] || t(`importer.field.${isPayment(field) ? "paid" : field}`),
           }),
     why: wordCause(cause, cell, t, format),
   };

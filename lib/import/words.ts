@@ -47,10 +47,10 @@ export type TermUnit = "instalments" | "days" | "weeks" | "halfMonths" | "months
 export const readTermUnit = reader<TermUnit>({
   instalments: `x, instalment, installment, installments, payment, payments, cuota, cuotas, pago, pagos, abonos,
     parcela, parcelas, vez, vezes`,
-  days: "day, día, días",
-  weeks: "week, wks, semana, semanas, sem",
+  days: "day, d, día, días",
+  weeks: "week, w, wk, wks, semana, semanas, sem",
   halfMonths: "quincena, quincenas, quinzena, quinzenas",
-  months: "month, mos, mes, meses",
+  months: "month, m, mo, mos, mths, mes, meses",
 });
 
 /** "Cancelado" is paid off in Colombia and called off in Brazil: nothing is owed either way. */

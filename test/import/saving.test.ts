@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { destinationOf } from "@/lib/import/preview";
-import { saveImport, shortfallOf } from "@/lib/import/saveImport";
+import { saveImport, unfinishedImportOf } from "@/lib/import/saveImport";
 import { byRouteOrder } from "@/lib/route";
 import { standingOf } from "@/shared/digest";
 import { openDevice, type TestDevice } from "@/test/support/device";
@@ -42,9 +42,9 @@ test("an import carries on after an interruption, adds nothing twice, and can be
   desk.disk.full = false;
   await desk.restart();
   expect(sizeOf(desk)).toEqual([100, 100, 2, 1]);
-  expect(shortfallOf(desk.book)).toMatchObject({ present: 100, batch: { clientCount: ROWS } });
+  expect(unfinishedImportOf(desk.book)).toMatchObject({ clientCount: ROWS });
   const rows = await bringIn(desk, file);
-  expect(shortfallOf(desk.book)).toBeUndefined();
+  expect(unfinishedImportOf(desk.book)).toBeUndefined();
   expect(sizeOf(desk)).toEqual([ROWS, ROWS, 2, 1]);
   expect([...desk.book.clients.values()].sort(byRouteOrder).map(({ name }) => name)).toEqual(
     rows.map(({ client }) => client.name),
@@ -70,6 +70,22 @@ test("an import carries on after an interruption, adds nothing twice, and can be
   await bringIn(desk, bookFile("Nobody", 60));
   for (const device of [desk, phone]) await device.sync();
   expect([owedOn(phone), desk.book.rejected]).toEqual([ROWS * 60_00, []]);
+});
+
+test("an interrupted import of loans for known clients is noticed, and a client deleted later is no interruption", async () => {
+  const server = new MemoryServer({ plan: "premium" });
+  const device = await openDevice(server, server.owner);
+  const file = bookFile("Nobody");
+  const clients = await bringIn(device, lines(file.replace(/^(.*?,.*?),.*$/gm, "$1"), "Gone,999"));
+  await device.save("client.delete", { id: clients.at(-1).client.id });
+  expect(unfinishedImportOf(device.book)).toBeUndefined();
+
+  await expect(bringIn(device, file, () => void (device.disk.full = true))).rejects.toThrow();
+  device.disk.full = false;
+  await device.restart();
+  expect(unfinishedImportOf(device.book)).toMatchObject({ clientCount: 0, loanCount: ROWS });
+  await bringIn(device, file);
+  expect([unfinishedImportOf(device.book), device.book.loans.size]).toEqual([undefined, ROWS]);
 });
 
 test("a changed frequency adds no second loan, and a changed amount is pointed out", async () => {

@@ -41,6 +41,7 @@ export const importer = {
     status: { en: "Status (paid off or not)", es: "Estado (saldado o no)", pt: "Situação (quitado ou não)" },
     paid: { en: "Amount paid", es: "Total pagado", pt: "Total pago" },
     paidCount: { en: "Instalments paid", es: "Cuotas pagadas", pt: "Parcelas pagas" },
+    leftCount: { en: "Instalments left", es: "Cuotas pendientes", pt: "Parcelas restantes" },
     balance: { en: "Balance", es: "Saldo", pt: "Saldo" },
   },
   where: {
@@ -99,14 +100,14 @@ export const importer = {
   past: {
     title: { en: "Earlier imports", es: "Importaciones anteriores", pt: "Importações anteriores" },
     short: {
-      en: "The book has {{present}} of the {{clients}} clients of {{name}}",
-      es: "La cartera tiene {{present}} de los {{clients}} clientes de {{name}}",
-      pt: "A carteira tem {{present}} dos {{clients}} clientes de {{name}}",
+      en: "The import of {{name}} did not finish",
+      es: "La importación de {{name}} quedó a medias",
+      pt: "A importação de {{name}} ficou pela metade",
     },
     shortHint: {
-      en: "If that import was interrupted, choose the same file again. Nothing is added twice.",
-      es: "Si esa importación se interrumpió, elige el mismo archivo otra vez. Nada se agrega dos veces.",
-      pt: "Se essa importação foi interrompida, escolha o mesmo arquivo de novo. Nada entra duas vezes.",
+      en: "Choose the same file again to add the rest. Nothing is added twice.",
+      es: "Elige el mismo archivo otra vez para agregar el resto. Nada se agrega dos veces.",
+      pt: "Escolha o mesmo arquivo de novo para incluir o resto. Nada entra duas vezes.",
     },
     undone: { en: "Undone", es: "Deshecha", pt: "Desfeita" },
     undo: { en: "Undo", es: "Deshacer", pt: "Desfazer" },
@@ -136,6 +137,7 @@ export const importer = {
       pt: "As planilhas são importadas uma de cada vez.",
     },
     unused: { en: "Not used", es: "No se usa", pt: "Não usada" },
+    toPaid: { en: "Add to what is paid", es: "Sumar a lo pagado", pt: "Somar ao que foi pago" },
     toNotes: {
       en: "Add to the client's notes",
       es: "Agregar a las notas del cliente",

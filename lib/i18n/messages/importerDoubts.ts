@@ -123,6 +123,16 @@ export const importerDoubts = {
       pt: "Como os juros são calculados quando o arquivo não diz (linha {{row}})?",
     },
     balanceIs: { en: "What does the balance hold?", es: "¿Qué incluye el saldo?", pt: "O que o saldo inclui?" },
+    payments: {
+      en: "Do these columns together hold all that each client has paid? {{example}}.",
+      es: "¿Estas columnas juntas son todo lo que ha pagado cada cliente? {{example}}.",
+      pt: "Estas colunas juntas são tudo o que cada cliente já pagou? {{example}}.",
+    },
+    cross: {
+      en: 'What does "{{example}}" mean among the payments (row {{row}})?',
+      es: '¿Qué significa "{{example}}" entre los pagos (fila {{row}})?',
+      pt: 'O que significa "{{example}}" entre os pagamentos (linha {{row}})?',
+    },
     progress: {
       en: "No column was found for what is already paid. Match it if it is one of these: {{example}}.",
       es: "No se encontró la columna de lo ya pagado. Asígnala si es una de estas: {{example}}.",
@@ -147,6 +157,10 @@ export const importerDoubts = {
     months: { en: "Months", es: "Meses", pt: "Meses" },
     repaid: { en: "Yes, nothing is owed", es: "Sí, no deben nada", pt: "Sim, não devem nada" },
     stillOwed: { en: "No, go by the figures", es: "No, usar las cifras", pt: "Não, usar os valores" },
+    addUp: { en: "Yes, add them up", es: "Sí, sumarlas", pt: "Sim, somar" },
+    leaveOut: { en: "No, leave them out", es: "No, dejarlas fuera", pt: "Não, deixar de fora" },
+    instalmentPaid: { en: "An instalment was paid", es: "Pagó una cuota", pt: "Pagou uma parcela" },
+    missed: { en: "Nothing was paid", es: "No pagó", pt: "Não pagou" },
     nothingPaid: { en: "Nothing is paid yet", es: "Aún no hay nada pagado", pt: "Nada foi pago ainda" },
   },
   cause: {
@@ -266,6 +280,16 @@ export const importerDoubts = {
       en: '"{{value}}" is more than was lent.',
       es: '"{{value}}" es más de lo prestado.',
       pt: '"{{value}}" é mais do que foi emprestado.',
+    },
+    countDisagrees: {
+      en: "The amount paid does not match the instalments paid. Check what each column is read as.",
+      es: "El total pagado no coincide con las cuotas pagadas. Revisa cómo se lee cada columna.",
+      pt: "O total pago não bate com as parcelas pagas. Confira como cada coluna é lida.",
+    },
+    marksAmongAmounts: {
+      en: "This row's payments mix amounts and marks. Write each one as an amount.",
+      es: "Los pagos de esta fila mezclan montos y marcas. Escribe cada uno como un monto.",
+      pt: "Os pagamentos desta linha misturam valores e marcas. Escreva cada um como um valor.",
     },
     balanceDisagrees: {
       en: 'What is paid and a balance of "{{value}}" do not add up to the total to repay.',
