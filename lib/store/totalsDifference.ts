@@ -39,12 +39,14 @@ function sumByHands(cells: readonly Cell[]): Cell[] {
 export class TotalsDifference {
   private readonly byGroup = new Map<string, Map<string, Map<Day, Sums>>>();
 
-  add(share: readonly DayTotal[], group: string, sign: 1 | -1): void {
+  /** A share that is added becomes part of the difference, so its rows must not be used again. */
+  add(share: DayTotal[], group: string, sign: 1 | -1): void {
     const byHands = getOrMake(this.byGroup, group, () => new Map());
     for (const row of share) {
       const byDay = getOrMake(byHands, row.takenBy ?? "", () => new Map());
-      const sums = getOrMake(byDay, row.day, () => ({}));
-      addTotals(sums, row, sign);
+      const sums = byDay.get(row.day);
+      if (sums) addTotals(sums, row, sign);
+      else byDay.set(row.day, sign === 1 ? row : addTotals({}, row, sign));
     }
   }
 

@@ -31,7 +31,9 @@ export function emptyTotals(): Totals {
 }
 
 export function isEmptyTotal(totals: Partial<Totals>): boolean {
-  return TOTAL_FIELDS.every((field) => !totals[field]);
+  let field: keyof Totals;
+  for (field in totals) if (totals[field] && EVERY_FIELD.has(field)) return false;
+  return true;
 }
 
 /** Changes `into`. A sign of −1 takes `from` out again. */
