@@ -1,7 +1,5 @@
-import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
-import { SessionContext } from "@/context/SessionContext";
 import { deliverFile } from "@/lib/device/files";
 import type { OutputFile } from "@/lib/documents/file";
 import { makePdf } from "@/lib/documents/makePdf";
@@ -10,6 +8,7 @@ import type { ExportJob } from "@/lib/documents/reports";
 import { toast } from "@/lib/overlays";
 import { useBookStore } from "./useBookStore";
 import { useLanguage } from "./useLanguage";
+import { useStillSignedIn } from "./useStillSignedIn";
 
 export type MakeFile = (job: ExportJob) => Promise<OutputFile>;
 
@@ -33,7 +32,7 @@ export function useExport(subject: string): Export {
   const { t } = useTranslation();
   const store = useBookStore();
   const language = useLanguage();
-  const session = useContext(SessionContext);
+  const stillSignedIn = useStillSignedIn();
   const name = `${store.book().me.id} ${subject}`;
   const job = useJobs((jobs) => jobs[name]);
 
@@ -41,8 +40,7 @@ export function useExport(subject: string): Export {
     if (useJobs.getState()[name]) return;
     const stop = new AbortController();
     const report: Progress = (share) => {
-      // Whoever holds the device after a sign-out must not be handed the file.
-      if (session?.getState().store !== store) stop.abort();
+      if (!stillSignedIn()) stop.abort();
       if (stop.signal.aborted) throw new Error("The export was cancelled");
       const percent = Math.floor(share * 100);
       if (percent !== useJobs.getState()[name]?.percent) useJobs.setState({ [name]: { percent, stop } });
