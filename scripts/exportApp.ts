@@ -1,4 +1,5 @@
 import { execFile } from "node:child_process";
+import { appendFile, readFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 import { generateSW } from "workbox-build";
@@ -48,4 +49,5 @@ export async function exportWeb(project: ProjectRoot, folder: string): Promise<v
     mode: "production",
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
+  await appendFile(path.resolve(folder, "sw.js"), await readFile(path.join(__dirname, "notificationTap.js")));
 }

@@ -67,6 +67,9 @@ export function StoreFailureScreen(): ReactElement {
         message={message}
         action={{ label: t("common.retry"), onPress: retry }}
       />
+      <Text variant="small" align="center">
+        {t("shell.storeFailure.elsewhere")}
+      </Text>
     </WelcomePage>
   );
 }

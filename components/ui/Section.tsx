@@ -54,5 +54,5 @@ export function InfoRow({ label, value, tone, strong }: InfoRowProps): ReactElem
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110) },
   row: { columnGap: space.md, rowGap: 2 },
-  value: { flexGrow: 1 },
+  value: { flexGrow: 1, maxWidth: "100%" },
 });

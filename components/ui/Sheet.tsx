@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  floating: { borderRadius: radius.sheet, marginBottom: space.xl },
+  floating: { borderRadius: radius.sheet, marginTop: space.md, marginBottom: space.xl },
   handle: {
     alignSelf: "center",
     width: 40,

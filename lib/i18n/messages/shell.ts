@@ -112,6 +112,11 @@ export const shell = {
       es: "No se borró nada. Reintenta o reinicia el dispositivo. No desinstales Ronda ni borres sus datos: se perderían los cambios sin enviar.",
       pt: "Nada foi apagado. Tente de novo ou reinicie o aparelho. Não desinstale o Ronda nem limpe os dados: as alterações não enviadas seriam perdidas.",
     },
+    elsewhere: {
+      en: "To keep working meanwhile, sign in on another device. Everything that was synced is there.",
+      es: "Para seguir trabajando mientras tanto, inicia sesión en otro dispositivo. Allí está todo lo sincronizado.",
+      pt: "Para continuar trabalhando enquanto isso, entre em outro aparelho. Tudo o que foi sincronizado está lá.",
+    },
     newerFormat: {
       en: "It was saved by a newer version of Ronda. Update the app to open it.",
       es: "Se guardó con una versión más nueva de Ronda. Actualiza la app para abrirla.",
