@@ -74,4 +74,16 @@ test("a collector is reminded once of their own instalments, and hears of the Ow
   await expectToRead(page, "Payment voided $110.00 Olga voided a payment that you took.");
   await button(page, "Payment voided").click();
   await expect(page).toHaveURL(`/loans/${inesLoan}`);
+
+  await test.step("a tap that only the service worker hears, as in a phone's browser, opens the inbox", async () => {
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, { timeout: 60_000 });
+    await page
+      .context()
+      .serviceWorkers()[0]
+      .evaluate(() => {
+        const tap = { notification: { close() {} }, waitUntil: (work: Promise<unknown>) => work.catch(() => {}) };
+        self.dispatchEvent(Object.assign(new Event("notificationclick"), tap));
+      });
+    await expect(page).toHaveURL("/inbox");
+  });
 });
