@@ -1,11 +1,17 @@
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 import { launchOptions } from "./test/support/chromium";
 
 export default defineConfig({
   testDir: "test/e2e",
   globalSetup: "./test/e2e/support/exportApp.ts",
+  // The release build is the longest job, so it starts first.
+  projects: [
+    { name: "release", testMatch: "release.spec.ts" },
+    { name: "app", testIgnore: "release.spec.ts" },
+  ],
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 15_000 },

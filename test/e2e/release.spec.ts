@@ -69,8 +69,10 @@ test("the production build takes a new user from sign-in to a payment and its PD
 });
 
 test("the web, Android, iOS and server bundles hold nothing from dev/ or test/", async () => {
-  await expoExport(".", BUNDLES, ["--platform", "all", "--source-maps", "--no-bytecode"]);
   for (const platform of ["web", "android", "ios"]) {
+    // The web's modules are cached from the build. Minifying the others would take minutes and add none.
+    const shortcuts = platform === "web" ? [] : ["--no-minify", "--no-bytecode"];
+    await expoExport(".", BUNDLES, ["--platform", platform, "--source-maps", ...shortcuts]);
     const folder = path.join(BUNDLES, "_expo/static/js", platform);
     const sources = [];
     for (const name of (await readdir(folder)).filter((file) => file.endsWith(".map"))) {
