@@ -39,7 +39,7 @@ export const RouteProgress = memo(function RouteProgress({ stops }: { stops: rea
       </Row>
       <ProgressBar value={shareCollected(total)} tone="success" label={t("route.collectedToday")} />
       {hasAreas && unfolded && (
-        <Row wrap gap={space.md} style={styles.areas}>
+        <Row wrap gap={space.lg}>
           {Array.from(tallyByArea(stops), ([areaId, tally]) => (
             <AreaTally
               key={areaId ?? ""}
@@ -70,6 +70,5 @@ function AreaTally({ name, tally }: { name: string; tally: Tally }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  areas: { columnGap: space.xl },
   flexible: { flexGrow: 1, flexShrink: 1 },
 });

@@ -26,6 +26,7 @@ export interface Marker extends Point {
   stops: PlacedStop[];
 }
 
+/** On a sphere of the earth's mean radius, 6,371 km. */
 const METRES_PER_DEGREE = 111_195;
 /** A phone's position is good to a few metres, so a closer view would only show its error. */
 const CLOSEST = 0.25;

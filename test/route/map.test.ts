@@ -11,8 +11,8 @@ describe("the route map", () => {
   it("measures in metres, with north up, and leaves out clients with no position", () => {
     const placed = at({}, { lat: 60, lng: 0 }, { lat: 60.001, lng: 0.001 });
     expect(placed).toHaveLength(2);
-    expect(placed[1].x).toBeCloseTo(55.66);
-    expect(placed[1].y).toBeCloseTo(-111.32);
+    expect(placed[1].x).toBeCloseTo(55.597);
+    expect(placed[1].y).toBeCloseTo(-111.195);
   });
 
   it("shows every stop once, and no point on top of another", () => {
