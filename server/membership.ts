@@ -8,10 +8,10 @@ import { deleteUser, type User } from "@/server/storage/users";
 import { can, isWorking } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Me, Membership, NewBusiness } from "@/shared/protocol";
-import { NEW_BUSINESS, type AuditEntry, type Member } from "@/shared/records";
+import { NEW_BUSINESS, type Member } from "@/shared/records";
 import { founderIdOf } from "@/shared/rules/derivedId";
 import { patched } from "@/shared/rules/edits";
-import { randomId } from "./secrets";
+import { auditOf } from "./auditOf";
 
 function membershipOf({ business, member }: Seat): Membership {
   return { businessId: business.id, businessName: business.name, memberId: member.id, role: member.role };
@@ -30,7 +30,7 @@ async function refuseIfDeleted(db: Db, businessId: Id): Promise<void> {
   if (await wasDeleted(db, businessId)) throw new ApiError("membershipEnded", "This business was deleted.");
 }
 
-export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: NewBusiness): Promise<void> {
+export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: NewBusiness, now: Date): Promise<void> {
   const id = founderIdOf(settings.id, user.id);
   const owner: Member = {
     type: "member",
@@ -42,11 +42,12 @@ export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: Ne
     areaIds: [],
     active: true,
   };
+  const facts = { entity: "business" as const, entityId: settings.id, details: { subject: settings.name } };
   return db.transaction(async (tx) => {
     const isNew = await insertBusiness(tx, settings.id);
     await refuseIfDeleted(tx, settings.id);
     await editBook(tx, settings.id, async (book) => {
-      if (isNew) book.put([{ ...NEW_BUSINESS, ...settings }, owner]);
+      if (isNew) book.put([{ ...NEW_BUSINESS, ...settings }, owner], [auditOf("business.create", owner, now, facts)]);
       else if ((await book.get("member", id))?.userId !== user.id)
         throw new ApiError("forbidden", "Another business has this id.");
     });
@@ -55,19 +56,8 @@ export function foundBusiness(db: Db, user: User, { ownerName, ...settings }: Ne
 
 /** Logged like the Owner's own deactivation, so that nobody drops off the team unexplained. */
 function leave(book: LockedBook, member: Member, user: User, now: Date): void {
-  const at = now.toISOString();
   const details = { subject: member.name, changed: patched(member, { active: false }).changed };
-  const entry: AuditEntry = {
-    id: randomId(),
-    action: "member.edit",
-    memberId: member.id,
-    userId: user.id,
-    at,
-    receivedAt: at,
-    entity: "member",
-    entityId: member.id,
-    details,
-  };
+  const entry = auditOf("member.edit", { ...member, userId: user.id }, now, { details });
   book.put([{ ...member, active: false }], member.active ? [entry] : []);
 }
 
@@ -84,8 +74,10 @@ export async function answerInvitation(db: Db, user: User, businessId: Id, accep
     const joined = team.find((member) => member.userId === user.id);
     const invited = team.find((member) => isInvited(member) && member.email === user.email);
     if (invited && !accept) leave(book, invited, user, now);
-    else if (invited && !joined) book.put([{ ...invited, userId: user.id }]);
-    else if (accept && !joined?.active) throw noInvitation;
+    else if (invited && !joined) {
+      const member = { ...invited, userId: user.id };
+      book.put([member], [auditOf("member.join", member, now)]);
+    } else if (accept && !joined?.active) throw noInvitation;
   });
 }
 

@@ -6,8 +6,9 @@ import type { LockedBook } from "@/server/storage/lockedBook";
 import { dayOf } from "@/shared/days";
 import { can, isWorking } from "@/shared/permissions";
 import type { Id, Instant } from "@/shared/primitives";
-import type { Business } from "@/shared/records";
+import type { Business, Member } from "@/shared/records";
 import { derivedId } from "@/shared/rules/derivedId";
+import { auditOf } from "./auditOf";
 import type { Services } from "./services";
 
 const LAPSE_NOTICE_DAYS = 7;
@@ -43,11 +44,20 @@ async function mindLapse(book: LockedBook, now: Date): Promise<void> {
   }
 }
 
-export async function setPlan(db: Db, businessId: Id, now: Date, choose: (current: Plan) => Plan): Promise<Plan> {
+/** With no buyer, the plan is the gift of whoever runs the server. */
+export async function setPlan(
+  db: Db,
+  businessId: Id,
+  now: Date,
+  choose: (current: Plan) => Plan,
+  buyer?: Member,
+): Promise<Plan> {
   const { result } = await editBook(db, businessId, async (book) => {
     const business = await book.business();
     const { plan, premiumUntil } = choose(business);
-    book.put([{ ...business, plan, premiumUntil }]);
+    const facts = { entity: "business" as const, entityId: businessId, details: {} };
+    const bought = buyer && premiumUntil !== business.premiumUntil;
+    book.put([{ ...business, plan, premiumUntil }], bought ? [auditOf("business.upgrade", buyer, now, facts)] : []);
     await mindLapse(book, now);
     return { plan, premiumUntil };
   });

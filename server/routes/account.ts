@@ -30,7 +30,7 @@ export function accountRoutes(services: Services): Router {
       const user = await admitUser(services, request, { writes: true });
       const business = await readJson(request, newBusinessSchema);
       await requireWithin(services, "businessesByUser", user.id);
-      await foundBusiness(db, user, business);
+      await foundBusiness(db, user, business, clock());
       response.json(await meOf(db, user));
     })
     .delete("/business", async (request, response) => {

@@ -11,7 +11,7 @@ import { purchaseSchema } from "@/shared/protocol";
 export function billingRoutes(services: Services): Router {
   const { db, purchaseVerifier, log, clock } = services;
   return Router().post("/billing/purchase", async (request, response) => {
-    const { businessId, userId } = await admitMember(services, request, { writes: true, right: "manage" });
+    const { businessId, userId, member } = await admitMember(services, request, { writes: true, right: "manage" });
     const { proof } = await readJson(request, purchaseSchema);
     await requireWithin(services, "purchasesByUser", userId);
     const purchase = await purchaseVerifier?.verify(proof, businessId).catch((error: unknown) => {
@@ -24,8 +24,12 @@ export function billingRoutes(services: Services): Router {
       throw new ApiError("purchaseRefused", "This purchase pays for another business.");
     // Restoring an older purchase never shortens what the business already has.
     response.json(
-      await setPlan(db, businessId, clock(), (current) =>
-        isPremium(current, premiumUntil) ? current : { plan: "premium", premiumUntil },
+      await setPlan(
+        db,
+        businessId,
+        clock(),
+        (current) => (isPremium(current, premiumUntil) ? current : { plan: "premium", premiumUntil }),
+        member,
       ),
     );
   });

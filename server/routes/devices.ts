@@ -1,9 +1,11 @@
 import { Router } from "express";
+import { auditOf } from "@/server/auditOf";
 import { ApiError } from "@/server/http/errors";
 import { admitMember } from "@/server/http/guards";
 import { parse, readJson } from "@/server/http/input";
 import type { Services } from "@/server/services";
 import { endDeviceSession, listDevices, registerDevice } from "@/server/storage/devices";
+import { editBook } from "@/server/storage/editBook";
 import { idSchema } from "@/shared/primitives";
 import { newDeviceSchema } from "@/shared/protocol";
 
@@ -22,9 +24,14 @@ export function deviceRoutes(services: Services): Router {
       response.json(await listDevices(db, businessId, clock()));
     })
     .delete("/devices/:id", async (request, response) => {
-      const { businessId } = await admitMember(services, request, { right: "manage" });
-      if (!(await endDeviceSession(db, businessId, parse(idSchema, request.params.id, "id"))))
-        throw new ApiError("notFound");
+      const { businessId, member } = await admitMember(services, request, { right: "manage" });
+      const id = parse(idSchema, request.params.id, "id");
+      await editBook(db, businessId, async (book) => {
+        const device = await endDeviceSession(book.tx, businessId, id);
+        if (!device) throw new ApiError("notFound");
+        const details = { subject: (await book.get("member", device.memberId))?.name };
+        book.put([], [auditOf("member.endSession", member, clock(), { entityId: device.memberId, details })]);
+      });
       response.sendStatus(204);
     });
 }

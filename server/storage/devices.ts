@@ -50,10 +50,10 @@ export async function listDevices({ orm, sealer }: Db, businessId: Id, now: Date
 }
 
 /** False when the business has no such device. */
-export async function endDeviceSession(db: Db, businessId: Id, id: Id): Promise<boolean> {
+export async function endDeviceSession(db: Db, businessId: Id, id: Id): Promise<{ memberId: Id } | undefined> {
   const [device] = await db.orm.select().from(devices).where(isDevice(businessId, id));
-  if (!device) return false;
+  if (!device) return undefined;
   await db.orm.update(sessions).set({ ended: true }).where(eq(sessions.id, device.sessionId));
   await db.announce(businessId);
-  return true;
+  return device;
 }

@@ -74,10 +74,13 @@ export interface AuditFacts {
   };
 }
 
-/** Written by the server, one for each accepted change, whose id it has. */
+/** What a member does by asking the server, and so never offline. */
+export type DirectAction = "business.create" | "business.upgrade" | "member.join" | "member.endSession";
+
+/** Written by the server: one for each direct action, and one for each accepted change, whose id it has. */
 export interface AuditEntry extends AuditFacts, Partial<Position> {
   id: Id;
-  action: ChangeName;
+  action: ChangeName | DirectAction;
   memberId: Id;
   userId?: Id;
   at: Instant;

@@ -132,8 +132,24 @@ test.concurrent("on the free plan the Owner downloads every record, audit entry 
   const { format, version, exportedAt, audit, media, devices, ...lists } = body;
   const byId = (a, b) => (a.id < b.id ? -1 : 1);
   expect(Object.values(lists).flat().sort(byId)).toEqual((await owner.pull()).records.sort(byId));
-  expect([audit.length, new Set(audit.map(({ id }) => id)).size]).toEqual([1004, 1004]);
+  expect([audit.length, new Set(audit.map(({ id }) => id)).size]).toEqual([1005, 1005]);
   expect(media).toEqual([
     { key: signatureKey, type: "image/png", memberId: owner.memberId, base64: signature.toString("base64") },
+  ]);
+});
+
+test.concurrent("what is done by asking the server is audited like a change", async () => {
+  const owner = await server.newBusiness();
+  const ana = await server.addMember(owner, { name: "Ana" });
+  const device = { id: newId(), receiptPrefix: "ANA1", label: "Phone" };
+  await ana.call("POST", "/devices", device);
+  await owner.call("DELETE", `/devices/${device.id}`);
+  await owner.call("POST", "/billing/purchase", { proof: `dev-${newId()}` });
+  expect((await owner.call("GET", "/audit")).body.entries.reverse()).toMatchObject([
+    { action: "business.create", memberId: owner.memberId },
+    { action: "member.invite" },
+    { action: "member.join", memberId: ana.memberId },
+    { action: "member.endSession", memberId: owner.memberId, details: { subject: "Ana" } },
+    { action: "business.upgrade", memberId: owner.memberId },
   ]);
 });

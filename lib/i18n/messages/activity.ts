@@ -55,6 +55,8 @@ export const activity = {
   instalments_other: { en: "{{count}} instalments", es: "{{count}} cuotas", pt: "{{count}} parcelas" },
   action: {
     business: {
+      create: { en: "Business created", es: "Negocio creado", pt: "Negócio criado" },
+      upgrade: { en: "Premium bought", es: "Compra de Premium", pt: "Compra do Premium" },
       edit: { en: "Settings changed", es: "Cambio de ajustes", pt: "Ajustes alterados" },
     },
     area: {
@@ -66,6 +68,12 @@ export const activity = {
       delete: { en: "Holiday removed", es: "Festivo quitado", pt: "Feriado removido" },
     },
     member: {
+      join: { en: "Invitation accepted", es: "Invitación aceptada", pt: "Convite aceito" },
+      endSession: {
+        en: "Phone's session ended",
+        es: "Sesión de un teléfono cerrada",
+        pt: "Sessão de um celular encerrada",
+      },
       invite: { en: "Invitation", es: "Invitación", pt: "Convite" },
       edit: { en: "Member changed", es: "Cambio en un miembro", pt: "Membro alterado" },
     },
