@@ -1,5 +1,6 @@
 import { setUpBook } from "@/test/support/book";
-import { expectAccessible, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { tap } from "./support/collecting";
 import { button, expectToRead, filterBy, openFromMenu, submit, typeAmount } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { setUpBook } from "@/test/support/book";
-import { expectAccessible, shownText, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { shownText, tap } from "./support/collecting";
 import { expect, test } from "./support/fixtures";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });

@@ -1,7 +1,8 @@
 import { payInto } from "@/dev/loanChanges";
 import { paymentsOf, replayFile } from "@/shared/digest";
 import { setUpBook } from "@/test/support/book";
-import { confirmThat, expectAccessible, shownText, stopCards, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { confirmThat, shownText, stopCards, tap } from "./support/collecting";
 import { expect, goOffline, goOnline, test } from "./support/fixtures";
 
 test("payments taken in an area that was lost are held, and the Owner decides them and everything else from one list", async ({

@@ -1,5 +1,6 @@
 import { setUpBook } from "@/test/support/book";
-import { expectAccessible, receiptOn, stopCards } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { receiptOn, stopCards } from "./support/collecting";
 import { button, expectToRead, filterBy } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 

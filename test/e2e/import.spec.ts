@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import writeWorkbook from "write-excel-file/node";
 import { setUpBook } from "@/test/support/book";
-import { expectAccessible, shownText, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { shownText, tap } from "./support/collecting";
 import { downloadFrom } from "./support/downloads";
 import { DESK, expect, test } from "./support/fixtures";
 

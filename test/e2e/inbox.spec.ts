@@ -1,6 +1,6 @@
 import { setUpBook } from "@/test/support/book";
 import { zoneAtMidday } from "@/test/support/midday";
-import { expectAccessible } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
 import { button, expectToRead, openFromMenu } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 

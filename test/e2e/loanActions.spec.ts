@@ -1,5 +1,6 @@
 import { setUpBook } from "@/test/support/book";
-import { confirmThat, expectAccessible, shownText, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { confirmThat, shownText, tap } from "./support/collecting";
 import { DESK, expect, goOffline, goOnline, test } from "./support/fixtures";
 import {
   button,

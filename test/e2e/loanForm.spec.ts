@@ -1,5 +1,6 @@
 import { setUpBook } from "@/test/support/book";
-import { expectAccessible, shownText, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { shownText, tap } from "./support/collecting";
 import { DESK, expect, test } from "./support/fixtures";
 import { button, choose, expectFigures, field, fillIn, saveLoan, scheduleRows, startAction } from "./support/lending";
 

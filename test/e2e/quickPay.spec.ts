@@ -1,14 +1,7 @@
 import { replayFile } from "@/shared/digest";
 import { setUpBook } from "@/test/support/book";
-import {
-  amountField,
-  confirmThat,
-  expectAccessible,
-  receiptOn,
-  stopCards,
-  syncedPayments,
-  tap,
-} from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { amountField, confirmThat, receiptOn, stopCards, syncedPayments, tap } from "./support/collecting";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance 4: a payment takes three taps from the Route, also for a client with two loans", async ({

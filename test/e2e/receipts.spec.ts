@@ -1,7 +1,8 @@
 import { decode } from "@cantoo/pdf-lib/upng";
 import { setUpBook } from "@/test/support/book";
 import { pdfText, ringPicture } from "@/test/support/documents";
-import { expectAccessible, receiptOn, shownText, stopCards, syncedPayments, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { receiptOn, shownText, stopCards, syncedPayments, tap } from "./support/collecting";
 import { downloadFrom } from "./support/downloads";
 import { expect, goOffline, goOnline, test } from "./support/fixtures";
 

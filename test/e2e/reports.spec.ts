@@ -1,7 +1,8 @@
 import { addDays, addMonths, startOfMonth } from "@/shared/days";
 import { setUpBook } from "@/test/support/book";
 import { columnCents, csvRows, pdfText } from "@/test/support/documents";
-import { expectAccessible, receiptOn } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { receiptOn } from "./support/collecting";
 import { downloadFrom } from "./support/downloads";
 import { DESK, expect, goOffline, test } from "./support/fixtures";
 

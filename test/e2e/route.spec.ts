@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 import { byRouteOrder } from "@/lib/route";
 import { createFormat } from "@/shared/format";
 import { setUpBook } from "@/test/support/book";
-import { amountField, confirmThat, expectAccessible, receiptOn, shownText, stopCards, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { amountField, confirmThat, receiptOn, shownText, stopCards, tap } from "./support/collecting";
 import { DESK, expect, goOffline, goOnline, test } from "./support/fixtures";
 
 const press = (page: Page, name: string) => page.getByRole("button", { name }).click();

@@ -3,7 +3,8 @@ import { addDays, addMonths, startOfMonth } from "@/shared/days";
 import { replayFile } from "@/shared/digest";
 import { setUpBook } from "@/test/support/book";
 import { newEmail } from "@/test/support/server";
-import { expectAccessible, shownText, stopCards, tap } from "./support/collecting";
+import { expectAccessible } from "./support/axe";
+import { shownText, stopCards, tap } from "./support/collecting";
 import { storedText } from "./support/deviceStorage";
 import { expect, signIn, test } from "./support/fixtures";
 
