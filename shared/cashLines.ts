@@ -1,5 +1,6 @@
 import type { Change } from "@/shared/changes";
-import type { BookRecord, CashLine, Loan } from "@/shared/records";
+import { dayOf } from "@/shared/days";
+import type { BookRecord, CashLine, HeldChange, Loan } from "@/shared/records";
 
 function line(facts: Omit<CashLine, "type" | "voided">, voidedAt?: string): CashLine {
   const { id, kind, memberId, day, at, amount, tender } = facts;
@@ -27,7 +28,7 @@ export function cashLineOf(record: BookRecord): CashLine | undefined {
     : line({ id, day, at, amount, tender, kind: "refund", memberId: record.memberId }, voidedAt);
 }
 
-/** The line that a change would make. A held change counts by it in its author's day until the Owner decides. */
+/** The line that a change would make. */
 export function cashLineOfChange({ id, at, name, body }: Change): CashLine | undefined {
   switch (name) {
     case "payment.take":
@@ -43,4 +44,11 @@ export function cashLineOfChange({ id, at, name, body }: Change): CashLine | und
     default:
       return undefined;
   }
+}
+
+/** A held change counts in its author's cash until the Owner decides: from a fast clock, on the day that it arrived. */
+export function cashLineOfHeld({ change, heldAt }: HeldChange, timeZone: string): CashLine | undefined {
+  const made = cashLineOfChange(change);
+  const arrivedOn = dayOf(heldAt, timeZone);
+  return made && made.day > arrivedOn ? { ...made, day: arrivedOn, at: heldAt } : made;
 }

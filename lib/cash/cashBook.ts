@@ -1,5 +1,5 @@
 import type { BookStore } from "@/lib/store/types";
-import { cashLineOfChange } from "@/shared/cashLines";
+import { cashLineOfHeld } from "@/shared/cashLines";
 import { addDays, FIRST_DAY, isWithin } from "@/shared/days";
 import { sumTotals } from "@/shared/digest";
 import type { Cents, Day, DayRange } from "@/shared/primitives";
@@ -79,7 +79,7 @@ export async function readCashBook(store: BookStore, range: DayRange): Promise<C
   const movements = {
     totals: totals.flat(),
     entries: records.entries.filter((entry) => !entry.voidedAt),
-    held: store.book().held.flatMap(({ change }) => cashLineOfChange(change) ?? []),
+    held: store.book().held.flatMap((held) => cashLineOfHeld(held, store.book().business.timeZone) ?? []),
   };
   const closes = await judgeCloses(store, records.closes, movements);
 

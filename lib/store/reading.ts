@@ -1,5 +1,4 @@
-import { cashLineOf, cashLineOfChange } from "@/shared/cashLines";
-import type { Change } from "@/shared/changes";
+import { cashLineOf, cashLineOfChange, cashLineOfHeld } from "@/shared/cashLines";
 import { isWithin } from "@/shared/days";
 import type { DayRange, Id } from "@/shared/primitives";
 import type { LoanFile } from "@/shared/records";
@@ -67,16 +66,17 @@ async function linesOfLoans(replica: Replica, range: DayRange): Promise<Line[]> 
 }
 
 /** Cash that is in someone's bag but in no record here: held for the Owner, or unsent for a client who has left. */
-function linesOfChanges({ shelves, outbox }: Replica): Line[] {
-  const lineOf = (change: Change, held: boolean): Line[] => {
-    const line = cashLineOfChange(change);
-    return line ? [held ? { ...line, held } : line] : [];
-  };
+function linesOfChanges(replica: Replica): Line[] {
+  const { shelves, outbox } = replica;
   const notYetPulled = outbox.rejected.all().filter(({ held, change }) => held && !shelves.get("held", change.id));
+  const waiting = shelves.all("held").filter(({ status }) => status === "waiting");
+  const held = [
+    ...notYetPulled.flatMap(({ change }) => cashLineOfChange(change) ?? []),
+    ...waiting.flatMap((record) => cashLineOfHeld(record, replica.business().timeZone) ?? []),
+  ];
   return [
-    ...outbox.queue.all().flatMap(({ change }) => lineOf(change, false)),
-    ...notYetPulled.flatMap(({ change }) => lineOf(change, true)),
-    ...shelves.all("held").flatMap(({ status, change }) => (status === "waiting" ? lineOf(change, true) : [])),
+    ...outbox.queue.all().flatMap(({ change }) => cashLineOfChange(change) ?? []),
+    ...held.map((line) => ({ ...line, held: true })),
   ];
 }
 

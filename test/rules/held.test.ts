@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { cashLineOfHeld } from "@/shared/cashLines";
 import { FREE_CLIENT_LIMIT } from "@/shared/plan";
 import { COLLECTOR, openOffice, OWNER, TODAY } from "./office";
 
@@ -40,4 +41,10 @@ it("keeps the day of a payment that was taken last night and sent this morning, 
     ["2027-03-09", undefined],
     [TODAY, ["futureDate"]],
   ]);
+});
+
+it("counts a held payment from a fast clock in the cash of the day that it arrived", async () => {
+  const { book, pay } = openOffice();
+  await pay("no-such-loan", COLLECTOR, { paidOn: "2028-01-01" }, { at: "2028-01-01T15:00:00.000Z" });
+  expect(cashLineOfHeld(book.all("held")[0], "America/Bogota")).toMatchObject({ day: TODAY, amount: 110_00 });
 });
