@@ -67,10 +67,6 @@ export function isWithin(day: Day, range: DayRange): boolean {
   return day >= range.from && day <= range.to;
 }
 
-export function daysOf({ from, to }: DayRange): Day[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
-}
-
 const zones = new Map<string, { format: Intl.DateTimeFormat; quarters: Map<number, Day> }>();
 const MOST_QUARTERS_KEPT = 5000;
 

@@ -177,7 +177,7 @@ test("the Owner invites a collector, gives them clients, hands their route over 
   await desk.getByRole("radio", { name: "Finance viewer" }).click();
   await tap(desk, "Save");
   await expect(button(desk, /Ana Ríos/)).toContainText("Finance viewer");
-  await expect(shownText(phone, "The Owner ended the session on this device.")).toBeVisible({ timeout: 40_000 });
+  await expect(shownText(phone, "This session was ended from another device.")).toBeVisible({ timeout: 40_000 });
 
   await button(desk, /Beto Díaz/).click();
   await tap(desk, "Deactivate");

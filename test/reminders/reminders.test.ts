@@ -11,6 +11,7 @@ import { summaryOf, type LoanSummary } from "@/shared/digest";
 import { createFormat } from "@/shared/format";
 import { dueDatesOf, NO_HOLIDAYS, type LoanTerms } from "@/shared/lending";
 import type { LoanEntry, Member, Notice } from "@/shared/records";
+import { dailyTerms } from "@/test/support/terms";
 
 const TODAY = "2026-03-30";
 const NOW = `${TODAY}T15:00:00.000Z`;
@@ -46,17 +47,7 @@ function loan(
   given: Partial<LoanTerms> = {},
   { clientId = "anas", paid = 0, createdAt = "2026-03-01T00:00:00.000Z" } = {},
 ) {
-  const terms: LoanTerms = {
-    principal: 1000_00,
-    ratePct: "1",
-    ratePeriod: "day",
-    method: "flat",
-    frequency: "daily",
-    count: 10,
-    startDate: TODAY,
-    skipHolidays: false,
-    ...given,
-  };
+  const terms = dailyTerms(TODAY, given);
   const payment = {
     type: "entry",
     kind: "payment",

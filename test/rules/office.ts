@@ -3,6 +3,7 @@ import { dueDatesOf, NO_HOLIDAYS } from "@/shared/lending";
 import { NEW_BUSINESS } from "@/shared/records";
 import { applyChange, recordsOfRefusal } from "@/shared/rules";
 import { MemoryBook } from "@/test/support/memoryBook";
+import { dailyTerms } from "@/test/support/terms";
 
 export const TODAY = "2027-03-10";
 const NOW = "2027-03-10T15:00:00.000Z";
@@ -14,17 +15,7 @@ export const NORTH = "north-id";
 export const SOUTH = "south-id";
 
 export function scheduled(given = {}) {
-  const terms = {
-    principal: 1000_00,
-    ratePct: "1",
-    ratePeriod: "day",
-    method: "flat",
-    frequency: "daily",
-    count: 10,
-    startDate: TODAY,
-    skipHolidays: false,
-    ...given,
-  };
+  const terms = dailyTerms(TODAY, given);
   return { terms, dueDates: dueDatesOf(terms, NO_HOLIDAYS) };
 }
 

@@ -4,6 +4,7 @@ import type { BodyOf, ChangeName } from "@/shared/changes";
 import { addDays, dayOf } from "@/shared/days";
 import { dueDatesOf, NO_HOLIDAYS, type LoanTerms } from "@/shared/lending";
 import { ROUTE_ORDER_STEP, type RecordOf, type RecordType } from "@/shared/records";
+import { dailyTerms } from "./terms";
 
 let receiptNo = 0;
 let routeOrder = 0;
@@ -39,17 +40,7 @@ export async function setUpBook(actor: Actor) {
 
     /** By default 1,000.00 from yesterday, in ten daily instalments of 110.00. */
     loan(clientId: string, given: Partial<LoanTerms> = {}, body: Partial<BodyOf<"loan.create">> = {}) {
-      const terms: LoanTerms = {
-        principal: 1000_00,
-        ratePct: "1",
-        ratePeriod: "day",
-        method: "flat",
-        frequency: "daily",
-        count: 10,
-        startDate: day(-1),
-        skipHolidays: false,
-        ...given,
-      };
+      const terms = dailyTerms(day(-1), given);
       const handedOver = { memberId: actor.memberId, day: terms.startDate, tender: "cash" as const };
       return save("loan.create", {
         id: newId(),

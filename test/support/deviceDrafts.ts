@@ -4,6 +4,7 @@ import { addDays } from "@/shared/days";
 import { previewPayment, replayToday } from "@/shared/digest";
 import { dueDatesOf, type LoanTerms } from "@/shared/lending";
 import { ROUTE_ORDER_STEP } from "@/shared/records";
+import { dailyTerms } from "./terms";
 
 /** One white pixel. */
 export const TINY_PICTURE: Picture = {
@@ -24,17 +25,7 @@ export function clientDraft(store: BookStore, name: string, details: Partial<Bod
 /** By default 1,000.00 from yesterday, handed over today, in ten daily instalments of 110.00. */
 export function loanDraft(store: BookStore, clientId: string, given: Partial<LoanTerms> = {}) {
   const { me, calendar } = store.book();
-  const terms: LoanTerms = {
-    principal: 1000_00,
-    ratePct: "1",
-    ratePeriod: "day",
-    method: "flat",
-    frequency: "daily",
-    count: 10,
-    startDate: addDays(store.today(), -1),
-    skipHolidays: false,
-    ...given,
-  };
+  const terms = dailyTerms(addDays(store.today(), -1), given);
   const handedOver = { memberId: me.id, day: store.today(), tender: "cash" as const };
   return {
     name: "loan.create" as const,

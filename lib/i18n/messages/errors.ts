@@ -187,9 +187,9 @@ export const apiError = {
     pt: "Sua sessão expirou. Entre de novo: nada foi perdido.",
   },
   sessionEnded: {
-    en: "The Owner ended the session on this device.",
-    es: "El propietario cerró la sesión en este dispositivo.",
-    pt: "O proprietário encerrou a sessão neste aparelho.",
+    en: "This session was ended from another device.",
+    es: "Esta sesión se cerró desde otro dispositivo.",
+    pt: "Esta sessão foi encerrada em outro aparelho.",
   },
   purchaseRefused: {
     en: "The purchase could not be verified.",
