@@ -5,7 +5,7 @@ import { useBookInView } from "@/hooks/useBookInView";
 import { useFormat } from "@/hooks/useFormat";
 import { useTeamDevices } from "@/hooks/useTeamDevices";
 import { useToday } from "@/hooks/useToday";
-import { stopsOf, tallyOf, unroutedStops } from "@/lib/route";
+import { stopsOfEach, tallyOf, unroutedStops } from "@/lib/route";
 import type { Id } from "@/shared/primitives";
 import type { Member } from "@/shared/records";
 import { AreaSection } from "./AreaSection";
@@ -26,16 +26,13 @@ export function RouteList({ onAssign, onInvite }: Props): ReactElement {
   const [handingOver, setHandingOver] = useState<Member>();
 
   const unrouted = useMemo(() => unroutedStops(book, today), [book, today]);
-  const routes = useMemo(
-    () =>
-      book.members
-        // A collector who has left stays until their route is handed over.
-        .filter(
-          ({ role, active, areaIds, userId }) => role === "collector" && (active || (userId && areaIds.length > 0)),
-        )
-        .map((member) => ({ member, tally: tallyOf(stopsOf(book, today, member.id)) })),
-    [book, today],
-  );
+  const routes = useMemo(() => {
+    // A collector who has left stays until their route is handed over.
+    const collectors = book.members.filter(
+      ({ role, active, areaIds, userId }) => role === "collector" && (active || (userId && areaIds.length > 0)),
+    );
+    return stopsOfEach(book, today, collectors).map((stops, at) => ({ member: collectors[at], tally: tallyOf(stops) }));
+  }, [book, today]);
 
   return (
     <>

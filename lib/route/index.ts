@@ -1,3 +1,12 @@
 export { byRouteOrder, moveInRoute, nextRouteOrder, reorderDrafts } from "./order";
-export { nextDueDay, openLoansOf, stopNumbers, stopsOf, unroutedStops, type RouteBook, type Stop } from "./stops";
+export {
+  nextDueDay,
+  openLoansOf,
+  stopNumbers,
+  stopsOf,
+  stopsOfEach,
+  unroutedStops,
+  type RouteBook,
+  type Stop,
+} from "./stops";
 export { tallyByArea, tallyOf, type Tally } from "./tally";

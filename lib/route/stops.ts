@@ -64,18 +64,19 @@ export function openLoansOf({ clients, loans }: Omit<RouteBook, "members">, day:
 }
 
 /** Whose route a client is on depends only on their area and collector, and few such pairs exist. */
-function onRouteOfAny(collectors: readonly Member[], members: readonly Member[]): (client: Client) => boolean {
-  const answers = new Map<Id | undefined, Map<Id | undefined, boolean>>();
+function oncePerPlacing<Answer>(ask: (client: Client) => Answer): (client: Client) => Answer {
+  const answers = new Map<Id | undefined, Map<Id | undefined, Answer>>();
   return (client) => {
     let inArea = answers.get(client.areaId);
     if (!inArea) answers.set(client.areaId, (inArea = new Map()));
     let answer = inArea.get(client.collectorId);
-    if (answer === undefined) {
-      answer = collectors.some((collector) => isOnRouteOf(collector, client, members));
-      inArea.set(client.collectorId, answer);
-    }
+    if (answer === undefined) inArea.set(client.collectorId, (answer = ask(client)));
     return answer;
   };
+}
+
+function onRouteOfAny(collectors: readonly Member[], members: readonly Member[]): (client: Client) => boolean {
+  return oncePerPlacing((client) => collectors.some((collector) => isOnRouteOf(collector, client, members)));
 }
 
 function onRouteOf(collectorId: Id | undefined, members: readonly Member[]): (client: Client) => boolean {
@@ -90,6 +91,16 @@ function onRouteOf(collectorId: Id | undefined, members: readonly Member[]): (cl
  */
 export function stopsOf(book: RouteBook, day: Day, collectorId?: Id): Stop[] {
   return stopsWhere(book, day, onRouteOf(collectorId, book.members));
+}
+
+/** Each collector's stops, with one walk over the loans however many collectors there are. */
+export function stopsOfEach(book: RouteBook, day: Day, collectors: readonly Member[]): Stop[][] {
+  const routes = collectors.map((): Stop[] => []);
+  const routesOf = oncePerPlacing((client) =>
+    routes.filter((_, at) => isOnRouteOf(collectors[at], client, book.members)),
+  );
+  for (const stop of stopsOf(book, day)) for (const route of routesOf(stop.client)) route.push(stop);
+  return routes;
 }
 
 /** Stops still to visit that are on no member's route. */

@@ -1,8 +1,8 @@
 import type { Progress } from "@/lib/documents/progress";
 import type { Book, BookStore } from "@/lib/store/types";
 import type { Draft } from "@/shared/changes";
-import { addDays, LAST_DAY, weekdayOf } from "@/shared/days";
-import { comingInstalments, replayToday, type LoanSummary } from "@/shared/digest";
+import { addDays, weekdayOf } from "@/shared/days";
+import { comingInstalments, replayToday, standingOf, type LoanSummary } from "@/shared/digest";
 import { datesOffHolidays, type Calendar } from "@/shared/lending";
 import type { Day, Id } from "@/shared/primitives";
 
@@ -16,15 +16,15 @@ export function loansDueOnDaysOff({ loans, calendar }: Pick<Book, "loans" | "cal
   const holidays = calendar.holidays.filter((day) => day > today).sort();
   const { restWeekdays } = calendar;
   if (holidays.length + restWeekdays.length === 0) return [];
-  const range =
-    restWeekdays.length > 0
-      ? { from: addDays(today, 1), to: LAST_DAY }
-      : { from: holidays[0], to: holidays[holidays.length - 1] };
+  const from = restWeekdays.length > 0 ? addDays(today, 1) : holidays[0];
+  // An interest-only loan runs on without end, but only the instalments that it has by now can be moved.
+  const until = (loan: LoanSummary): Day =>
+    loan.lastDueDate > today ? loan.lastDueDate : (standingOf(loan, today).nextDue?.day ?? today);
   const isOff = ({ day }: { day: Day }): boolean => holidays.includes(day) || restWeekdays.includes(weekdayOf(day));
   function clashes(loan: LoanSummary): boolean {
     let verdict = verdicts.get(loan);
     if (verdict?.calendar !== calendar || verdict.today !== today) {
-      verdict = { calendar, today, clashes: comingInstalments(loan, range).some(isOff) };
+      verdict = { calendar, today, clashes: comingInstalments(loan, { from, to: until(loan) }).some(isOff) };
       verdicts.set(loan, verdict);
     }
     return verdict.clashes;
