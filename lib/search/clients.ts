@@ -1,6 +1,6 @@
 import type { Client } from "@/shared/records";
 import { keysOf } from "./keys";
-import { compact, fold, isSamePhone } from "./text";
+import { compact, compareFolded, fold, isSamePhone } from "./text";
 
 /** Matches words of the name in any order, or part of the ID or phone however it is spaced. A blank query matches all. */
 export function clientMatcher(query: string): (client: Client) => boolean {
@@ -23,6 +23,6 @@ export function searchClients(clients: Iterable<Client>, query: string): Client[
 /** Alphabetical and blind to accents. Comparing folded names avoids a call into the collator for every pair. */
 export function sortedByName(clients: Iterable<Client>): Client[] {
   return Array.from(clients, (client) => ({ client, name: keysOf(client).name }))
-    .sort((one, other) => (one.name < other.name ? -1 : one.name > other.name ? 1 : 0))
+    .sort((one, other) => compareFolded(one.name, other.name))
     .map(({ client }) => client);
 }

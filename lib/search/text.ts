@@ -12,6 +12,10 @@ export function fold(text: string): string {
   return (BEYOND_ASCII.test(text) ? text.normalize("NFD").replace(ACCENTS, "") : text).toLowerCase();
 }
 
+export function compareFolded(one: string, other: string): number {
+  return one < other ? -1 : one > other ? 1 : 0;
+}
+
 /** An ID or a phone number without the marks that only make it easier to read. */
 export function compact(text: string | undefined): string {
   return text ? fold(text).replace(SEPARATORS, "") : "";

@@ -1,3 +1,4 @@
+import { compareFolded, fold } from "@/lib/search/text";
 import type { LoanSummary } from "@/shared/digest";
 import type { Id } from "@/shared/primitives";
 import type { Client } from "@/shared/records";
@@ -25,7 +26,8 @@ function followingList<Item>(source: Source, derive: () => Item[]): () => Item[]
 }
 
 const standing = ({ deletedAt }: { deletedAt?: string }) => deletedAt === undefined;
-const byName = (a: { name: string }, b: { name: string }) => a.name.localeCompare(b.name);
+/** As clients are sorted. Loading the collator would slow start-up. */
+const byName = (a: { name: string }, b: { name: string }) => compareFolded(fold(a.name), fold(b.name));
 
 /** Returns a function that makes the immutable Book which screens read. */
 export function snapshotsOf(replica: Replica): () => Book {

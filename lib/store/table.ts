@@ -15,7 +15,7 @@ export class Table<Row> {
   /** Rises with every change. */
   version = 0;
   private pages: Row[][] = [];
-  private readonly places = new Map<string, { row: Row; page: number }>();
+  private index?: Map<string, { row: Row; page: number }>;
   private firstWithRoom = 0;
   private isLoaded = false;
 
@@ -35,7 +35,7 @@ export class Table<Row> {
       if (!rows) throw new StorageError("unreadable");
       return this.packing ? rows.map(this.packing.unpack) : rows;
     });
-    this.pages.forEach((rows, page) => rows.forEach((row) => this.places.set(this.keyOf(row), { row, page })));
+    this.index = undefined;
     this.isLoaded = true;
   }
 
@@ -69,6 +69,15 @@ export class Table<Row> {
 
   clear(): void {
     for (const key of [...this.places.keys()]) this.delete(key);
+  }
+
+  /** Made when a row is first asked for by key, which start-up does not do for the large tables. */
+  private get places(): Map<string, { row: Row; page: number }> {
+    if (!this.index) {
+      const index = (this.index = new Map());
+      this.pages.forEach((rows, page) => rows.forEach((row) => index.set(this.keyOf(row), { row, page })));
+    }
+    return this.index;
   }
 
   private change(key: string, row: Row | undefined, page: number): void {

@@ -21,7 +21,7 @@ import {
 } from "@/shared/protocol";
 
 /** Counts before it reads, or a million empty changes would each be described as wrong. */
-const countedPushSchema = z.object({ changes: z.array(z.any()).max(MAX_CHANGES_PER_PUSH) }).pipe(pushSchema);
+const countedPushSchema = z.compile(z.object({ changes: z.array(z.any()).max(MAX_CHANGES_PER_PUSH) }).pipe(pushSchema));
 
 export function syncRoutes(services: Services, chores: Chores): Router {
   const { db, feed, clock } = services;

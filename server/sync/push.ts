@@ -1,5 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import type { Logger } from "pino";
+import { z } from "zod";
 import type { Services } from "@/server/services";
 import type { Access } from "@/server/storage/access";
 import type { NamedIds } from "@/server/storage/bookQueries";
@@ -18,6 +19,9 @@ import {
   type Refused,
   type Submission,
 } from "@/shared/rules";
+
+/** Compiling needs `new Function`, which the app may not use. */
+const compiledChangeSchema = z.compile(changeSchema, { strict: true });
 
 interface Sent {
   id: Id;
@@ -63,7 +67,7 @@ async function awaitsRestore({ reason, missingId }: Refused, { book, now }: Hear
 /** A change that breaks a rule's code would do so on every retry, and hold up the phone's whole queue for ever. */
 async function outcomeOf(change: unknown, hearing: Hearing, log: Logger): Promise<Outcome> {
   try {
-    return await applyChange(change, hearing);
+    return await applyChange(change, hearing, compiledChangeSchema);
   } catch (error) {
     if (isDatabaseFailure(error)) throw error;
     log.error({ error }, "change could not be applied");

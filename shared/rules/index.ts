@@ -52,8 +52,12 @@ async function runRule(change: Change, context: RuleContext): Promise<Accepted> 
  * Checks a change's form and its author's right, and works out its effect. It stores nothing: the device and the
  * server each call it over their own copy of the book, and store what it returns.
  */
-export async function applyChange(raw: unknown, { book, author, now }: Submission): Promise<Outcome> {
-  const { data: change } = changeSchema.safeParse(raw);
+export async function applyChange(
+  raw: unknown,
+  { book, author, now }: Submission,
+  schema: typeof changeSchema = changeSchema,
+): Promise<Outcome> {
+  const { data: change } = schema.safeParse(raw);
   if (!change) return { accepted: false, reason: "malformed" };
   if (!author.active) return { accepted: false, reason: "memberInactive", change };
   const business = await book.business();
