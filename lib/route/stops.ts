@@ -20,15 +20,16 @@ export interface Stop {
 }
 
 // A summary keeps its identity until its loan changes, so after a payment only that loan is worked out again.
-const known = new WeakMap<LoanSummary, { day: Day; stop: Stop }>();
+const known = new WeakMap<LoanSummary, Stop & { day: Day }>();
 
 function stopFor(loan: LoanSummary, client: Client, day: Day): Stop {
   const last = known.get(loan);
-  if (last?.day === day && last.stop.client === client) return last.stop;
+  if (last?.day === day && last.client === client) return last;
 
   const standing = standingOf(loan, day);
-  const stop = { id: loan.id, client, loan, standing, done: standing.collected > 0 || standing.visited !== undefined };
-  known.set(loan, { day, stop });
+  const done = standing.collected > 0 || standing.visited !== undefined;
+  const stop = { id: loan.id, day, client, loan, standing, done };
+  known.set(loan, stop);
   return stop;
 }
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { historyOf } from "@/lib/clients/history";
 import { takesPayments, withoutMistakes } from "@/lib/mistakes";
-import { nextDueDay, stopNumbers, stopsOf, tallyByArea, tallyOf, unroutedStops } from "@/lib/route";
+import { nextDueDay, stopNumbers, stopsOf, stopsOfEach, tallyByArea, tallyOf, unroutedStops } from "@/lib/route";
 import { awaitsReturn, brokenPromiseDay } from "@/lib/route/visit";
 import { summaryOf } from "@/shared/digest";
 import { entry, payment, visit } from "@/test/lending/loans";
@@ -101,6 +101,7 @@ describe("a route", () => {
   it("holds a collector's own clients and those of no active collector", () => {
     expect(ids(stopsOf(book, DUE_DAY, "luis"))).toEqual(["ana-old", "ana-new", "dani"]);
     expect(ids(stopsOf(book, DUE_DAY, "rosa"))).toEqual(["beto", "ana-old", "ana-new", "dani"]);
+    expect(stopsOfEach(book, DUE_DAY, book.members)).toEqual(book.members.map(({ id }) => stopsOf(book, DUE_DAY, id)));
     expect(stopsOf(book, DUE_DAY, "left")).toEqual([]);
     expect(ids(unroutedStops(book, DUE_DAY))).toEqual(["caro"]);
   });
