@@ -70,6 +70,7 @@ export function snapshotsOf(replica: Replica): () => Book {
     return all;
   });
   const rejected = following(outbox.rejected, () => outbox.rejected.all());
+  const isComplete = () => replica.marks.value.copied === "everything";
 
   return () => ({
     business: replica.business(),
@@ -88,8 +89,9 @@ export function snapshotsOf(replica: Replica): () => Book {
     unsentIds: unsentIds(),
     unsentPictures: outbox.pictures.unsent.size,
     rejected: rejected(),
-    complete: replica.marks.value.copied === "everything",
+    complete: isComplete(),
     preferences: replica.preferences.value,
-    revision: shelves.version + outbox.rejected.version,
+    // A copy's last page can be empty.
+    revision: shelves.version + outbox.rejected.version + Number(isComplete()),
   });
 }

@@ -61,7 +61,7 @@ export interface Book {
   complete: boolean;
   /** Small values of this user on this device: last terms used, printer, what was read. */
   preferences: Readonly<Record<string, unknown>>;
-  /** Rises whenever any record changes, loaded or not. */
+  /** Rises whenever any record changes, loaded or not, and when the copy completes. */
   revision: number;
 }
 

@@ -129,3 +129,16 @@ test("a closed loan leaves memory after a few days, and comes back when its paym
   expect(await phone.store.loanFilesOf(clientId)).toEqual([]);
   await assertCachesAreTrue(phone.store);
 });
+
+test("screens are told that a first copy is complete, even by a last page with nothing in it", async () => {
+  const server = new MemoryServer();
+  const phone = new TestDevice(server);
+  phone.intercept = (request, deliver) => (request.params?.since ? Promise.reject(new Error("Lost")) : deliver());
+  await phone.signIn(server.owner.email);
+  await phone.sync();
+  const partial = phone.book;
+  phone.intercept = undefined;
+  await phone.sync();
+  expect([partial.complete, phone.book.complete]).toEqual([false, true]);
+  expect(phone.book.revision).toBeGreaterThan(partial.revision);
+});
