@@ -25,6 +25,10 @@
       * {
         scrollbar-width: thin;
       }
+      /* A list reuses its rows in any order, so Tab follows the reading-order that each one is given. */
+      [data-list] > * > * {
+        reading-flow: source-order;
+      }
       /* Room for a field's label and its error. */
       input,
       textarea {

@@ -1,12 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from "react-native";
 import { space, widths } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 // A filtered or reordered list must stay where it is scrolled to, and not follow the row that was first.
 const KEEP_OFFSET = { disabled: true };
+const FOR_PAGE_STYLES = { dataSet: { list: "" } };
 
 interface ListProps<Item> {
   data: readonly Item[];
@@ -66,12 +67,13 @@ export function List<Item>({
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       tabIndex={0}
+      {...FOR_PAGE_STYLES}
     />
   );
 }
 
 /** A browser reports a row's size a moment late, and FlashList throws if that row has moved or gone since. */
-function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+function Cell({ onLayout, index, style, ...props }: ViewProps & { index: number }): ReactElement {
   const report = useRef(onLayout);
   useLayoutEffect(() => {
     report.current = onLayout;
@@ -79,7 +81,8 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
       report.current = undefined;
     };
   });
-  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+  const inTabOrder = Platform.select({ web: { readingOrder: String(index) } as ViewStyle });
+  return <View {...props} style={[style, inTabOrder]} onLayout={(event) => report.current?.(event)} />;
 }
 
 const styles = StyleSheet.create({
