@@ -144,14 +144,23 @@ test("the route is reordered, pinned and paid from the map, offline", async ({ s
   await test.step("by buttons, by a typed place and by dragging", async () => {
     const place = (number: number, name: string) => page.getByRole("button", { name: `Place ${number}: move ${name}` });
     await press(page, "Change the order");
-    await page.getByRole("img", { name: "Drag Ana" }).hover();
-    const target = await page.getByRole("img", { name: "Drag Caro" }).boundingBox();
-    await page.mouse.down();
-    // The row lifts a frame after the press, and the others make way only as it passes them.
+    const handle = (name: string) => page.getByRole("img", { name: `Drag ${name}` });
+    await handle("Ana").hover();
+    const [from, target] = [await handle("Ana").boundingBox(), await handle("Caro").boundingBox()];
+    // A press in the frames before the rows are measured lifts nothing.
+    await expect(async () => {
+      await page.mouse.up();
+      await handle("Ana").hover();
+      await page.mouse.down();
+      await expect
+        .poll(async () => (await handle("Ana").boundingBox()).width, { timeout: 3000 })
+        .toBeGreaterThan(from.width);
+    }).toPass({ timeout: 30_000 });
+    // The others make way only as it passes them.
     await expect(async () => {
       await page.mouse.move(target.x + 20, target.y + 20, { steps: 10 });
       await page.mouse.move(target.x + 20, target.y + 24);
-      expect((await page.getByRole("img", { name: "Drag Caro" }).boundingBox()).y).toBeLessThan(target.y - 40);
+      expect((await handle("Caro").boundingBox()).y).toBeLessThan(target.y - 40);
     }).toPass({ timeout: 15_000 });
     await page.mouse.up();
     await expect(place(3, "Ana")).toBeVisible();

@@ -92,7 +92,8 @@ test("someone signs in, opens the route from the drawer and takes a payment in t
   await press(/^Confirm/);
 
   expect(await screen.findByRole("button", { name: "Print" })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /pending sync/ })).toBeOnTheScreen();
+  // One in the route's header, and one on the receipt over it.
+  expect(screen.getAllByRole("button", { name: /pending sync/ })).toHaveLength(2);
   expect((await phone.store.loanFile(loanId)).entries).toMatchObject([{ kind: "payment", amount: 110_00 }]);
 });
 

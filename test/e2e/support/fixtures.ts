@@ -38,6 +38,7 @@ interface Devices {
 export const test = base.extend<Devices, { server: TestServer }>({
   // Each worker has a server and a database to itself, so a test may turn on maintenance.
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     async ({}, provide) => {
       const server = await startTestServer({ webRoot: process.env.E2E_WEB_ROOT });
       await provide(server);
