@@ -1,6 +1,6 @@
 import { deepStrictEqual } from "node:assert";
 import type { BookStore } from "@/lib/store/types";
-import { cashLineOf, cashLineOfChange } from "@/shared/cashLines";
+import { cashLineOf, cashLineOfHeld } from "@/shared/cashLines";
 import { FIRST_DAY, LAST_DAY } from "@/shared/days";
 import { addTotals, digestLoan, emptyTotals, isEmptyTotal, type DayTotal } from "@/shared/digest";
 import type { BookRecord, LoanFile } from "@/shared/records";
@@ -81,7 +81,8 @@ export async function assertAgreesWith(store: BookStore, records: BookRecord[]) 
   assertSame("close", byId(cash.closes), byId(seen.all("cashClose")));
 
   const moving = (["loan", "entry", "cashEntry", "cashLine"] as const).flatMap((type) => seen.all(type));
-  const lines = [...waiting.map(({ change }) => cashLineOfChange(change)), ...moving.map(cashLineOf)].filter(Boolean);
+  const [{ timeZone }] = seen.all("business");
+  const lines = [...waiting.map((held) => cashLineOfHeld(held, timeZone)), ...moving.map(cashLineOf)].filter(Boolean);
   const shown = (await store.cashLines(ALL_TIME)).map(({ loanId, clientId, held, ...line }) => line);
   assertSame("cash line", byId(shown), byId(lines));
   await assertCachesAreTrue(store);
