@@ -29,7 +29,8 @@ export function acknowledge(replica: Replica, { results, epoch, counter, serverT
         listAsRejected(replica, queued.change, result.reason, result.held);
         refused.push(queued);
       }
-      if (result.status === "accepted" || result.held) kept.push(queued.change);
+      // The Owner can dismiss a change before this device hears that it was held, and the server keeps that too.
+      if (result.status === "accepted" || result.held || result.reason === "dismissed") kept.push(queued.change);
     }
     await overlay.lift(refused);
     await outbox.sent.append(kept, serverTime);
