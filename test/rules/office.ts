@@ -50,9 +50,12 @@ export function openOffice() {
     member(COLLECTOR, "collector", { areaIds: [NORTH], lendingLimit: 2000_00 }),
   ]);
 
+  // Every change has the same time, so their ids decide the order of the replay.
+  let turn = 1000;
+
   /** Gives the outcome, with the id of what the change made. */
   async function submit(memberId, name, body, envelope = {}) {
-    const made = change(name, body, { at: NOW, ...envelope });
+    const made = change(name, body, { id: `change-${turn++}`, at: NOW, ...envelope });
     const submission = { book, now: NOW, author: await book.get("member", memberId) };
     const outcome = await applyChange(made, submission);
     book.put(outcome.accepted ? outcome.records : await recordsOfRefusal(outcome, submission));

@@ -97,7 +97,8 @@ export const WORK: Record<string, Work> = {
     right: "manage",
     run: onALoan(async (phone, loanId, dice) => {
       const entryId = dice.pick(paymentsOf(await phone.store.loanFile(loanId)))?.id;
-      return phone.save("entry.void", { loanId, entryId, reason: "Mistake" });
+      // The session can end while the loan is being read.
+      return phone.store && phone.save("entry.void", { loanId, entryId, reason: "Mistake" });
     }),
   },
   cancelLoan: {
