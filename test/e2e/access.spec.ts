@@ -55,19 +55,3 @@ test("the keyboard alone takes a payment, and axe finds nothing serious in any s
     await test.step(page.url(), () => expectAccessible(page));
   }
 });
-
-test("Tab goes through a long list in order, though its rows are reused", async ({ server, openDevice }) => {
-  const owner = await server.newBusiness({ premium: true });
-  const book = await setUpBook(owner);
-  const names = Array.from({ length: 30 }, (_, index) => `Client ${index + 10}`);
-  for (const name of names) await book.client(name);
-  const page = await openDevice(owner);
-  await page.goto("/clients");
-  await page.getByRole("button", { name: names[0] }).focus();
-  for (const name of names.slice(1)) {
-    const row = page.getByRole("button", { name });
-    await expect(row).toBeAttached();
-    await page.keyboard.press("Tab");
-    await expect(row).toBeFocused();
-  }
-});

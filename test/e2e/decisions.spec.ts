@@ -115,6 +115,7 @@ test("payments taken in an area that was lost are held, and the Owner decides th
   await expectAccessible(desk);
   await desk.getByRole("button", { name: "Person: Everyone" }).click();
   await desk.getByRole("radio", { name: "Ana Ríos" }).click();
-  await expect(shownText(desk, /^Ana Ríos · /)).toHaveCount(5);
+  await expect(shownText(desk, /^Ana Ríos · /)).toHaveCount(6);
+  await expect(shownText(desk, "Invitation accepted")).toHaveCount(1);
   await expect(shownText(desk, /^Olga Owner · /)).toHaveCount(0);
 });

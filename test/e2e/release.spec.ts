@@ -7,8 +7,10 @@ import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import { startMailbox } from "@/dev/mailbox";
 import { expoExport } from "@/scripts/exportApp";
+import { setUpBook } from "@/test/support/book";
 import { createTestDatabase } from "@/test/support/database";
 import { pdfText } from "@/test/support/documents";
+import { startTestServer } from "@/test/support/server";
 import { receiptOn, tap } from "./support/collecting";
 import { downloadFrom } from "./support/downloads";
 import { expect, signIn, test } from "./support/fixtures";
@@ -66,6 +68,28 @@ test("the production build takes a new user from sign-in to a payment and its PD
     await Promise.all([mailbox.close(), database.drop()]);
   }
   expect(server.exitCode).toBe(0);
+});
+
+// It needs the styles of the production page, which the dev project's page lacks.
+test("Tab goes through a long list in order, though its rows are reused", async ({ openDevice }) => {
+  const server = await startTestServer({ webRoot: path.resolve(BUILT, "web") });
+  try {
+    const owner = await server.newBusiness({ premium: true });
+    const book = await setUpBook(owner);
+    const names = Array.from({ length: 30 }, (_, index) => `Client ${index + 10}`);
+    for (const name of names) await book.client(name);
+    const page = await openDevice(undefined, { baseURL: server.url });
+    await signIn(page, server, owner.email);
+    await page.goto("/clients");
+    await button(page, names[0]).focus();
+    for (const name of names.slice(1)) {
+      await expect(button(page, name)).toBeAttached();
+      await page.keyboard.press("Tab");
+      await expect(button(page, name)).toBeFocused();
+    }
+  } finally {
+    await server.stop();
+  }
 });
 
 test("the web, Android, iOS and server bundles hold nothing from dev/ or test/", async () => {
