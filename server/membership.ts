@@ -5,7 +5,7 @@ import { editBook } from "@/server/storage/editBook";
 import type { LockedBook } from "@/server/storage/lockedBook";
 import { isInvited, seatsOf, type Seat } from "@/server/storage/members";
 import { deleteUser, type User } from "@/server/storage/users";
-import { can, isWorking } from "@/shared/permissions";
+import { isWorkingOwner } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Me, Membership, NewBusiness } from "@/shared/protocol";
 import { NEW_BUSINESS, type Member } from "@/shared/records";
@@ -109,8 +109,7 @@ export function deleteAccount(db: Db, user: User, now: Date): Promise<void> {
       await editBook(tx, seat.business.id, async (book) => {
         const { userId, email, ...member } = (await book.get("member", seat.member.id)) ?? seat.member;
         leave(book, member, user, now);
-        if (!(await book.members()).some((other) => isWorking(other) && can(other, "manage")))
-          throw new ApiError("lastOwner");
+        if (!(await book.members()).some(isWorkingOwner)) throw new ApiError("lastOwner");
       });
     }
     await deleteUser(tx, user.id);

@@ -4,7 +4,7 @@ import type { Db } from "@/server/storage/database";
 import { editBook } from "@/server/storage/editBook";
 import type { LockedBook } from "@/server/storage/lockedBook";
 import { dayOf } from "@/shared/days";
-import { can, isWorking } from "@/shared/permissions";
+import { isWorkingOwner } from "@/shared/permissions";
 import type { Id, Instant } from "@/shared/primitives";
 import type { Business, Member } from "@/shared/records";
 import { derivedId } from "@/shared/rules/derivedId";
@@ -35,7 +35,7 @@ async function mindLapse(book: LockedBook, now: Date): Promise<void> {
   await scheduleLapseNotice(book.tx, book.businessId, isDue ? null : noticeAt);
   if (!isDue) return;
 
-  for (const owner of (await book.members()).filter((member) => isWorking(member) && can(member, "manage"))) {
+  for (const owner of (await book.members()).filter(isWorkingOwner)) {
     const id = derivedId(premiumUntil, owner.id, "premiumLapsing");
     if (await book.get("notice", id)) continue;
     book.put([

@@ -29,6 +29,10 @@ export function isWorking(member: Member): boolean {
   return member.active && member.userId !== undefined;
 }
 
+export function isWorkingOwner(member: Member): boolean {
+  return member.role === "owner" && isWorking(member);
+}
+
 /** A collector's route holds the clients in their areas that are assigned to them or to no active collector. */
 export function isOnRouteOf(
   collector: Member,

@@ -1,4 +1,4 @@
-import { isWorking } from "@/shared/permissions";
+import { isWorkingOwner } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Notice } from "@/shared/records";
 import { derivedId } from "./derivedId";
@@ -15,7 +15,7 @@ export function noticeTo(memberId: Id, causeId: Id, facts: Facts, { author, now 
 
 export async function noticesToOwners(causeId: Id, facts: Facts, sender: Sender): Promise<Notice[]> {
   return (await sender.book.members())
-    .filter((member) => member.role === "owner" && isWorking(member))
+    .filter(isWorkingOwner)
     .map((owner) => noticeTo(owner.id, causeId, facts, sender));
 }
 

@@ -1,4 +1,4 @@
-import { isWorking } from "@/shared/permissions";
+import { isWorkingOwner } from "@/shared/permissions";
 import type { Id } from "@/shared/primitives";
 import type { Member } from "@/shared/records";
 import { patched } from "./edits";
@@ -77,10 +77,7 @@ export const teamRules: Rules<"area.save" | "area.delete" | "member.invite" | "m
       await requireUniqueEmail(context, record);
     }
     const team = (await context.book.members()).map((member) => (member.id === id ? record : member));
-    refuseUnless(
-      team.some((member) => member.role === "owner" && isWorking(member)),
-      "lastOwner",
-    );
+    refuseUnless(team.some(isWorkingOwner), "lastOwner");
     return { records: [record], facts: { entity: "member", entityId: id, details: { subject: record.name, changed } } };
   },
 
