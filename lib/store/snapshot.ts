@@ -62,7 +62,7 @@ export function snapshotsOf(replica: Replica): () => Book {
     return byId;
   });
 
-  const queued = followingList(outbox.queue, () => outbox.unsent());
+  const queued = followingList(outbox, () => outbox.unsent());
   const unsent = following(queued, () => queued().map(({ change }) => change));
   const unsentIds = following(queued, () => {
     const all = new Set<Id>();

@@ -37,6 +37,7 @@ export class Table<Row> {
     });
     this.index = undefined;
     this.isLoaded = true;
+    this.version += 1;
   }
 
   get loaded(): boolean {

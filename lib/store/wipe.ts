@@ -11,8 +11,8 @@ import { Vault, type VaultParts } from "./vault";
 export async function wipeBook(parts: VaultParts, name: string, resend: boolean): Promise<boolean> {
   const db = new Database(await Vault.open(parts, name));
   const outbox = new Outbox(db);
-  const { queue, pictures } = outbox;
-  const isQueue = (key: string) => key.startsWith(`${queue.name}/`);
+  const { queue, answers, pictures } = outbox;
+  const isQueue = (key: string) => [queue, answers.table].some((table) => key.startsWith(`${table.name}/`));
   await outbox.loadUnsent();
 
   // Removing comes first, because it works on a full disk.
@@ -21,9 +21,7 @@ export async function wipeBook(parts: VaultParts, name: string, resend: boolean)
     await db.transact(() => outbox.sendAgain());
   }
   await db.vault.removeAllBut((key) => isQueue(key) || pictures.holdsUnsent(key));
-  await db.transact(() => {
-    for (const { change, acceptedAt } of queue.all()) if (acceptedAt !== undefined) queue.delete(change.id);
-  });
+  await db.transact(() => outbox.forgetAnswered());
 
   const anyLeft = queue.size + pictures.unsent.size > 0;
   if (!anyLeft) await Vault.erase(parts, name);

@@ -1,3 +1,4 @@
+import type { Answer } from "@/lib/store/answers";
 import type { Queued } from "@/lib/store/outbox";
 import type { Replica } from "@/lib/store/replica";
 import type { Change } from "@/shared/changes";
@@ -11,29 +12,27 @@ export function acknowledge(replica: Replica, { results, epoch, counter, serverT
     if ((marks.value.epoch ?? epoch) !== epoch) {
       // The server was restored from a backup, and may have lost anything that it once accepted or held.
       await outbox.sendAgain();
-      for (const { acceptedAt, ...queued } of outbox.queue.all())
-        if (acceptedAt !== undefined) outbox.queue.put(queued);
       marks.update({ counter: 0, resending: true });
     }
     marks.update({ epoch, serverTime });
 
-    const kept: Change[] = [];
+    const kept: Answer["kept"] = [];
     const refused: Queued[] = [];
     for (const result of results) {
       const queued = outbox.queue.get(result.id);
       if (!queued || result.status === "waiting") continue;
       if (result.status === "accepted") {
-        outbox.queue.put({ ...queued, acceptedAt: counter });
+        kept.push(result.id);
         outbox.rejected.delete(result.id);
       } else {
         listAsRejected(replica, queued.change, result.reason, result.held);
         refused.push(queued);
+        // The Owner can dismiss a change before this device hears that it was held, and the server keeps that too.
+        if (result.held || result.reason === "dismissed") kept.push(queued.change);
       }
-      // The Owner can dismiss a change before this device hears that it was held, and the server keeps that too.
-      if (result.status === "accepted" || result.held || result.reason === "dismissed") kept.push(queued.change);
     }
     await overlay.lift(refused);
-    await outbox.sent.append(kept, serverTime);
+    outbox.answers.add({ counter, serverTime, kept });
     await settleAccepted(replica);
   });
 }
@@ -52,8 +51,6 @@ function listAsRejected({ outbox }: Replica, change: Change, reason: Refusal, he
 }
 
 /** Accepted changes leave the queue once a pull has brought their records, whichever reply came first. */
-export async function settleAccepted({ marks, outbox: { queue }, overlay }: Replica): Promise<void> {
-  const pulled = queue.all().filter(({ acceptedAt = Infinity }) => acceptedAt <= marks.value.counter);
-  for (const { change } of pulled) queue.delete(change.id);
-  await overlay.lift(pulled);
+export async function settleAccepted({ marks, outbox, overlay }: Replica): Promise<void> {
+  await overlay.lift(await outbox.retire(marks.value.counter));
 }

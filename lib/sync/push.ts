@@ -55,10 +55,9 @@ export async function pushChanges(replica: Replica, api: Api, signal: AbortSigna
 
 /** A picture goes after its change has been answered, so that it never takes a weak signal from a payment. */
 export async function pushPictures(replica: Replica, api: Api, signal: AbortSignal): Promise<void> {
-  const { pictures, queue } = replica.outbox;
+  const { pictures, queue, answers } = replica.outbox;
   for (const unsent of await replica.view(async () => pictures.unsent.all())) {
-    const queued = queue.get(unsent.changeId);
-    if (queued && queued.acceptedAt === undefined) continue;
+    if (queue.get(unsent.changeId) && !answers.accepts(unsent.changeId)) continue;
     const picture = await replica.view(() => pictures.find(unsent.key));
     try {
       if (picture) await api.uploadPicture(unsent.key, picture, signal);
