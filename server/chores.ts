@@ -7,7 +7,7 @@ import type { Services } from "./services";
 
 const EVERY_MS = 60_000;
 
-type Chore = (services: Services) => Promise<void>;
+export type Chore = (services: Services) => Promise<void>;
 
 export interface Chores {
   /** Does one ahead of its turn, without making the caller wait. */

@@ -3,7 +3,7 @@ import type { Day, DayRange, Instant } from "@/shared/primitives";
 export const FIRST_DAY: Day = "1970-01-01";
 export const LAST_DAY: Day = "2199-12-31";
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const QUARTER_HOUR_MS = 900_000;
 
 // A book names a few thousand days millions of times, so each is converted once.
@@ -21,6 +21,16 @@ export function dayFromNumber(number: number): Day {
   let day = days.get(number);
   if (day === undefined) days.set(number, (day = new Date(number * DAY_MS).toISOString().slice(0, 10)));
   return day;
+}
+
+const padded = (number: number, width = 2): string => String(Math.floor(number)).padStart(width, "0");
+
+/** As `toISOString`, which would be most of the cost of unpacking a payment. */
+export function instantAt(time: number): Instant {
+  const day = Math.floor(time / DAY_MS);
+  const ms = time - day * DAY_MS;
+  const clock = `${padded(ms / 3_600_000)}:${padded((ms / 60_000) % 60)}:${padded((ms / 1000) % 60)}`;
+  return `${dayFromNumber(day)}T${clock}.${padded(ms % 1000, 3)}Z`;
 }
 
 export function addDays(day: Day, count: number): Day {

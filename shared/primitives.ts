@@ -11,7 +11,13 @@ export type Id = string;
 
 export const MAX_CENTS = 9_999_999_999_999;
 
-export const idSchema = z.string().regex(/^[A-Za-z0-9_-]{8,48}$/);
+const ID_PATTERN = /^[A-Za-z0-9_-]{8,48}$/;
+
+export function isId(value: unknown): value is Id {
+  return typeof value === "string" && ID_PATTERN.test(value);
+}
+
+export const idSchema = z.string().regex(ID_PATTERN);
 export const centsSchema = z.int().min(0).max(MAX_CENTS);
 export const amountSchema = z.int().min(1).max(MAX_CENTS);
 export const daySchema = z.iso.date().refine((day) => day >= "1970-01-01" && day <= "2199-12-31");

@@ -12,6 +12,8 @@ import { configFor } from "./remoteConfig";
 import type { Session, SessionActions, SessionState } from "./types";
 
 const BETWEEN_CONFIGS_MS = 60_000;
+/** A signal that comes back may be weak and brief, so the payments have it to themselves at first. */
+const SYNC_HEAD_START_MS = 1000;
 
 /** Who is signed in and which book is open, with everything that changes either. It does nothing until started. */
 export function createSession(parts: DeviceParts): Session {
@@ -43,8 +45,8 @@ export function createSession(parts: DeviceParts): Session {
       });
     const onNetworkChange = () => {
       phases.book?.engine.networkChanged();
-      configLane.restart();
-      review.restart();
+      configLane.restart(SYNC_HEAD_START_MS);
+      review.restart(SYNC_HEAD_START_MS);
     };
 
     let started: Promise<void> | undefined;

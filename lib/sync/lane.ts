@@ -39,9 +39,9 @@ export class Lane {
   }
 
   /** Abandons the run under way, which does not count as a failure. */
-  restart(): void {
+  restart(ms: number = 0): void {
     this.controller?.abort();
-    this.soon();
+    this.soon(ms);
   }
 
   stop(): void {

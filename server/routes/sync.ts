@@ -1,9 +1,7 @@
 import { Router, type Request } from "express";
-import { z } from "zod";
 import type { Chores } from "@/server/chores";
 import { admitMember, idInHeader } from "@/server/http/guards";
 import { parse, readJson } from "@/server/http/input";
-import { sendInvitations } from "@/server/mail/invitations";
 import type { Services } from "@/server/services";
 import type { Access } from "@/server/storage/access";
 import { noteSync } from "@/server/storage/devices";
@@ -14,14 +12,10 @@ import {
   BUSINESS_HEADER,
   CONFIG_HEADER,
   DEVICE_HEADER,
-  MAX_CHANGES_PER_PUSH,
   MAX_PUSH_BYTES,
   pullQuerySchema,
   pushSchema,
 } from "@/shared/protocol";
-
-/** Counts before it reads, or a million empty changes would each be described as wrong. */
-const countedPushSchema = z.compile(z.object({ changes: z.array(z.any()).max(MAX_CHANGES_PER_PUSH) }).pipe(pushSchema));
 
 export function syncRoutes(services: Services, chores: Chores): Router {
   const { db, feed, clock } = services;
@@ -41,9 +35,10 @@ export function syncRoutes(services: Services, chores: Chores): Router {
   return Router()
     .post("/sync/push", async (request, response) => {
       const access = await admitDevice(request, true);
-      const { changes } = await readJson(request, countedPushSchema, MAX_PUSH_BYTES);
-      response.json(await push(services, access, changes));
-      if (changes.some(({ name }) => name === "member.invite" || name === "member.edit")) chores.soon(sendInvitations);
+      const { changes } = await readJson(request, pushSchema, MAX_PUSH_BYTES);
+      const pushed = await push(services, access, changes);
+      response.json(pushed.reply);
+      pushed.chores.forEach(chores.soon);
     })
     .get("/sync/pull", async (request, response) => {
       const { since, wait } = parse(pullQuerySchema, request.query);

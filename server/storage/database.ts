@@ -72,7 +72,8 @@ export function openDatabase(
   application?: string,
 ): Database {
   const sealer = createSealer(dataKey);
-  const pool = new pg.Pool(connectionConfig(databaseUrl, application));
+  // In a pipeline, a statement is sent without waiting for the answer to the one before.
+  const pool = new pg.Pool({ ...connectionConfig(databaseUrl, application), pipeline: true });
   // A lost connection fails its own query and leaves the pool. Unheard, the event would end the process.
   pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
 

@@ -9,7 +9,7 @@ const SEALED_COLUMNS = [
   ["users", "sealed_email", 2000],
   ["devices", "sealed_label", 2000],
   ["records", "body", 1000],
-  ["audit", "sealed_entry", 2000],
+  ["audit", "body", 2000],
   ["media", "sealed_bytes", 50],
 ] as const;
 

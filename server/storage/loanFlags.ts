@@ -12,20 +12,22 @@ const SET_FLAGS = {
       and (live_since is not null, cancelled) <> (id = any($3), id = any($4))`,
 };
 
-/**
- * The loan that a record may have closed or reopened. A payment is taken at its receipt's word, so two phones that
- * finish a loan between them leave it flagged open: it then only comes early in a full copy.
- */
+/** The loan that a record may have closed or reopened. A new payment's is left to `closePaidLoans`. */
 function loanInDoubt({ record, stored }: Slot): Id | undefined {
   if (record.type === "loan") return stored && record.id;
   if (record.type !== "entry" || record.kind === "visit") return undefined;
-  return record.kind === "payment" && !stored && record.receipt.balance > 0 ? undefined : record.loanId;
+  return record.kind === "payment" && !stored ? undefined : record.loanId;
 }
 
-export async function updateLoanFlags(book: LockedBook, stamp: number): Promise<void> {
+export function loansInDoubt({ cache }: LockedBook): Id[] {
+  return [...new Set(cache.changed.map(loanInDoubt))].filter((id) => id !== undefined);
+}
+
+/** Replays the loans, and stores whether each is open and whether it is cancelled. */
+export async function updateLoanFlags(book: LockedBook, loanIds: Id[], stamp: number): Promise<void> {
   const loans: Loan[] = [];
-  for (const id of new Set(book.cache.changed.map(loanInDoubt))) {
-    const loan = id && (await book.get("loan", id));
+  for (const id of loanIds) {
+    const loan = await book.get("loan", id);
     if (loan) loans.push(loan);
   }
   if (loans.length === 0) return;

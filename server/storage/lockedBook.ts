@@ -12,10 +12,11 @@ import type {
   RecordOf,
   RecordType,
 } from "@/shared/records";
-import type { BookReader } from "@/shared/rules";
+import type { BookReader, LoanHeading } from "@/shared/rules";
 import { filesOf } from "@/shared/rules/loanFiles";
 import * as queries from "./bookQueries";
 import type { Db, Statement } from "./database";
+import { LoanHeadings } from "./loanHeadings";
 import { RecordCache, type Slot, type StoredRow } from "./recordCache";
 
 /**
@@ -25,6 +26,8 @@ import { RecordCache, type Slot, type StoredRow } from "./recordCache";
 export class LockedBook implements BookReader {
   readonly cache: RecordCache;
   readonly audit: AuditEntry[] = [];
+  restoredAt: Date | null = null;
+  private readonly headings: LoanHeadings;
   private readonly acceptedIds = new Set<Id>();
   private readonly asked = new Set<string>();
   private readonly replayed = new Map<Id, boolean>();
@@ -32,31 +35,22 @@ export class LockedBook implements BookReader {
   constructor(
     readonly tx: Db,
     readonly businessId: Id,
-    readonly restoredAt: Date | null,
   ) {
     this.cache = new RecordCache(tx);
+    this.headings = new LoanHeadings(tx, businessId);
   }
 
-  /** Reads in one statement the settings, the team, and what a batch of changes names. */
-  async prefetch({ changeIds = [], loanIds = [], clientIds = [] }: queries.NamedIds): Promise<void> {
-    const rows = await this.tx.rows<StoredRow | { type: "audit"; id: Id }>(queries.PREFETCH, [
-      this.businessId,
-      changeIds,
-      loanIds,
-      clientIds,
-    ]);
-    for (const row of rows) {
-      if (row.type === "audit") this.acceptedIds.add(row.id);
-      else this.cache.remember(row);
-    }
-    this.cache.markSought("held", changeIds);
-    this.cache.markSought("loan", loanIds);
-    this.cache.markSought("client", clientIds);
+  /** Reads the settings, the team, and what a batch of changes names. */
+  async prefetch({ paidLoanIds = [], ...named }: queries.NamedIds): Promise<void> {
+    await Promise.all([this.headings.read(paidLoanIds), this.readWhole(named)]);
+    const loanIds = paidLoanIds.filter((id) => !this.headings.of(id) && !this.cache.wasSought("loan", id));
+    if (loanIds.length > 0) await this.readWhole({ loanIds });
   }
 
   put(records: BookRecord[], audit: AuditEntry[] = []): void {
     for (const record of records) {
       this.cache.put(record);
+      this.headings.follow(record);
       if (record.type === "loan") this.replayed.delete(record.id);
       if (record.type === "entry") this.replayed.delete(record.loanId);
     }
@@ -118,6 +112,10 @@ export class LockedBook implements BookReader {
     return this.cache.slot("loan", loanId)?.stored?.cancelled ?? false;
   }
 
+  knownHeading(loanId: Id): LoanHeading | undefined {
+    return this.headings.of(loanId);
+  }
+
   async waitingHeld(): Promise<HeldChange[]> {
     await this.loadOnce(queries.LIVE, "held", "", null);
     return this.cache.all("held").filter((held) => held.status === "waiting");
@@ -141,6 +139,18 @@ export class LockedBook implements BookReader {
     const unknown = loans.filter((loan) => !loan.deletedAt && !this.replayed.has(loan.id));
     for (const file of await filesOf(this, unknown)) this.replayed.set(file.loan.id, isOpen(file));
     return new Set(loans.filter((loan) => this.replayed.get(loan.id)).map((loan) => loan.id));
+  }
+
+  private async readWhole(named: queries.NamedIds): Promise<void> {
+    const { paymentIds = [], changeIds = [], loanIds = [], clientIds = [] } = named;
+    const values = [this.businessId, ...[changeIds, loanIds, clientIds, paymentIds].map((ids) => ids.join())];
+    for (const row of await this.tx.rows<StoredRow | { type: "accepted"; id: Id }>(queries.PREFETCH, values)) {
+      if (row.type === "accepted") this.acceptedIds.add(row.id);
+      else this.cache.remember(row);
+    }
+    this.cache.markSought("held", [...changeIds, ...paymentIds]);
+    this.cache.markSought("loan", loanIds);
+    this.cache.markSought("client", clientIds);
   }
 
   /** Reads live records a few at a time, so that a large book whose Premium has lapsed is not read whole. */

@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull } from "drizzle-orm";
 import type { Id } from "@/shared/primitives";
 import type { Business, RecordOf, RecordType } from "@/shared/records";
-import { ENTRIES_OF_LOANS } from "./bookQueries";
+import { BY_IDS, ENTRIES_OF_LOANS } from "./bookQueries";
 import type { Db } from "./database";
 import { recordFrom } from "./recordRows";
 import { businesses, records } from "./schema";
@@ -19,6 +19,16 @@ export async function findRecord<Type extends RecordType>(
     .from(records)
     .where(and(eq(records.businessId, businessId), eq(records.type, type), eq(records.id, id)));
   return row && recordFrom<Type>(db, row.body);
+}
+
+export async function findRecords<Type extends RecordType>(
+  db: Db,
+  businessId: Id,
+  type: Type,
+  ids: Id[],
+): Promise<Map<Id, RecordOf<Type>>> {
+  const rows = ids.length === 0 ? [] : await db.rows<{ id: Id; body: string }>(BY_IDS, [businessId, type, ids.join()]);
+  return new Map(rows.map((row) => [row.id, recordFrom<Type>(db, row.body)]));
 }
 
 export async function listBusinesses(db: Db): Promise<Business[]> {

@@ -172,6 +172,14 @@ export const records = pgTable(
     cancelled: boolean().notNull().default(false),
     /** Sealed, unless it holds only figures and ids. */
     body: text().notNull(),
+    /** Of a loan that is not deleted, so that a payment is judged without reading the loan's dates. */
+    revision: integer(),
+    // A payment's row is also its audit entry, which halves the work of storing it. These are set once, on arrival.
+    takenAt: code(),
+    takenBy: code(),
+    takenStamp: count(),
+    takenByUser: code(),
+    receivedAt: code(),
   },
   (table) => [
     primaryKey({ columns: [table.id, table.type, table.businessId] }),
@@ -188,10 +196,16 @@ export const records = pgTable(
     index("records_by_media")
       .on(table.mediaKey)
       .where(sql`media_key is not null`),
+    index("payments_by_member")
+      .on(table.takenBy, table.takenAt, table.takenStamp)
+      .where(sql`taken_by is not null`),
+    index("deleted_clients")
+      .on(table.id, table.businessId)
+      .where(sql`type = 'client' and live_since is null`),
   ],
 );
 
-/** One row for each accepted change, under its id, so this also tells a change that is sent again. */
+/** One row for each accepted change but a payment, under its id, so this also tells a change that is sent again. */
 export const audit = pgTable(
   "audit",
   {
@@ -202,7 +216,7 @@ export const audit = pgTable(
     memberId: code().notNull(),
     clientId: code(),
     loanId: code(),
-    sealedEntry: text().notNull(),
+    body: text().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.id, table.businessId] }),

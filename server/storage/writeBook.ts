@@ -1,15 +1,20 @@
 import type { Id } from "@/shared/primitives";
-import type { AuditEntry, BookRecord } from "@/shared/records";
+import type { AuditEntry, BookRecord, Payment } from "@/shared/records";
 import { followMovedClients } from "./areaMoves";
-import { writeBatch, type AuditRow } from "./batchWrite";
+import { writeBatch, type AuditRow, type Batch } from "./batchWrite";
 import type { Db } from "./database";
-import { updateLoanFlags } from "./loanFlags";
+import { loansInDoubt, updateLoanFlags } from "./loanFlags";
 import type { LockedBook } from "./lockedBook";
 import { indexMembers } from "./members";
 import type { Slot } from "./recordCache";
 import { bodyOf, lookupColumnsOf, type RecordRow } from "./recordRows";
 
-const BATCH_ROWS = 125;
+const FIRST_BATCH_ROWS = 50;
+
+interface Logged {
+  entry: AuditEntry;
+  stamp: number;
+}
 
 async function areaOf(book: LockedBook, record: BookRecord | undefined): Promise<Id | undefined> {
   if (record?.type === "entry") record = await book.get("loan", record.loanId);
@@ -39,45 +44,74 @@ function recordRowOf(db: Db, { record, stored }: Slot, areaId: Id | undefined, s
     importId,
     mediaKey,
     liveSince,
+    revision: record.type === "loan" && !record.deletedAt ? record.revision : null,
     body: bodyOf(db, record),
   };
 }
 
-function auditRowOf({ sealer }: Db, entry: AuditEntry, stamp: number): AuditRow {
-  const { id, at, memberId, clientId, loanId } = entry;
-  return { id, stamp, at, memberId, clientId, loanId, sealedEntry: sealer.seal(JSON.stringify(entry)) };
+function paymentRowOf(db: Db, payment: Payment, areaId: Id | undefined, stamp: number, taking: Logged): RecordRow {
+  return {
+    type: payment.type,
+    id: payment.id,
+    stamp,
+    areaId,
+    memberId: payment.collectorId,
+    loanId: payment.loanId,
+    mediaKey: payment.signatureKey,
+    body: bodyOf(db, payment),
+    takenAt: taking.entry.at,
+    takenBy: taking.entry.memberId,
+    takenStamp: taking.stamp,
+    takenByUser: taking.entry.userId,
+    receivedAt: taking.entry.receivedAt,
+  };
 }
 
-async function writeChanged(book: LockedBook, counterBefore: number): Promise<number> {
-  const {
-    tx,
-    businessId,
-    audit,
-    cache: { changed },
-  } = book;
-  const areaIds: (Id | undefined)[] = [];
-  for (const { record } of changed) areaIds.push(await areaOf(book, record));
+function auditRowOf({ sealer }: Db, { entry, stamp }: Logged): AuditRow {
+  const { id, at, memberId, clientId, loanId } = entry;
+  return { id, stamp, at, memberId, clientId, loanId, body: sealer.seal(JSON.stringify(entry)) };
+}
 
-  const count = Math.max(changed.length, audit.length);
-  let writing: Promise<void> | undefined;
-  for (let from = 0; from < count; from += BATCH_ROWS) {
-    // Each batch is sealed while PostgreSQL stores the one before.
-    const stamp = counterBefore + from + 1;
-    const records = changed
-      .slice(from, from + BATCH_ROWS)
-      .map((slot, index) => recordRowOf(tx, slot, areaIds[from + index], stamp + index));
-    const entries = audit.slice(from, from + BATCH_ROWS).map((entry, index) => auditRowOf(tx, entry, stamp + index));
-    await writing;
-    writing = writeBatch(tx, businessId, counterBefore + count, records, entries);
+const isTaking = ({ entry }: Logged): boolean => entry.action === "payment.take";
+
+async function writeChanged(book: LockedBook, counterBefore: number): Promise<number> {
+  const { tx, businessId } = book;
+  const { changed } = book.cache;
+  const areaIds: (Id | undefined)[] = [];
+  for (const { record } of changed) {
+    const heading = record.type === "entry" && book.knownHeading(record.loanId);
+    areaIds.push(heading ? heading.areaId : await areaOf(book, record));
   }
-  await writing;
+  const logged = book.audit.map((entry, index): Logged => ({ entry, stamp: counterBefore + index + 1 }));
+  const takings = new Map(logged.filter(isTaking).map((taking) => [taking.entry.id, taking]));
+
+  function batchOf(from: number, to: number): Batch {
+    const others = logged.slice(from, to).filter((each) => !isTaking(each));
+    const batch: Batch = { payments: [], records: [], entries: others.map((each) => auditRowOf(tx, each)) };
+    changed.slice(from, to).forEach((slot, index) => {
+      const { record } = slot;
+      const [areaId, stamp] = [areaIds[from + index], counterBefore + from + index + 1];
+      const taking = record.type === "entry" && record.kind === "payment" && takings.get(record.id);
+      if (taking) batch.payments.push(paymentRowOf(tx, record, areaId, stamp, taking));
+      else batch.records.push(recordRowOf(tx, slot, areaId, stamp));
+    });
+    return batch;
+  }
+
+  const count = Math.max(changed.length, logged.length);
+  // Each batch is sealed while PostgreSQL stores the ones before, so the first is small.
+  const ends = [0];
+  for (let size = FIRST_BATCH_ROWS; ends[ends.length - 1] < count; size *= 3) ends.push(ends[ends.length - 1] + size);
+  await Promise.all(
+    ends.slice(1).map(async (to, turn) => writeBatch(tx, businessId, counterBefore + count, batchOf(ends[turn], to))),
+  );
   return counterBefore + count;
 }
 
 /** Stores what was put in the book and returns its new counter. For ordinary payments only the first step has work. */
 export async function writeBook(book: LockedBook, counterBefore: number): Promise<number> {
   const counter = await writeChanged(book, counterBefore);
-  await updateLoanFlags(book, counter);
+  await updateLoanFlags(book, loansInDoubt(book), counter);
   await indexMembers(book);
   return followMovedClients(book, counter);
 }

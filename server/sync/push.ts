@@ -1,17 +1,19 @@
 import { addDays } from "date-fns/addDays";
 import type { Logger } from "pino";
 import { z } from "zod";
+import type { Chore } from "@/server/chores";
+import { sendInvitations } from "@/server/mail/invitations";
 import type { Services } from "@/server/services";
 import type { Access } from "@/server/storage/access";
-import type { NamedIds } from "@/server/storage/bookQueries";
 import { isDatabaseFailure } from "@/server/storage/database";
-import { editBook } from "@/server/storage/editBook";
+import { closePaidLoans, editBook } from "@/server/storage/editBook";
 import type { LockedBook } from "@/server/storage/lockedBook";
-import { changeSchema } from "@/shared/changes";
-import { idSchema, type Id } from "@/shared/primitives";
-import { RESEND_DAYS, type PushReply, type PushResult } from "@/shared/protocol";
+import { changeSchema, type Change } from "@/shared/changes";
+import { instantAt } from "@/shared/days";
+import type { Id } from "@/shared/primitives";
+import { RESEND_DAYS, type PushReply, type PushResult, type RawChange } from "@/shared/protocol";
 import {
-  applyChange,
+  applyWellFormed,
   idMadeBy,
   idNeededBy,
   recordsOfRefusal,
@@ -19,35 +21,19 @@ import {
   type Refused,
   type Submission,
 } from "@/shared/rules";
+import { namedBy } from "./namedIds";
 
 /** Compiling needs `new Function`, which the app may not use. */
 const compiledChangeSchema = z.compile(changeSchema, { strict: true });
 
 interface Sent {
   id: Id;
-  name?: unknown;
-  body?: unknown;
+  /** Absent if it is malformed. */
+  change?: Change;
 }
 
 interface Hearing extends Submission {
   book: LockedBook;
-}
-
-/** A guess at what the rules will ask for, from changes that are not checked yet. */
-function namedBy(changes: Sent[]): NamedIds {
-  const loanIds = new Set<unknown>();
-  const clientIds = new Set<unknown>();
-  for (const { name, body } of changes) {
-    const { id, loanId, clientId, ids, order } = Object(body);
-    loanIds.add(loanId);
-    clientIds.add(clientId);
-    (typeof name === "string" && name.startsWith("loan.") ? loanIds : clientIds).add(id);
-    if (Array.isArray(ids)) for (const each of ids) clientIds.add(each);
-    if (Array.isArray(order)) for (const stop of order) clientIds.add(stop?.id);
-  }
-  const valid = (ids: Set<unknown>): Id[] =>
-    [...ids].filter((id): id is Id => typeof id === "string" && idSchema.safeParse(id).success);
-  return { changeIds: changes.map((change) => change.id), loanIds: valid(loanIds), clientIds: valid(clientIds) };
 }
 
 /** Whether what a change lacks may still come back from another phone, rather than having been refused itself. */
@@ -65,26 +51,26 @@ async function awaitsRestore({ reason, missingId }: Refused, { book, now }: Hear
 }
 
 /** A change that breaks a rule's code would do so on every retry, and hold up the phone's whole queue for ever. */
-async function outcomeOf(change: unknown, hearing: Hearing, log: Logger): Promise<Outcome> {
+async function outcomeOf(change: Change | undefined, hearing: Hearing, log: Logger): Promise<Outcome> {
+  if (!change) return { accepted: false, reason: "malformed" };
   try {
-    return await applyChange(change, hearing, compiledChangeSchema);
+    return await applyWellFormed(change, hearing);
   } catch (error) {
     if (isDatabaseFailure(error)) throw error;
     log.error({ error }, "change could not be applied");
-    return { accepted: false, reason: "malformed", change: changeSchema.safeParse(change).data };
+    return { accepted: false, reason: "malformed", change };
   }
 }
 
-async function judge(sent: Sent, hearing: Hearing, log: Logger): Promise<PushResult> {
-  const { id } = sent;
+async function judge({ id, change }: Sent, hearing: Hearing, log: Logger): Promise<PushResult> {
   const { book, author } = hearing;
   if (book.hasAccepted(id)) return { id, status: "accepted" };
-  const held = await book.get("held", id);
+  const held = book.cache.slot("held", id)?.record;
   if (held?.status === "dismissed") return { id, status: "rejected", reason: "dismissed", held: false };
   if (held && held.memberId !== author.id) return { id, status: "rejected", reason: "alreadyExists", held: false };
 
   // A held change is judged as it was first sent, so that nothing smaller can be passed under its id.
-  const outcome = await outcomeOf(held?.change ?? sent, hearing, log);
+  const outcome = await outcomeOf(held?.change ?? change, hearing, log);
   if (outcome.accepted) {
     book.put(held ? [...outcome.records, { ...held, status: "accepted" }] : outcome.records, outcome.audit);
     return { id, status: "accepted" };
@@ -103,23 +89,40 @@ async function judge(sent: Sent, hearing: Hearing, log: Logger): Promise<PushRes
   };
 }
 
+/** What a push leaves for after its answer. */
+function choresAfter(sent: Sent[], businessId: Id): Chore[] {
+  const paidOff = new Set<Id>();
+  const chores: Chore[] = [];
+  for (const { change } of sent) {
+    if (change?.name === "payment.take" && change.body.receipt.balance === 0) paidOff.add(change.body.loanId);
+    if (change?.name === "member.invite" || change?.name === "member.edit") chores.push(sendInvitations);
+  }
+  if (paidOff.size > 0) chores.push(({ db }) => closePaidLoans(db, businessId, [...paidOff]));
+  return chores;
+}
+
 export async function push(
   { db, log, clock }: Services,
   { businessId, member }: Access,
-  changes: Sent[],
-): Promise<PushReply> {
+  changes: RawChange[],
+): Promise<{ reply: PushReply; chores: Chore[] }> {
   const arrivedAt = clock().getTime();
+  const sent: Sent[] = [];
+  const checkForms = (): void => {
+    for (const raw of changes) sent.push({ id: raw.id, change: compiledChangeSchema.safeParse(raw).data });
+  };
   const judgeAll = async (book: LockedBook): Promise<PushResult[]> => {
     const results: PushResult[] = [];
-    for (const change of changes) {
+    for (const each of sent) {
       // Read under the lock, and for each change, since the one before may have altered the author's own rights.
-      const author = (await book.get("member", member.id)) ?? { ...member, active: false };
+      const author = book.cache.slot("member", member.id)?.record ?? { ...member, active: false };
       // Entries from a fast clock are brought back to this time, and must keep their order.
-      const now = new Date(arrivedAt + results.length).toISOString();
-      results.push(await judge(change, { book, author, now }, log));
+      const now = instantAt(arrivedAt + results.length);
+      results.push(await judge(each, { book, author, now }, log));
     }
     return results;
   };
-  const { result, epoch, counter } = await editBook(db, businessId, judgeAll, namedBy(changes));
-  return { results: result, epoch, counter, serverTime: clock().toISOString() };
+  const { result, epoch, counter } = await editBook(db, businessId, judgeAll, namedBy(changes), checkForms);
+  const reply = { results: result, epoch, counter, serverTime: clock().toISOString() };
+  return { reply, chores: choresAfter(sent, businessId) };
 }

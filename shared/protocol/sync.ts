@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { daySchema, idSchema, type Id, type Instant } from "@/shared/primitives";
+import { unpackChange } from "@/shared/changes/packing";
+import { daySchema, idSchema, isId, type Id, type Instant } from "@/shared/primitives";
 import type { AuditEntry, BookRecord } from "@/shared/records";
 import { unpackRecord, type Packed } from "@/shared/records/packing";
 import type { Refusal } from "@/shared/rules/refusal";
@@ -10,8 +11,24 @@ export const MAX_PULL_WAIT_SECONDS = 25;
 /** How long a device keeps its accepted changes, to send again if the server is restored from a backup. */
 export const RESEND_DAYS = 30;
 
+/** A change of which only the id has been checked. */
+export interface RawChange {
+  id: Id;
+  name?: unknown;
+  body?: unknown;
+}
+
+const rawChangeSchema = z.custom<RawChange>((change) => isId(Object(change).id), "Expected a change with a valid id");
+
 /** POST /sync/push. Each change is read apart, so that a malformed one holds up no other. */
-export const pushSchema = z.object({ changes: z.array(z.looseObject({ id: idSchema })).max(MAX_CHANGES_PER_PUSH) });
+export const pushSchema = z.object({
+  // They are counted first, or a million empty changes would each be described as wrong.
+  changes: z
+    .array(z.unknown())
+    .max(MAX_CHANGES_PER_PUSH)
+    .transform((changes) => changes.map(unpackChange))
+    .pipe(z.array(rawChangeSchema)),
+});
 
 export type PushResult =
   | { id: Id; status: "accepted" }

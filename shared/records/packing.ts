@@ -1,10 +1,8 @@
-import { dayFromNumber, dayNumber } from "@/shared/days";
+import { DAY_MS, dayFromNumber, dayNumber, instantAt } from "@/shared/days";
 import type { Allocation } from "@/shared/lending/events";
-import type { Cents, Id, Instant } from "@/shared/primitives";
+import type { Cents, Id } from "@/shared/primitives";
 import type { BookRecord } from "./index";
 import type { Payment, ReceiptFigures, Tender } from "./loan";
-
-const DAY_MS = 86_400_000;
 
 /**
  * An ordinary payment as it is stored and sent, at under half the size of the object. What a loan's payments have in
@@ -91,16 +89,6 @@ function rowOf(payment: Payment): PaymentRow {
   return row;
 }
 
-const padded = (number: number, width = 2): string => String(Math.floor(number)).padStart(width, "0");
-
-/** As `toISOString`, which would be most of the cost of unpacking. */
-function instantOf(day: number, msFromMidnight: number): Instant {
-  const daysLater = Math.floor(msFromMidnight / DAY_MS);
-  const ms = msFromMidnight - daysLater * DAY_MS;
-  const time = `${padded(ms / 3_600_000)}:${padded((ms / 60_000) % 60)}:${padded((ms / 1000) % 60)}`;
-  return `${dayFromNumber(day + daysLater)}T${time}.${padded(ms % 1000, 3)}Z`;
-}
-
 /** Reads by index, since destructuring would make an iterator for each of half a million rows. */
 function paymentOf(row: PaymentRow): Payment {
   const day = row[15];
@@ -120,7 +108,7 @@ function paymentOf(row: PaymentRow): Payment {
     amount: row[7],
     paidOn: dayFromNumber(day),
     receiptNo: row[18],
-    paidAt: instantOf(day, row[19]),
+    paidAt: instantAt(day * DAY_MS + row[19]),
     receipt,
   };
   if (row[11] !== null) payment.covers = row[11];

@@ -22,9 +22,13 @@ export async function findMember({ book }: RuleContext, id: Id): Promise<Member>
   );
 }
 
-export async function clientInScope({ book, authority }: RuleContext, id: Id): Promise<Client> {
-  const client = found(await book.get("client", id), id);
-  refuseUnless(seesArea(authority, client.areaId), "outsideYourAreas");
+export function requireArea({ authority }: RuleContext, areaId: Id | undefined): void {
+  refuseUnless(seesArea(authority, areaId), "outsideYourAreas");
+}
+
+export async function clientInScope(context: RuleContext, id: Id): Promise<Client> {
+  const client = found(await context.book.get("client", id), id);
+  requireArea(context, client.areaId);
   return client;
 }
 

@@ -14,10 +14,11 @@ import { settingsRules } from "./settings";
 import { teamRules } from "./team";
 import type { Accepted, Outcome, Rule, RuleContext, Rules, Submission } from "./types";
 
+export { factsOfPayment } from "./collection";
 export { idMadeBy, idNeededBy, recordsOfRefusal } from "./held";
 export { hasStandingPayments } from "./loanFiles";
 export { RefusalError, type Refusal } from "./refusal";
-export type { Accepted, BookReader, Outcome, Refused, Submission } from "./types";
+export type { Accepted, BookReader, LoanHeading, Outcome, Refused, Submission } from "./types";
 
 const rules: Rules<ChangeName> = {
   ...settingsRules,
@@ -35,16 +36,15 @@ const rules: Rules<ChangeName> = {
 async function runRule(change: Change, context: RuleContext): Promise<Accepted> {
   const rule = rules[change.name] as Rule<ChangeName>;
   const { records, facts, letIn = [] } = await rule(change, context);
-  const entry: AuditEntry = {
+  const deed = {
     id: change.id,
     action: change.name,
     memberId: context.author.id,
     userId: context.author.userId,
     at: change.at < context.now ? change.at : context.now,
     receivedAt: context.now,
-    ...change.position,
-    ...facts,
   };
+  const entry: AuditEntry = Object.assign(deed, change.position, facts);
   return { accepted: true, records, audit: [...letIn, entry] };
 }
 
@@ -52,13 +52,13 @@ async function runRule(change: Change, context: RuleContext): Promise<Accepted> 
  * Checks a change's form and its author's right, and works out its effect. It stores nothing: the device and the
  * server each call it over their own copy of the book, and store what it returns.
  */
-export async function applyChange(
-  raw: unknown,
-  { book, author, now }: Submission,
-  schema: typeof changeSchema = changeSchema,
-): Promise<Outcome> {
-  const { data: change } = schema.safeParse(raw);
-  if (!change) return { accepted: false, reason: "malformed" };
+export async function applyChange(raw: unknown, submission: Submission): Promise<Outcome> {
+  const { data: change } = changeSchema.safeParse(raw);
+  return change ? applyWellFormed(change, submission) : { accepted: false, reason: "malformed" };
+}
+
+/** The same, for a change that has passed `changeSchema`. */
+export async function applyWellFormed(change: Change, { book, author, now }: Submission): Promise<Outcome> {
   if (!author.active) return { accepted: false, reason: "memberInactive", change };
   const business = await book.business();
   const today = dayOf(now, business.timeZone);

@@ -15,6 +15,14 @@ import type {
 } from "@/shared/records";
 import type { Refusal } from "./refusal";
 
+/** All that a payment needs to know of its loan and client. */
+export interface LoanHeading {
+  clientId: Id;
+  areaId?: Id;
+  revision: number;
+  cancelled: boolean;
+}
+
 /**
  * One business's book as the rules read it, with the records of earlier changes in the same batch already in it.
  * Deleted records are returned like any other, except by the counts.
@@ -32,6 +40,8 @@ export interface BookReader {
   entries(loanIds: Id[]): Promise<LoanEntry[]>;
   /** Whether a cancellation that is not voided stands on the loan. */
   isCancelled(loanId: Id): Promise<boolean>;
+  /** A short cut that a book may offer, but never for a deleted loan or client. */
+  knownHeading?(loanId: Id): LoanHeading | undefined;
   waitingHeld(): Promise<HeldChange[]>;
   /** The counts are asked for on the free plan only, and may stop at `enough`. */
   countClients(enough: number): Promise<number>;

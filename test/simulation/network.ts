@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { unpackPage } from "@/shared/protocol";
+import { pushSchema, unpackPage } from "@/shared/protocol";
 import type { Interceptor } from "@/test/support/device";
 import type { Dice } from "./dice";
 
@@ -51,7 +51,7 @@ export const PLANTED_FAULTS: Record<string, Interceptor> = {
   /** The phone is told that its payments arrived, and they never do. */
   async swallowedPayments(request, deliver) {
     if (request.url !== "/sync/push") return deliver();
-    const { changes } = JSON.parse(request.data);
+    const { changes } = pushSchema.parse(JSON.parse(request.data));
     const payments = changes.filter(({ name }) => name === "payment.take");
     request.data = JSON.stringify({ changes: changes.filter((change) => !payments.includes(change)) });
     const response = await deliver();

@@ -58,7 +58,9 @@ export class MemoryServer {
     if (call === "POST /media") return this.config.maintenance ? "maintenance" : this.keepPicture(Buffer.from(body));
     if (call === "POST /sync/push") {
       if (this.config.maintenance) return "maintenance";
-      return pushSchema.safeParse(body).success ? this.sync.push(member.id, body.changes) : "malformed";
+      return pushSchema.safeParse(body).success
+        ? this.sync.push(member.id, pushSchema.parse(body).changes)
+        : "malformed";
     }
 
     if (!member.active) return "membershipEnded";
