@@ -2,8 +2,6 @@ import type { Id } from "@/shared/primitives";
 import type { Statement } from "./database";
 
 export interface NamedIds {
-  /** Of the changes that take a payment, and of the others. */
-  paymentIds?: Id[];
   changeIds?: Id[];
   loanIds?: Id[];
   /** Only their headings are read. */
@@ -34,11 +32,11 @@ export const PREFETCH = {
     with loans as materialized (select * from records where business_id = $1 and type = 'loan' and id = any(${list("$3")}))
     select ${COLUMNS} from loans
     union all ${SELECT} and type = 'client' and id = any(${list("$4")} || array(select client_id from loans))
-    union all ${ofType("'held'")} and id = any(${list("$2")} || ${list("$5")})
+    union all ${ofType("'held'")} and id = any(${list("$2")})
     union all ${SELECT} and type = 'business' and id = $1
     union all ${ofType("'member'")}
     union all ${ACCEPTED} from audit where business_id = $1 and id = any(${list("$2")})
-    union all ${ACCEPTED} from records where business_id = $1 and type = 'entry' and id = any(${list("$2")} || ${list("$5")})`,
+    union all ${ACCEPTED} from records where business_id = $1 and type = 'entry' and id = any(${list("$2")})`,
 };
 /** As one text, which is read several times faster than a row for each loan. */
 export const HEADINGS = {

@@ -141,14 +141,13 @@ export class LockedBook implements BookReader {
     return new Set(loans.filter((loan) => this.replayed.get(loan.id)).map((loan) => loan.id));
   }
 
-  private async readWhole(named: queries.NamedIds): Promise<void> {
-    const { paymentIds = [], changeIds = [], loanIds = [], clientIds = [] } = named;
-    const values = [this.businessId, ...[changeIds, loanIds, clientIds, paymentIds].map((ids) => ids.join())];
+  private async readWhole({ changeIds = [], loanIds = [], clientIds = [] }: queries.NamedIds): Promise<void> {
+    const values = [this.businessId, ...[changeIds, loanIds, clientIds].map((ids) => ids.join())];
     for (const row of await this.tx.rows<StoredRow | { type: "accepted"; id: Id }>(queries.PREFETCH, values)) {
       if (row.type === "accepted") this.acceptedIds.add(row.id);
       else this.cache.remember(row);
     }
-    this.cache.markSought("held", [...changeIds, ...paymentIds]);
+    this.cache.markSought("held", changeIds);
     this.cache.markSought("loan", loanIds);
     this.cache.markSought("client", clientIds);
   }

@@ -7,7 +7,7 @@ import { startServer } from "@/server/start";
 import { PAGE_BYTES } from "@/server/sync/page";
 import { BUSINESS_HEADER, unpackPage } from "@/shared/protocol";
 import { change, startTestServer } from "@/test/support/server";
-import { lendTo, newArea, newClient, newLoan, newPayment, ofType } from "./drafts";
+import { lendTo, newArea, newClient, newLoan, newPayment, ofType, PATIENTLY } from "./drafts";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -74,9 +74,10 @@ test("a long copy comes in bounded pages of whole loans, and misses none that re
   await owner.save([client, ...loans]);
   await owner.save(payments);
 
-  const first = unpackPage((await owner.call("GET", "/sync/pull")).body);
+  const firstPage = async () => unpackPage((await owner.call("GET", "/sync/pull")).body);
+  await expect.poll(async () => (await firstPage()).records.map(({ id }) => id), PATIENTLY).not.toContain(paidLoanId);
+  const first = await firstPage();
   expect(first).toMatchObject({ counter: 0, more: true, copy: { first: true, openLoansDone: false, last: false } });
-  expect(first.records.map(({ id }) => id)).not.toContain(paidLoanId);
   const payoff = payments.find(({ body }) => body.loanId === paidLoanId);
   await owner.save([change("entry.void", { loanId: paidLoanId, entryId: payoff.id, reason: "Mistake" })]);
 

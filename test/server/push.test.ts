@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from "vitest";
+import { receiptNumberOf } from "@/shared/records";
 import { change, newId, startTestServer } from "@/test/support/server";
 import { expectError, lendTo, newArea, newClient, newLoan, newPayment, ofType } from "./drafts";
 
@@ -79,11 +80,67 @@ test("a payment is flagged while a cancellation stands, in the same push or a la
   expect(flags).toEqual([["loanCancelled"], ["loanCancelled"], undefined, undefined]);
 });
 
+test("a payment meets what earlier changes in its own push did to its loan and client", async () => {
+  const [edited, deleted, moved] = await Promise.all([1, 2, 3].map(() => lendTo(owner, { areaId })));
+  const payments = [edited, deleted, moved].map(({ loanId }) => newPayment(owner, loanId));
+  const { terms, dueDates } = newLoan(owner, edited.clientId, { count: 5 }).body;
+  await owner.save([
+    change("loan.edit", { id: edited.loanId, terms, dueDates }),
+    change("loan.delete", { id: deleted.loanId }),
+    change("client.delete", { id: deleted.clientId }),
+    change("clients.assign", { ids: [moved.clientId], areaId: null }),
+    ...payments,
+  ]);
+  const flags = await Promise.all(payments.map(async ({ id }) => (await recordOf("entry", id)).flags));
+  expect(flags).toEqual([["loanEdited"], ["loanDeleted"], undefined]);
+  expect((await recordOf("client", deleted.clientId)).deletedAt).toBeUndefined();
+  expect((await ana.pull()).records.map(({ id }) => id)).not.toContain(payments[2].id);
+
+  const [stale, fresh] = [0, 1].map((loanRevision) => newPayment(ana, edited.loanId, { loanRevision }));
+  await ana.save([stale, fresh]);
+  expect((await recordOf("entry", stale.id)).flags).toEqual(["loanEdited"]);
+  expect((await recordOf("entry", fresh.id)).flags).toBeUndefined();
+});
+
+test("a payment on a repaid loan brings back its deleted client", async () => {
+  const { clientId, loanId } = await lendTo(owner, { areaId });
+  await owner.save([newPayment(owner, loanId, { amount: 1000_00 }), change("client.delete", { id: clientId })]);
+  await ana.save([newPayment(ana, loanId)]);
+  expect((await recordOf("client", clientId)).deletedAt).toBeUndefined();
+});
+
+test("a payment's audit entry stays as it was, in its place, when it is voided and its client moves", async () => {
+  const { clientId, loanId } = await lendTo(owner, { areaId, name: "Rosa" });
+  const at = new Date().toISOString();
+  const changes = Array.from({ length: 70 }, (_, turn) => ({
+    ...(turn % 3 ? newPayment(ana, loanId, { amount: 1_00 }) : change("client.pin", { id: clientId, lat: 4, lng: 5 })),
+    ...{ at, position: { lat: 4.6, lng: -74.1 } },
+  }));
+  await owner.save(changes);
+  const paid = changes[1];
+  await owner.save([
+    change("entry.void", { loanId, entryId: paid.id, reason: "Mistake" }),
+    change("clients.assign", { ids: [clientId], areaId: null }),
+  ]);
+
+  for (const query of [`clientId=${clientId}`, `memberId=${owner.memberId}`, ""]) {
+    const first = await auditOf(query);
+    const entries = [...first.entries, ...(await auditOf(`${query}&before=${first.next}`)).entries].slice(2, 72);
+    expect(entries.map(({ id }) => id)).toEqual(changes.map(({ id }) => id).reverse());
+    expect(entries.at(-2)).toEqual({
+      ...{ id: paid.id, action: "payment.take", memberId: owner.memberId, userId: owner.userId, lat: 4.6, lng: -74.1 },
+      ...{ at, receivedAt: expect.any(String), entity: "entry", entityId: paid.id, clientId, loanId },
+      details: { subject: "Rosa", amount: 1_00, day: paid.body.paidOn, receipt: receiptNumberOf(paid.body) },
+    });
+  }
+});
+
 test("any text is kept as typed, NUL and half characters included, and a malformed change holds up no other", async () => {
   const text = "a\u0000b\ud800c\n\\'\"{},$1\u2028😀";
   const { clientId, loanId } = await lendTo(owner, { name: text, notes: text });
   const odd = [
     { id: newId() },
+    [newId(), text, {}, [], null],
     { id: newId(), name: 7, body: null },
     { ...newPayment(owner, `${loanId}\u0000`) },
     { ...change("route.reorder", { order: [null, 3, { id: text }], ids: [{}] }) },

@@ -1,5 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { changeBodies } from "@/shared/changes";
+import { packChange, unpackChange } from "@/shared/changes/packing";
 import { dayFromNumber, dayNumber, LAST_DAY } from "@/shared/days";
 import { ALLOCATIONS } from "@/shared/lending";
 import { MAX_CENTS } from "@/shared/primitives";
@@ -59,4 +61,21 @@ test("a payment with a field that a row has no place for stays whole", () => {
   for (const more of [{ voidedAt: payment.paidAt }, { flags: ["loanEdited"] }, { fromALaterVersion: 1 }]) {
     expect(unpackRecord(stored(packRecord({ ...payment, ...more })))).toStrictEqual({ ...payment, ...more });
   }
+});
+
+test("a payment goes up as a row, and is read back exactly", () => {
+  const changes = payments.map(({ type, kind, id, createdBy, paidAt: at, lat, lng = 0, covers = 0, ...rest }) => ({
+    ...{ id, v: 1, name: "payment.take", at },
+    position: lat === undefined ? undefined : { lat, lng },
+    body: { ...rest, covers, loanRevision: covers + 1 },
+  }));
+  fc.assert(
+    fc.property(changes, (change) => {
+      expect(Object.keys(change.body).sort()).toEqual(Object.keys(changeBodies["payment.take"].shape).sort());
+      const row = stored(packChange(stored(change)));
+      expect(row).toBeInstanceOf(Array);
+      expect(stored(unpackChange(row))).toStrictEqual(stored(change));
+    }),
+    { seed: 7, numRuns: 500 },
+  );
 });
