@@ -1,12 +1,4 @@
 export { byRouteOrder, moveInRoute, nextRouteOrder, reorderDrafts } from "./order";
-export {
-  nextDueDay,
-  openLoansOf,
-  stopNumbers,
-  stopsOf,
-  stopsOfEach,
-  unroutedStops,
-  type RouteBook,
-  type Stop,
-} from "./stops";
+export type { Stop } from "./stop";
+export { nextDueDay, openLoansOf, stopNumbers, stopsOf, stopsOfEach, unroutedStops, type RouteBook } from "./stops";
 export { tallyByArea, tallyOf, type Tally } from "./tally";

@@ -1,5 +1,5 @@
 import type { Position } from "@/shared/primitives";
-import type { Stop } from "./stops";
+import type { Stop } from "./stop";
 
 export interface Point {
   x: number;

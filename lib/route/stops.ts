@@ -1,45 +1,28 @@
 import type { Book } from "@/lib/store/types";
-import { scopeOf, standingOf } from "@/shared/digest";
-import type { BookFilter, LoanStanding, LoanSummary } from "@/shared/digest/types";
+import { scopeOf } from "@/shared/digest";
+import type { BookFilter } from "@/shared/digest/types";
 import { isOnRouteOf } from "@/shared/permissions";
 import type { Day, Id } from "@/shared/primitives";
 import type { Client, Member } from "@/shared/records";
 import { byRouteOrder } from "./order";
+import { stopFor, type Stop } from "./stop";
 
 export type RouteBook = Pick<Book, "clients" | "loans" | "members">;
 
-/** One loan to call on. A client with two loans is two stops, so that paying either takes the same three taps. */
-export interface Stop {
-  /** The loan's. */
-  id: Id;
-  client: Client;
-  loan: LoanSummary;
-  standing: LoanStanding;
-  /** A payment of any size was taken on the day, or a visit was recorded. */
-  done: boolean;
-}
-
-// A summary keeps its identity until its loan changes, so after a payment only that loan is worked out again.
-const known = new WeakMap<LoanSummary, Stop & { day: Day }>();
-
-function stopFor(loan: LoanSummary, client: Client, day: Day): Stop {
-  const last = known.get(loan);
-  if (last?.day === day && last.client === client) return last;
-
-  const standing = standingOf(loan, day);
-  const done = standing.collected > 0 || standing.visited !== undefined;
-  const stop = { id: loan.id, day, client, loan, standing, done };
-  known.set(loan, stop);
-  return stop;
-}
-
-function belongsToDay({ loan, standing, done }: Stop, day: Day): boolean {
-  if (loan.closed) return standing.collected > 0;
-  return done || standing.amountDue > 0 || standing.promise?.day === day;
+function belongsToDay({ loan, dues, done, day }: Stop): boolean {
+  if (loan.closed) return dues.collected > 0;
+  return done || dues.amountDue > 0 || loan.promise?.day === day;
 }
 
 function oldestFirst({ loan: one }: Stop, { loan: other }: Stop): number {
   return one.startDate + one.id < other.startDate + other.id ? -1 : 1;
+}
+
+/** The first test is also `byRouteOrder`'s. It spares a call in each of a large sort's 50,000 comparisons. */
+function inRouteOrder(one: Stop, other: Stop): number {
+  return (
+    one.client.routeOrder - other.client.routeOrder || byRouteOrder(one.client, other.client) || oldestFirst(one, other)
+  );
 }
 
 function stopsWhere({ clients, loans }: RouteBook, day: Day, includes: (client: Client) => boolean): Stop[] {
@@ -49,9 +32,9 @@ function stopsWhere({ clients, loans }: RouteBook, day: Day, includes: (client: 
     const client = clients.get(loan.clientId);
     if (!client || !includes(client)) return;
     const stop = stopFor(loan, client, day);
-    if (belongsToDay(stop, day)) stops.push(stop);
+    if (belongsToDay(stop)) stops.push(stop);
   });
-  return stops.sort((one, other) => byRouteOrder(one.client, other.client) || oldestFirst(one, other));
+  return stops.sort(inRouteOrder);
 }
 
 /** Every open loan as it stands on the day, due or not, in no order. */

@@ -1,5 +1,5 @@
 import type { Cents, Id } from "@/shared/primitives";
-import type { Stop } from "./stops";
+import type { Stop } from "./stop";
 
 export interface Tally {
   stops: number;
@@ -11,10 +11,10 @@ export interface Tally {
 
 export function tallyOf(stops: readonly Stop[]): Tally {
   const tally = { stops: stops.length, done: 0, expected: 0, collected: 0 };
-  for (const { done, standing } of stops) {
+  for (const { done, dues } of stops) {
     if (done) tally.done += 1;
-    tally.expected += standing.expected;
-    tally.collected += standing.collected;
+    tally.expected += dues.expected;
+    tally.collected += dues.collected;
   }
   return tally;
 }

@@ -2,7 +2,7 @@ import type { BodyOf } from "@/shared/changes";
 import type { Format } from "@/shared/format";
 import type { Day } from "@/shared/primitives";
 import type { VisitOutcome } from "@/shared/records";
-import type { Stop } from "./stops";
+import type { Stop } from "./stop";
 
 export interface VisitForm {
   outcome?: VisitOutcome;

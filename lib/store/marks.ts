@@ -1,5 +1,6 @@
 import { DIGEST_VERSION } from "@/shared/digest";
 import type { Id, Instant } from "@/shared/primitives";
+import type { Midnight } from "@/shared/zonedDays";
 
 /** Where this copy of the book stands. It is written in the same transaction as whatever moves it. */
 export interface Marks {
@@ -15,6 +16,8 @@ export interface Marks {
   /** The server's clock when it last answered. */
   serverTime?: Instant;
   lastSyncAt?: Instant;
+  /** A recent one, from which start-up tells the day. */
+  midnight?: Midnight;
   /** The server was restored, and has not yet been offered everything that it may have lost. */
   resending: boolean;
 

@@ -2,6 +2,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { dayOf } from "@/shared/days";
 import type { Day, Id, Instant } from "@/shared/primitives";
 import type { Business, Member } from "@/shared/records";
+import { dayCountedFrom, startOfDay, type Midnight } from "@/shared/zonedDays";
 import { Cell } from "./cell";
 import type { Database } from "./database";
 import { StorageError } from "./errors";
@@ -62,7 +63,18 @@ export class Replica {
     return now < serverTime ? serverTime : now;
   };
 
-  readonly today = (): Day => dayOf(this.now(), this.shelves.get("business", this.ids.businessId)?.timeZone ?? "UTC");
+  readonly today = (): Day => {
+    const [now, timeZone, { midnight }] = [this.now(), this.timeZone(), this.marks.value];
+    return (midnight?.timeZone === timeZone && dayCountedFrom(midnight, now)) || dayOf(now, timeZone);
+  };
+
+  midnightBefore(instant: Instant): Midnight {
+    const [timeZone, { midnight }] = [this.timeZone(), this.marks.value];
+    const day = dayOf(instant, timeZone);
+    return midnight?.timeZone === timeZone && midnight.day === day
+      ? midnight
+      : { timeZone, day, at: startOfDay(day, timeZone) };
+  }
 
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -91,6 +103,10 @@ export class Replica {
       },
       () => this.publish(),
     );
+  }
+
+  private timeZone(): string {
+    return this.shelves.get("business", this.ids.businessId)?.timeZone ?? "UTC";
   }
 
   private publish(): void {

@@ -28,7 +28,7 @@ export function receive(replica: Replica, page: PullPage): Promise<void> {
     marks.update({ cursor, epoch, counter, serverTime, copied: copiedAfter(marks.value.copied, copy) });
     await settleAccepted(replica);
     if (!page.more) {
-      marks.update({ lastSyncAt: serverTime });
+      marks.update({ lastSyncAt: serverTime, midnight: replica.midnightBefore(serverTime) });
       await dropStrays(replica);
     }
     await storeTotalsOnceWhole(replica);

@@ -7,7 +7,7 @@ import { prepareDatabase } from "@/server/storage/prepare";
 import { findRecord, listBusinesses } from "@/server/storage/records";
 import { createSealer } from "@/server/storage/sealing";
 import { beginNewEpoch, readRemoteConfig, setRemoteConfig } from "@/server/storage/serverState";
-import { endOfDay } from "@/server/zonedDays";
+import { endOfDay } from "@/shared/zonedDays";
 import { daySchema, idSchema } from "@/shared/primitives";
 import type { RemoteConfig } from "@/shared/protocol";
 import type { Business } from "@/shared/records";

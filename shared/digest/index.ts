@@ -15,6 +15,6 @@ export * from "./preview";
 export { promisesOf, type PromiseStatus, type PromiseToPay } from "./promises";
 export { runningOnTotals } from "./runningOn";
 export * from "./scope";
-export { comingInstalments, standingOf, summaryOf } from "./summary";
+export { comingInstalments, duesOf, standingOf, summaryOf } from "./summary";
 export { addLine, addTotals, emptyTotals, isEmptyTotal, TOTAL_FIELDS } from "./totals";
 export * from "./types";

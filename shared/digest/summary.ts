@@ -1,14 +1,14 @@
 import { dayFromNumber, dayNumber, FIRST_DAY } from "@/shared/days";
 import { newAccount, unpaidOf } from "@/shared/lending/account";
 import { balancesOf, type ComingInstalment } from "@/shared/lending/balances";
-import { packAccount, unpackAccount } from "@/shared/lending/packed";
+import { packAccount, packedAmountDue, unpackAccount } from "@/shared/lending/packed";
 import type { Run } from "@/shared/lending/run";
 import type { Day, DayRange } from "@/shared/primitives";
 import type { LoanFile, MoneyEntry } from "@/shared/records";
 import { concernsOf } from "./concerns";
 import { dayOfEntry, runFile } from "./file";
 import { judgePromises, visitsOf } from "./promises";
-import type { LoanStanding, LoanSummary } from "./types";
+import type { DayDues, LoanStanding, LoanSummary } from "./types";
 
 function lastPaidOf({ movements }: Run): LoanSummary["lastPaid"] {
   let last: LoanSummary["lastPaid"];
@@ -66,19 +66,30 @@ export function summaryOf(file: LoanFile): LoanSummary {
   return summarise(file, runFile(file));
 }
 
+function addTakings<Dues extends DayDues>(dues: Dues, { lastPaid }: LoanSummary, day: Day): Dues {
+  const paidToday = lastPaid !== undefined && lastPaid[0] >= day;
+  dues.collected = paidToday ? lastPaid[1] : 0;
+  dues.expected = dues.amountDue + (paidToday ? lastPaid[2] : 0);
+  return dues;
+}
+
+/** The part of `standingOf` that makes up a route, at a fifth of the cost. */
+export function duesOf(summary: LoanSummary, day: Day): DayDues {
+  const amountDue = summary.account ? packedAmountDue(summary.account, dayNumber(day)) : 0;
+  return addTakings({ amountDue, collected: 0, expected: 0 }, summary, day);
+}
+
 /** Equals a full replay. For a day before the last entry's, as on a slow clock, it answers for that entry's day. */
 export function standingOf(summary: LoanSummary, day: Day): LoanStanding {
-  const { lastPaid, lastVisit, promise } = summary;
+  const { lastVisit, promise } = summary;
   const account = summary.account ? unpackAccount(summary.account, dayNumber(day)) : newAccount([], 0, 0, false);
   account.credit = summary.credit ?? 0;
   const { rows } = account;
-  const paidToday = lastPaid !== undefined && lastPaid[0] >= day;
-  // Filled in place: start-up does this for every open loan, and a copy would double its cost.
+  // Filled in place: Home does this for every open loan, and a copy would double its cost.
   const standing = balancesOf(account, summary.closed === "cancelled") as LoanStanding;
   standing.count = rows.length > 0 ? Math.max(summary.count, rows[rows.length - 1].seq) : summary.count;
   standing.paidCount = summary.paidCount;
-  standing.collected = paidToday ? lastPaid[1] : 0;
-  standing.expected = standing.amountDue + (paidToday ? lastPaid[2] : 0);
+  addTakings(standing, summary, day);
   if (lastVisit?.day === day) standing.visited = lastVisit.outcome;
   if (promise && promise.day >= day) standing.promise = promise;
   return standing;

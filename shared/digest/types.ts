@@ -45,14 +45,18 @@ export interface LoanSummary {
   promise?: { day: Day; amount: Cents };
 }
 
-/** Where a loan stands on a day. */
-export interface LoanStanding extends Balances {
-  count: number;
-  paidCount: number;
+export interface DayDues {
+  amountDue: Cents;
   /** Payments taken on the day. */
   collected: Cents;
   /** What was due on the day before its payments. */
   expected: Cents;
+}
+
+/** Where a loan stands on a day. */
+export interface LoanStanding extends Balances, DayDues {
+  count: number;
+  paidCount: number;
   /** A call on the day that brought no payment. */
   visited?: VisitOutcome;
   /** The latest promise, while it is not kept and its day has not passed. */

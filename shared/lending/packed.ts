@@ -1,5 +1,5 @@
 import type { Cents } from "@/shared/primitives";
-import { firstOpen, newAccount, newRow, unpaidOf, type Account, type Row } from "./account";
+import { amountDueOf, firstOpen, newAccount, newRow, unpaidOf, type Account, type Row } from "./account";
 import { advance } from "./advance";
 import type { LateCharges } from "./terms";
 
@@ -80,4 +80,26 @@ export function unpackAccount(packed: PackedAccount, day: number): Account {
   account.runningOn = packed.runningOn;
   advance(account, lastDay);
   return account;
+}
+
+function rowsEndingBy({ at, periods }: PackedAccount, day: number): number {
+  let count = 0;
+  let daysLeft = day - at[2];
+  for (let run = 0; run < periods.length && daysLeft >= 0; run += 2) {
+    const runDays = periods[run] * periods[run + 1];
+    count += runDays <= daysLeft ? periods[run] : Math.floor(daysLeft / periods[run + 1]);
+    daysLeft -= runDays;
+  }
+  return count;
+}
+
+/** The unpacked account's amount due. Where days add nothing and every row is plain, it needs no unpacking. */
+export function packedAmountDue(packed: PackedAccount, day: number): Cents {
+  if (packed.late || packed.runningOn || packed.odd) return amountDueOf(unpackAccount(packed, day));
+  const { at, rows } = packed;
+  let amount = at[5];
+  for (let run = 0, left = rowsEndingBy(packed, day > at[0] ? day : at[0]); left > 0; left -= rows[run], run += 3) {
+    amount += (left < rows[run] ? left : rows[run]) * (rows[run + 1] + rows[run + 2]);
+  }
+  return amount;
 }

@@ -1,5 +1,7 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
-import { addDays, addMonths, dayOf, daysBetween, endOfMonth, startOfWeek, weekdayOf } from "@/shared/days";
+import { addDays, addMonths, dayOf, daysBetween, endOfMonth, instantAt, startOfWeek, weekdayOf } from "@/shared/days";
+import { dayCountedFrom, startOfDay } from "@/shared/zonedDays";
 
 test("days cross months, years and leap days", () => {
   expect([addDays("2028-02-28", 2), addDays("2027-01-01", -1)]).toEqual(["2028-03-01", "2026-12-31"]);
@@ -21,4 +23,18 @@ test.each([
   ["2027-03-31T18:15:00.000Z", "Asia/Kathmandu", "2027-04-01"],
 ])("%s in %s is %s", (instant, zone, day) => {
   expect(dayOf(instant, zone)).toBe(day);
+});
+
+test("a day counted from a known midnight is the time zone's own, across every change of the clocks", () => {
+  const zones = fc.constantFrom(...Intl.supportedValuesOf("timeZone"), ...Array(50).fill("Antarctica/Troll"));
+  const cases = fc.tuple(zones, fc.nat(365), fc.integer({ min: -90 * 1440, max: 90 * 1440 }));
+  const answered = fc.sample(fc.noBias(cases), { seed: 7, numRuns: 600 }).filter(([timeZone, days, minutes]) => {
+    const day = addDays("2027-01-01", days);
+    const at = startOfDay(day, timeZone);
+    const instant = instantAt(Date.parse(at) + minutes * 60_000);
+    const counted = dayCountedFrom({ timeZone, day, at }, instant);
+    expect([undefined, dayOf(instant, timeZone)]).toContain(counted);
+    return counted;
+  });
+  expect(answered.length).toBeGreaterThan(250);
 });

@@ -5,6 +5,7 @@ import {
   balanceMovement,
   comingInstalments,
   digestLoan,
+  duesOf,
   replayFile,
   replayToday,
   standingOf,
@@ -22,6 +23,7 @@ test("a stored summary equals a full replay on every later day", () => {
     const { count, paidCount, collected, expected, ...balances } = standingOf(stored(file), today);
     const { instalments, payments, ...state } = replayFile(file, today);
     expect(state).toMatchObject(balances);
+    expect(duesOf(stored(file), today)).toEqual({ amountDue: state.amountDue, collected, expected });
     expect([count, paidCount]).toEqual([instalments.length, instalments.filter((row) => row.status === "paid").length]);
     const todays = payments.filter(({ event }) => event.paidOn === today);
     expect(collected).toBe(todays.reduce((sum, { event }) => sum + event.amount, 0));
