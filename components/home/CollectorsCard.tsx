@@ -1,20 +1,23 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Avatar, Column, ProgressBar, Row, Section, Text } from "@/components/ui";
+import { Avatar, Button, Column, ProgressBar, Row, Section, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import type { CollectorResult } from "@/lib/dashboard/period";
 import { FigureInset } from "./FigureLink";
 import type { FigureScope } from "./figureLinks";
 
+const SHOWN_AT_FIRST = 6;
+
 export function CollectorsCard({ results, scope }: { results: CollectorResult[]; scope: FigureScope }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (
     <Section title={t("home.collectors")} icon="people" tone="promise">
       <Row wrap align="flex-start" gap={space.xl}>
-        {results.map(({ member: { id, name }, collected, scheduled }) => (
+        {results.slice(0, shown).map(({ member: { id, name }, collected, scheduled }) => (
           <Column key={id} role="group" aria-label={name} style={styles.result}>
             <Row>
               <Avatar name={name} />
@@ -37,6 +40,9 @@ export function CollectorsCard({ results, scope }: { results: CollectorResult[];
           </Column>
         ))}
       </Row>
+      {shown < results.length && (
+        <Button small variant="secondary" label={t("common.showMore")} onPress={() => setShown(results.length)} />
+      )}
     </Section>
   );
 }

@@ -1,7 +1,7 @@
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, type ReactElement } from "react";
 import { Columns } from "@/components/ui";
 import { periodFiguresOf, type PeriodFigures, type Snapshot } from "@/lib/dashboard/period";
-import { loansToday, todayFiguresOf, type TodayFigures } from "@/lib/dashboard/today";
+import { loansToday, loansWithin, todayFiguresOf, type TodayFigures } from "@/lib/dashboard/today";
 import { scopeOf, type BookFilter } from "@/shared/digest";
 import { can } from "@/shared/permissions";
 import { ArrearsCard } from "./ArrearsCard";
@@ -24,8 +24,17 @@ interface AnalysisProps {
 /** Reads nothing but its snapshot, which stands still while another screen covers Home. */
 export const Dashboard = memo(function Dashboard({ snapshot, ...filter }: BookFilter & { snapshot: Snapshot }) {
   const { book, today, range } = snapshot;
-  const loans = loansToday(book, today, scopeOf(filter, book.members));
-  const figures = todayFiguresOf(loans, today);
+  const { clients, loans: summaries, members } = book;
+  const { areaId, collectorId } = filter;
+  const all = useMemo(
+    () => loansToday({ clients, loans: summaries, members }, today),
+    [clients, summaries, members, today],
+  );
+  const loans = useMemo(
+    () => loansWithin(all, scopeOf({ areaId, collectorId }, members)),
+    [all, areaId, collectorId, members],
+  );
+  const figures = useMemo(() => todayFiguresOf(loans, today), [loans, today]);
   const period = periodFiguresOf(snapshot, filter);
   const scope = { ...range, ...filter };
   const readsAll = can(book.me, "readAll");

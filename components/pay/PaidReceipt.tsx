@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { MistakeButton } from "@/components/receipts/MistakeButton";
@@ -9,6 +9,7 @@ import { Button, Column, Notice } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { useBook } from "@/hooks/useBook";
 import { useDocumentContext } from "@/hooks/useDocumentContext";
+import { useElapsed } from "@/hooks/useElapsed";
 import { receiptSlip } from "@/lib/documents/receipt";
 import type { Loan, Payment } from "@/shared/records";
 
@@ -23,11 +24,7 @@ const DOUBLE_TAP_MS = 300;
 /** It appears where Confirm was, so a double tap must not put the receipt away unseen. */
 function DoneButton({ onDone }: Pick<PaidReceiptProps, "onDone">): ReactElement {
   const { t } = useTranslation();
-  const [ready, setReady] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const ready = useElapsed(DOUBLE_TAP_MS);
   return <Button label={t("common.done")} disabled={!ready} onPress={onDone} />;
 }
 

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createStore, useStore } from "zustand";
 import { SignaturePad } from "@/components/media/SignaturePad";
 import { Column, Notice, Sheet } from "@/components/ui";
 import { useBook } from "@/hooks/useBook";
@@ -22,7 +23,9 @@ export const PaymentSheet = memo(function PaymentSheet({ file, onClose }: { file
   const { loan } = file;
   const clientName = useBook((book) => book.clients.get(loan.clientId)?.name);
   const pay = useQuickPay(file);
-  const [taken, setTaken] = useState<Payment>();
+  // React draws a store's change at once. State that is set after an await would wait for the frame after next.
+  const [saved] = useState(() => createStore<{ taken?: Payment }>(() => ({})));
+  const { taken } = useStore(saved);
   const { form, state } = pay;
   const typing = isTyped(form.offer);
 
@@ -58,7 +61,7 @@ export const PaymentSheet = memo(function PaymentSheet({ file, onClose }: { file
       {...heading}
       dirty={(typing && form.amountText !== "") || form.signature !== null}
       onClose={onClose}
-      footer={<Confirmation pay={pay} loanId={loan.id} onSaved={setTaken} />}
+      footer={<Confirmation pay={pay} loanId={loan.id} onSaved={(made) => saved.setState({ taken: made })} />}
     >
       {/* The field goes first, where the keyboard cannot cover it. */}
       {typing ? <TypedAmount pay={pay} /> : <Standing state={state} loanId={loan.id} />}

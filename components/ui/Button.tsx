@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radius, space, tones, TOUCH, type Tone } from "@/constants/theme";
+import { useElapsed } from "@/hooks/useElapsed";
 import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { tapFeedback } from "@/lib/device/haptics";
 import { Icon, type IconName } from "./Icon";
@@ -27,6 +28,13 @@ interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
+const SPINNER_DELAY_MS = 200;
+
+/** Most work is over before it would show, and drawing it would only slow that work. */
+function LateSpinner({ color, meanwhile }: { color: string; meanwhile: ReactNode }): ReactNode {
+  return useElapsed(SPINNER_DELAY_MS) ? <ActivityIndicator aria-hidden color={color} /> : meanwhile;
+}
+
 export function Button({
   label,
   onPress,
@@ -42,6 +50,7 @@ export function Button({
   const { run, running } = useOneAtATime();
   const waiting = busy || running;
   const color = TEXT_COLORS[variant];
+  const sign = icon && <Icon name={icon} size={small ? 17 : 20} color={color} />;
 
   function press(): void {
     if (busy) return;
@@ -57,11 +66,7 @@ export function Button({
       aria-label={accessibilityLabel}
       style={[styles.button, styles[variant], small && styles.small, grow && styles.grow, style]}
     >
-      {waiting ? (
-        <ActivityIndicator aria-hidden color={color} />
-      ) : (
-        icon && <Icon name={icon} size={small ? 17 : 20} color={color} />
-      )}
+      {waiting ? <LateSpinner color={color} meanwhile={sign} /> : sign}
       <Text variant={small ? "strong" : "title"} align="center" style={{ color }}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { colors, space } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
+import { stylesBy } from "./stylesBy";
 
 interface ColumnProps extends ViewProps {
   gap?: number;
@@ -28,7 +29,8 @@ export function Row({
       {...props}
       style={[
         styles.row,
-        { gap, alignItems: align },
+        spacedBy(gap),
+        aligned(align),
         grow && styles.grow,
         wrap && styles.wrap,
         between && styles.between,
@@ -39,7 +41,7 @@ export function Row({
 }
 
 export function Column({ gap = space.sm, align, grow, style, ...props }: ColumnProps): ReactElement {
-  return <View {...props} style={[{ gap, alignItems: align }, grow && styles.grow, style]} />;
+  return <View {...props} style={[spacedBy(gap), aligned(align), grow && styles.grow, style]} />;
 }
 
 /** Side by side in a wide window, and stacked on a phone. */
@@ -55,6 +57,10 @@ export function Columns({ children }: { children: ReactNode }): ReactElement {
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
+
+// Apart, so that a style can overrule either one.
+const spacedBy = stylesBy((gap: number) => ({ rowGap: gap, columnGap: gap }));
+const aligned = stylesBy((alignItems: ViewStyle["alignItems"]) => ({ alignItems }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },

@@ -7,6 +7,8 @@ import { usePullToRefresh } from "./usePullToRefresh";
 
 // A filtered or reordered list must stay where it is scrolled to, and not follow the row that was first.
 const KEEP_OFFSET = { disabled: true };
+/** Twice this is drawn out of sight. A browser's default of 500 would double the work of each key typed in a search. */
+const DRAW_DISTANCE = 150;
 const FOR_PAGE_STYLES = { dataSet: { list: "" } };
 
 interface ListProps<Item> {
@@ -54,6 +56,7 @@ export function List<Item>({
       keyExtractor={keyOf}
       getItemType={kindOf}
       numColumns={numColumns}
+      drawDistance={DRAW_DISTANCE}
       CellRendererComponent={Cell}
       renderItem={({ item, index }) => (
         <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { fonts, tones, type Tone } from "@/constants/theme";
+import { stylesBy } from "./stylesBy";
 import { textWidth } from "./textWidth";
 
 export interface TextProps extends NativeTextProps {
@@ -32,18 +33,22 @@ function keepAmountsWhole(content: ReactNode): ReactNode {
 }
 
 export function Text({ variant = "body", tone, align, style, children, ...props }: TextProps): ReactElement {
-  const { color } = tones[tone ?? (variant === "small" || variant === "label" ? "muted" : "ink")];
-  const { mostScale, ...size } = fit(variant, children);
+  const color = inTone(tone ?? (variant === "small" || variant === "label" ? "muted" : "ink"));
+  const { mostScale, fontSize } = fit(variant, children);
   return (
     <NativeText
       maxFontSizeMultiplier={mostScale}
       {...props}
-      style={[styles[variant], { color, textAlign: align }, size, style]}
+      style={[styles[variant], color, aligned(align), sized(fontSize), style]}
     >
       {variant === "body" || variant === "small" ? keepAmountsWhole(children) : children}
     </NativeText>
   );
 }
+
+const inTone = stylesBy((tone: Tone) => ({ color: tones[tone].color }));
+const aligned = stylesBy((textAlign: TextProps["align"]) => ({ textAlign }));
+const sized = stylesBy((fontSize: number) => ({ fontSize }));
 
 const styles = StyleSheet.create({
   body: { fontFamily: fonts.regular, fontSize: 15, flexShrink: 1 },

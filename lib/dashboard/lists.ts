@@ -1,5 +1,5 @@
-import type { BookStore } from "@/lib/store/types";
-import { isWithin, LAST_DAY } from "@/shared/days";
+import type { BookStore, LoanRange } from "@/lib/store/types";
+import { addDays, isWithin } from "@/shared/days";
 import {
   addLine,
   balanceMovement,
@@ -58,25 +58,11 @@ function todayRows(store: BookStore, figure: TodayFigure, filter: BookFilter, to
   return figure in ROUTE_FIGURES ? rows : rows.sort(largestFirst);
 }
 
-function eachLoanMoved(store: BookStore, range: DayRange, visit: Visit, onProgress?: OnProgress): Promise<void> {
+function eachLoan(store: BookStore, range: LoanRange, visit: Visit, onProgress?: OnProgress): Promise<void> {
   return store.scanLoans(range, (files, done, total) => {
     files.forEach(visit);
     onProgress?.(done / total);
   });
-}
-
-/** A loan that was open on a day has either moved since, or is open still. */
-async function eachLoanOpenSince(store: BookStore, from: Day, visit: Visit, onProgress?: OnProgress): Promise<void> {
-  const unseen = new Set(store.book().loans.keys());
-  const visitMoved: Visit = (file) => {
-    unseen.delete(file.loan.id);
-    visit(file);
-  };
-  await eachLoanMoved(store, { from, to: LAST_DAY }, visitMoved, onProgress);
-  for (const id of unseen) {
-    const file = await store.loanFile(id);
-    if (file) visit(file);
-  }
 }
 
 async function periodRows(
@@ -90,10 +76,13 @@ async function periodRows(
 
   function addRow({ loan }: LoanFile, id: Id, totals: DayTotal[], about: FigureRow["about"]): void {
     const { name = "", areaId, collectorId } = store.client(loan.clientId) ?? {};
-    const placed = totals.map((total) => ({ ...total, areaId, collectorId }));
+    for (const total of totals) {
+      total.areaId = areaId;
+      total.collectorId = collectorId;
+    }
     const amount = isOfBalance(figure)
-      ? balanceMovement(placed, query, scope)[figure]
-      : sumTotals(placed, query, scope)[figure];
+      ? balanceMovement(totals, query, scope)[figure]
+      : sumTotals(totals, query, scope)[figure];
     if (amount !== 0) rows.push({ id, loanId: loan.id, clientName: name, amount, about });
   }
 
@@ -113,10 +102,11 @@ async function periodRows(
   }
 
   if (BY_LOAN.includes(figure)) {
-    await eachLoanOpenSince(store, query.from, addLoan, onProgress);
+    const to = figure === "opening" ? addDays(query.from, -1) : query.to;
+    await eachLoan(store, { from: query.from, to, orStillOpen: true }, addLoan, onProgress);
     return rows.sort(largestFirst);
   }
-  await eachLoanMoved(store, query, addMovements, onProgress);
+  await eachLoan(store, query, addMovements, onProgress);
   const dayOfRow = ({ about }: FigureRow): Day => ("line" in about ? about.line.day : "");
   return rows.sort((a, b) => (dayOfRow(a) === dayOfRow(b) ? largestFirst(a, b) : dayOfRow(a) < dayOfRow(b) ? 1 : -1));
 }

@@ -2,6 +2,7 @@ import type { Book, BookStore } from "@/lib/store/types";
 import { addDays, daysBetween, endOfMonth, isWithin, startOfWeek } from "@/shared/days";
 import {
   balanceMovement,
+  mergeDays,
   runningOnTotals,
   scopeOf,
   sumTotals,
@@ -115,11 +116,12 @@ export function periodFiguresOf(snapshot: Snapshot, filter: BookFilter): PeriodF
   const { book, totals, range } = snapshot;
   const scope = scopeOf(filter, book.members);
   const step = stepFor(range);
+  const merged = mergeDays(totals, range);
   return {
-    totals: sumTotals(totals, range, scope),
+    totals: sumTotals(merged, range, scope),
     balance: balanceMovement(totals, range, scope),
     step,
     spans: spansOf(snapshot, step, scope),
-    collectors: collectorsOf(snapshot, filter),
+    collectors: collectorsOf({ ...snapshot, totals: merged }, filter),
   };
 }

@@ -1,5 +1,5 @@
 import { openLoansOf, stopsOf, type RouteBook, type Stop } from "@/lib/route";
-import type { Scope } from "@/shared/digest";
+import { WHOLE_BOOK, type Scope } from "@/shared/digest";
 import type { Cents, Day } from "@/shared/primitives";
 import { ROUTE_FIGURES, TODAY_FIGURES, type TodayFigure } from "./figures";
 
@@ -11,9 +11,13 @@ export interface LoansToday {
 
 export type TodayFigures = Record<TodayFigure, { amount: Cents; loans: number }>;
 
-export function loansToday(book: RouteBook, today: Day, scope: Scope): LoansToday {
+export function loansWithin({ stops, open }: LoansToday, scope: Scope): LoansToday {
   const inScope = ({ client }: Stop) => scope.holds(client);
-  return { stops: stopsOf(book, today).filter(inScope), open: openLoansOf(book, today).filter(inScope) };
+  return { stops: stops.filter(inScope), open: open.filter(inScope) };
+}
+
+export function loansToday(book: RouteBook, today: Day, scope: Scope = WHOLE_BOOK): LoansToday {
+  return loansWithin({ stops: stopsOf(book, today), open: openLoansOf(book, today) }, scope);
 }
 
 export function loansMeasuredBy(figure: TodayFigure, { stops, open }: LoansToday): Stop[] {

@@ -6,7 +6,7 @@ import { breathe, chunked } from "./chunked";
 import { isFile, recordsIn, type Folder } from "./folders";
 import { isStray, type LoanCard } from "./loanCard";
 import type { Replica } from "./replica";
-import type { BookStore, CashRecords } from "./types";
+import type { BookStore, CashRecords, LoanRange } from "./types";
 
 type Line = CashRecords["lines"][number];
 
@@ -16,9 +16,13 @@ export function standingFiles(folders: Folder[]): LoanFile[] {
   return folders.filter(isFile).filter(({ loan }) => !loan.deletedAt);
 }
 
-async function cardsMeeting(replica: Replica, range: DayRange | undefined): Promise<LoanCard[]> {
+function meets({ span, summary }: LoanCard, { from, to, orStillOpen = false }: LoanRange): boolean {
+  return span[0] <= to && (span[1] >= from || (orStillOpen && summary !== undefined && !summary.closed));
+}
+
+async function cardsMeeting(replica: Replica, range: LoanRange | undefined): Promise<LoanCard[]> {
   const cards = await replica.view(() => replica.shelves.loans.cards());
-  return cards.filter((card) => !isStray(card) && (!range || (card.span[0] <= range.to && card.span[1] >= range.from)));
+  return cards.filter((card) => !isStray(card) && (!range || meets(card, range)));
 }
 
 async function readInTurns(

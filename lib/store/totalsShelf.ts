@@ -84,13 +84,16 @@ export class TotalsShelf {
   }
 
   private rows(name: PageName, wanted: (period: string) => boolean): DayTotal[] {
-    const [page, client] = [this.page(name), idsOfGroup(name[0])];
-    return this.periods(name, wanted).flatMap((period) =>
-      Object.entries(page[period]).flatMap(([takenBy, sums]) => {
-        const row: DayTotal = { day: `${period}-01-01`.slice(0, 10), ...client, takenBy: takenBy || undefined };
-        return isEmptyTotal(sums) ? [] : [addTotals(row, sums)];
-      }),
-    );
+    const [page, { areaId, collectorId }] = [this.page(name), idsOfGroup(name[0])];
+    const rows: DayTotal[] = [];
+    for (const period of this.periods(name, wanted)) {
+      const day = `${period}-01-01`.slice(0, 10);
+      for (const [hands, sums] of Object.entries(page[period])) {
+        if (!isEmptyTotal(sums))
+          rows.push(addTotals<DayTotal>({ day, areaId, collectorId, takenBy: hands || undefined }, sums));
+      }
+    }
+    return rows;
   }
 
   private page(name: PageName): Page {

@@ -72,6 +72,12 @@ export interface CashRecords {
   closes: CashClose[];
 }
 
+/** The loans that began by `to` and have moved since `from`. */
+export interface LoanRange extends DayRange {
+  /** Also those that have not moved since, but are open. */
+  orStillOpen?: boolean;
+}
+
 /** One user's copy of one business on this device. */
 export interface BookStore {
   book(): Book;
@@ -99,7 +105,7 @@ export interface BookStore {
   allLoans(): Promise<LoanSummary[]>;
   /** Hands over, a few at a time so that screens stay live, each loan that may have an entry or its start in the range. */
   scanLoans(
-    range: DayRange | undefined,
+    range: LoanRange | undefined,
     visit: (files: LoanFile[], done: number, total: number) => void | Promise<void>,
   ): Promise<void>;
   dayTotals(range: DayRange): Promise<DayTotal[]>;

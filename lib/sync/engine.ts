@@ -23,6 +23,8 @@ export interface SyncParts {
 
 /** Gathers a busy team's changes into fewer pages and fewer renders. */
 const BETWEEN_POLLS_MS = 250;
+/** Lets a slow phone draw the receipt before it turns to the network. */
+const AFTER_SAVING_MS = 150;
 const WAITING_RETRY_MS = 30_000;
 const FIRST_TIDY_MS = 2000;
 const BETWEEN_TIDIES_MS = 6 * 60 * 60_000;
@@ -62,7 +64,7 @@ export class SyncEngine {
   }
 
   sendSoon(): void {
-    this.lanes.push.soon();
+    this.lanes.push.soon(AFTER_SAVING_MS);
   }
 
   /** Cuts short any pause, and a long poll, which may have died unnoticed while the app was away. */

@@ -38,6 +38,18 @@ export function sumTotals(totals: readonly DayTotal[], range: DayRange, scope: S
   return sum;
 }
 
+/** The range as one row for each area, collector and pair of hands, so that it can be summed in many scopes cheaply. */
+export function mergeDays(totals: readonly DayTotal[], range: DayRange): DayTotal[] {
+  const merged = new Map<string, DayTotal>();
+  for (const total of totals) {
+    if (!isWithin(total.day, range)) continue;
+    const { areaId, collectorId, takenBy } = total;
+    const key = `${areaId} ${collectorId} ${takenBy}`;
+    merged.set(key, addTotals(merged.get(key) ?? { day: range.from, areaId, collectorId, takenBy }, total));
+  }
+  return [...merged.values()];
+}
+
 export function totalsByDay(totals: readonly DayTotal[], range: DayRange, scope: Scope = WHOLE_BOOK): Map<Day, Totals> {
   const days = new Map<Day, Totals>();
   for (const total of totals) {
