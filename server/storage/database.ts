@@ -111,8 +111,9 @@ export function isOutage(error: unknown): boolean {
   if ("syscall" in error) return true;
   // pg gives these no code.
   return (
-    /^(Connection terminated|timeout e|Query read timeout|Client has encountered)/.test(error.message) ||
-    isOutage(error.cause)
+    /^(Connection terminated|timeout e|Query read timeout|Client has encountered|Cannot use a pool)/.test(
+      error.message,
+    ) || isOutage(error.cause)
   );
 }
 

@@ -102,5 +102,6 @@ export async function checkServer(world: World, excused: Set<string>) {
   }
   const held = payments.filter(({ type }) => !type).length;
   const lost = world.shown.filter(({ change }) => !payments.some(({ id }) => id === change.id)).length;
-  return { payments: world.shown.length, held, excused: lost };
+  const pastTheCap = world.phones.filter(({ disk }) => disk.passedTheCap).length;
+  return { payments: world.shown.length, held, excused: lost, pastTheCap, ...world.counts };
 }

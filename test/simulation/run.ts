@@ -65,7 +65,9 @@ async function main() {
   const total = (name: string) => results.reduce((sum, { tally }) => sum + tally[name], 0);
   console.log(
     `All ${count} seeds passed: ${total("payments")} payments, of which ${total("held")} were held for the Owner` +
-      ` and ${total("excused")} went with both a restore and a wiped phone.`,
+      ` and ${total("excused")} went with both a restore and a wiped phone.` +
+      ` The server died under ${total("cutPushes")} pushes and woke ${total("wokenPulls")} waiting pulls,` +
+      ` and ${total("pastTheCap")} phones stored a value over 2 MB.`,
   );
 }
 

@@ -1,8 +1,9 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Interceptor } from "@/test/support/device";
 import { startTestServer } from "@/test/support/server";
 import { checkPhones, checkServer, excusedPayments } from "./checks";
 import { Dice } from "./dice";
-import { catchUp, inviteWhoeverWasLost, letTimersRun, returnToOldPhones, takeAStep } from "./steps";
+import { catchUp, inviteWhoeverWasLost, letTimersRun, payEverywhere, returnToOldPhones, takeAStep } from "./steps";
 import { World } from "./world";
 
 /** Seeds 0 to 9 share a server and what befalls it, and so on, because a backup and a restore take seconds. */
@@ -16,7 +17,14 @@ export interface SeedResult {
   seed: number;
   failure?: string;
   story: string[];
-  tally?: { payments: number; held: number; excused: number };
+  tally?: {
+    payments: number;
+    held: number;
+    excused: number;
+    cutPushes: number;
+    wokenPulls: number;
+    pastTheCap: number;
+  };
 }
 
 /** Runs some seeds of one cohort, each as a business of its own, on one real server. */
@@ -46,6 +54,12 @@ export async function simulate(seeds: number[], planted: Record<number, Intercep
         await server.restore(backup);
         await inEach((world) => world.afterRestore());
       } else if (dice.chance(15)) {
+        announce("the server dies while every phone syncs");
+        await inEach(payEverywhere);
+        const syncing = inEach(({ phones }) => Promise.all(phones.map((phone) => phone.sync())));
+        await sleep(dice.between(0, 12) * worlds.length);
+        await Promise.all([server.crash(), syncing]);
+      } else if (dice.chance(5)) {
         announce("server restart");
         await server.restart();
       }

@@ -1,4 +1,6 @@
 import type { ChangeOf } from "@/shared/changes";
+import { MAX_LINES_PER_CLOSE } from "@/shared/changes/cash";
+import { addDays } from "@/shared/days";
 import { standingOf } from "@/shared/digest";
 import { can } from "@/shared/permissions";
 import { paymentDraft, TINY_PICTURE } from "@/test/support/deviceDrafts";
@@ -27,9 +29,9 @@ async function pay(world: World, phone: Phone) {
   }
 }
 
-async function work(world: World) {
+async function work(world: World, phones = world.phones) {
   const name = world.dice.weighted(WORK);
-  const phone = world.dice.pick(world.phones.filter(({ store }) => store && can(store.book().me, WORK[name].right)));
+  const phone = world.dice.pick(phones.filter(({ store }) => store && can(store.book().me, WORK[name].right)));
   if (phone) world.story.push(`  ${name} on ${phone.label}: ${await WORK[name].run(phone, world.dice)}`);
 }
 
@@ -49,10 +51,42 @@ async function hire(world: World) {
   await office.sync();
 }
 
+/** The phone's pull waits on the server while others pay, move its clients or change its user's rights. */
+async function listen(world: World, phone: Phone) {
+  await phone.sync();
+  phone.listens = true;
+  const listening = phone.tick();
+  const others = world.phones.filter((other) => other !== phone);
+  try {
+    const colleague = world.dice.pick(others);
+    await work(world, [colleague]);
+    await pay(world, colleague);
+    await colleague.sync();
+  } finally {
+    phone.listens = false;
+    phone.state.wake();
+    await listening;
+  }
+}
+
+/** Five days of 5,000 lines make a page of the queue, and the payment that follows is on it, larger than Android can read. */
+async function closeHugeDays(world: World, phone: Phone) {
+  const { store } = phone;
+  if (!store || !world.dice.chance(25)) return;
+  const line = { kind: "collected", amount: 1_00, tender: "cash" } as const;
+  const lines = Array.from({ length: MAX_LINES_PER_CLOSE }, (_, index) => ({ id: `line-${1e10 + index}`, ...line }));
+  const closeOf = (daysAgo: number) => ({
+    name: "cash.close" as const,
+    body: { memberId: store.book().me.id, day: addDays(store.today(), -daysAgo), counted: 0, lines },
+  });
+  await store.save([10, 11, 12, 13, 14].map(closeOf));
+  await pay(world, phone);
+}
+
 /** Everything that can happen next in a world, to one of its phones. */
 const STEPS: Record<string, { weight: number; run(world: World, phone: Phone): unknown }> = {
   pay: { weight: 26, run: pay },
-  work: { weight: 22, run: work },
+  work: { weight: 22, run: (world) => work(world) },
   sync: { weight: 12, run: (_, phone) => phone.sync() },
   /** The lanes run side by side, as they do in the app, while the user takes a payment and a colleague syncs. */
   everythingAtOnce: {
@@ -63,6 +97,8 @@ const STEPS: Record<string, { weight: number; run(world: World, phone: Phone): u
       if (paid.status === "rejected") throw paid.reason;
     },
   },
+  listen: { weight: 5, run: listen },
+  closeHugeDays: { weight: 1, run: closeHugeDays },
   signalChanges: { weight: 4, run: ({ dice }, phone) => phone.setOnline(!phone.online || dice.chance(40)) },
   lateRequestsArrive: { weight: 3, run: (_, phone) => phone.network.deliverStragglers() },
   restart: { weight: 2, run: (_, phone) => phone.restart() },
@@ -108,6 +144,11 @@ export async function takeAStep(world: World) {
   story.push(`${name} (${phone.label}, ${phone.email}, ${phone.state.phase})`);
   await tolerating(() => world.attend(phone), story);
   await tolerating(() => STEPS[name].run(world, phone), story);
+}
+
+/** Every phone takes a payment, so that each has one to send when the server dies. */
+export async function payEverywhere(world: World) {
+  for (const phone of world.phones) await tolerating(() => pay(world, phone), world.story);
 }
 
 /** Ends the faults, and gives every phone a chance to catch up. */

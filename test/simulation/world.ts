@@ -32,6 +32,8 @@ export class World {
   readonly accepted = new Set<string>();
   /** Changes and pictures that a restore took from the server, and that it has not been given again. */
   readonly lostInRestore = new Set<string>();
+  /** Pushes that the server died under, and waiting pulls that it woke with news. */
+  readonly counts = { cutPushes: 0, wokenPulls: 0 };
   /** The founder, outside any phone and its faults. */
   auditor: Actor;
   hasHired = false;
@@ -56,7 +58,7 @@ export class World {
     const device = new TestDevice(this.server, { now: this.now, randomBytes: new Dice(`${this.seed} ${label}`).bytes });
     const phone = Object.assign(device, { label, network, email: this.emailOf(name), users: new Set<string>() });
     phone.intercept = (request, deliver) =>
-      network.carry(request, () => this.planted(request, () => deliver().then((response) => this.overhear(response))));
+      network.carry(request, () => this.planted(request, () => this.overhear(request, deliver)));
     this.phones.push(phone);
     return phone;
   }
@@ -129,8 +131,14 @@ export class World {
     return [...audit, ...heldChanges, ...media].map(({ id, key }) => id ?? key);
   }
 
-  private overhear(response) {
-    if (response.config.url !== "/sync/push" || response.status !== 200) return response;
+  private async overhear(...[{ url, params }, deliver]: Parameters<Interceptor>) {
+    const response = await deliver().catch((error) => {
+      if (url === "/sync/push" && error.code === "ECONNRESET") this.counts.cutPushes += 1;
+      throw error;
+    });
+    if (url === "/sync/push" && response.data.includes('"unavailable"')) this.counts.cutPushes += 1;
+    if (params?.wait && response.status === 200) this.counts.wokenPulls += 1;
+    if (url !== "/sync/push" || response.status !== 200) return response;
     for (const { id, status } of JSON.parse(response.data).results) {
       this.lostInRestore.delete(id);
       if (status === "accepted") this.accepted.add(id);

@@ -34,6 +34,8 @@ export class TestDevice {
   session: Session;
   email?: string;
   online = true;
+  /** Lets a pull wait on the server for news, though the device is not live. */
+  listens = false;
   clockAheadMs = 0;
   position?: Position;
   intercept?: Interceptor;
@@ -116,7 +118,7 @@ export class TestDevice {
     const deliver = this.backend.adapter ?? axios.getAdapter("http");
     const adapter: AxiosAdapter = async (request) => {
       if (!this.online || !this.disk.poweredOn) throw new Error("No signal");
-      if (!live && request.params?.wait) request.params.wait = 0;
+      if (!live && !this.listens && request.params?.wait) request.params.wait = 0;
       return this.intercept ? this.intercept(request, () => deliver(request)) : deliver(request);
     };
     const onChange = (listener: () => void) => {

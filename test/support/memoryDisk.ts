@@ -34,6 +34,8 @@ export class MemoryDisk {
   /** How many characters were read and written under each key since these were last cleared. */
   readonly read = new Map<string, number>();
   readonly written = new Map<string, number>();
+  /** Whether a value has had to be stored in more parts than would fit in one row. */
+  passedTheCap = false;
   private run = { alive: false };
 
   get poweredOn() {
@@ -109,6 +111,7 @@ export class MemoryDisk {
       for (const key of keys) {
         values.set(key, entries[key]);
         count(this.written, key);
+        this.passedTheCap ||= key.endsWith("#2");
       }
     };
     const getMany = (keys: string[]) => {

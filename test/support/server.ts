@@ -10,6 +10,7 @@ import { serveWebApp } from "@/server/http/webApp";
 import { createLog } from "@/server/log";
 import { readSettings } from "@/server/settings";
 import { startServer, type ServerParts } from "@/server/start";
+import { SERVER_APPLICATION } from "@/server/storage/database";
 import type { BodyOf } from "@/shared/changes";
 import type { NewBusiness } from "@/shared/protocol";
 import { createTestDatabase } from "./database";
@@ -78,6 +79,15 @@ export async function startTestServer({ webRoot, env: overrides, ...given }: Opt
     call: callerOf(site),
     admin,
     restart,
+    /** Cuts its transactions and sockets wherever they are, as the death of its process would, and starts it again. */
+    async crash() {
+      await database.sql(
+        "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name = $1",
+        [SERVER_APPLICATION],
+      );
+      running.httpServer.closeAllConnections();
+      await restart();
+    },
     signIn: (email = newEmail()) => signIn(site, email),
     /** Gives a user or actor a new session, as after a restore or a jump of the clock. */
     async signInAgain(user: User) {
