@@ -1,8 +1,9 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { Columns } from "@/components/ui";
+import { useTodayFigures } from "@/hooks/useTodayFigures";
 import { periodFiguresOf, type PeriodFigures, type Snapshot } from "@/lib/dashboard/period";
-import { loansToday, loansWithin, todayFiguresOf, type TodayFigures } from "@/lib/dashboard/today";
-import { scopeOf, type BookFilter } from "@/shared/digest";
+import type { TodayFigures } from "@/lib/dashboard/today";
+import type { BookFilter } from "@/shared/digest";
 import { can } from "@/shared/permissions";
 import { ArrearsCard } from "./ArrearsCard";
 import { BalanceCard } from "./BalanceCard";
@@ -24,17 +25,7 @@ interface AnalysisProps {
 /** Reads nothing but its snapshot, which stands still while another screen covers Home. */
 export const Dashboard = memo(function Dashboard({ snapshot, ...filter }: BookFilter & { snapshot: Snapshot }) {
   const { book, today, range } = snapshot;
-  const { clients, loans: summaries, members } = book;
-  const { areaId, collectorId } = filter;
-  const all = useMemo(
-    () => loansToday({ clients, loans: summaries, members }, today),
-    [clients, summaries, members, today],
-  );
-  const loans = useMemo(
-    () => loansWithin(all, scopeOf({ areaId, collectorId }, members)),
-    [all, areaId, collectorId, members],
-  );
-  const figures = useMemo(() => todayFiguresOf(loans, today), [loans, today]);
+  const { loans, figures } = useTodayFigures(book, today, filter);
   const period = periodFiguresOf(snapshot, filter);
   const scope = { ...range, ...filter };
   const readsAll = can(book.me, "readAll");
