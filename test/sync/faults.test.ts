@@ -183,7 +183,7 @@ test("maintenance refuses saves, also offline after a restart, and what was queu
   const { server, collector, loan, onServer } = await team();
   const id = await collector.pay(loan);
   Object.assign(server.config, { maintenance: true, message: "Back at six" });
-  await collector.tick(0);
+  await collector.tick(200);
   await collector.tick(0);
   expect(collector.state.sync.state).toBe("maintenance");
   await collector.restart();
@@ -201,7 +201,7 @@ test("below the minimum version saves are refused, and the queue still goes", as
   server.config.minVersion = "1.10.0";
   await collector.state.refreshConfig();
   await expect(collector.pay(loan)).rejects.toMatchObject({ reason: "updateRequired" });
-  await collector.tick(0);
+  await collector.tick(200);
   expect(onServer()).toEqual([id]);
 });
 
