@@ -60,7 +60,7 @@ export interface AuditFacts {
   clientId?: Id;
   loanId?: Id;
   details: {
-    /** The name that the client, member, area, holiday or file had then. */
+    /** The name that the client, member, area, holiday or file had then. For a payment, the client's name now. */
     subject?: string;
     amount?: Cents;
     day?: Day;
