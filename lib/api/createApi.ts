@@ -2,7 +2,7 @@ import { concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import type { Picture } from "@/lib/store/types";
 import { packChange } from "@/shared/changes/packing";
 import type { Id } from "@/shared/primitives";
-import { BUSINESS_HEADER, DEVICE_HEADER, unpackPage, type PictureType } from "@/shared/protocol";
+import { BUSINESS_HEADER, DEVICE_HEADER, inFull, unpackPage, type PictureType } from "@/shared/protocol";
 import type { Call, Connection } from "./connection";
 import type { Api } from "./types";
 
@@ -55,8 +55,10 @@ export function createApi(connection: Connection, scope?: ApiScope): Api {
     deleteAccount: () => send(remove("/me")),
 
     registerDevice: (device, signal) => send(post("/devices", device, { expects: "nothing", signal })),
-    push: (changes, signal) =>
-      send(post("/sync/push", { changes: changes.map(packChange) }, { signal, timeout: pushTimeout(changes.length) })),
+    async push(changes, signal) {
+      const body = { changes: changes.map(packChange), brief: true };
+      return inFull(await send(post("/sync/push", body, { signal, timeout: pushTimeout(changes.length) })), changes);
+    },
     async pull(params, signal) {
       const timeout = params.wait ? (params.wait + 15) * 1000 : transfer.timeout;
       return unpackPage(await send(get("/sync/pull", { params, signal, timeout })));

@@ -7,8 +7,14 @@ const ID_ALPHABET = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvw
 /** Nothing that is misread on thermal paper, and no vowels to spell words with. */
 const PREFIX_ALPHABET = "23456789BCDFGHJKMNPQRSTVWXZ";
 
-export function identityOf({ label, randomBytes }: DeviceParts): DeviceIdentity {
-  const id = customRandom(ID_ALPHABET, 16, randomBytes);
-  // nanoid would take an argument, such as the one that `map` passes, for a length.
-  return { label, newId: () => id(), newReceiptPrefix: customRandom(PREFIX_ALPHABET, 4, randomBytes) };
+/** Ids that begin alike lie together in the server's indexes, so a push touches a few pages and not one for each payment. */
+function minuteCode(time: number): string {
+  const base = ID_ALPHABET.length;
+  return [3, 2, 1, 0].map((power) => ID_ALPHABET.at(Math.floor(time / 60_000 / base ** power) % base)).join("");
+}
+
+export function identityOf({ label, randomBytes, clock }: DeviceParts): DeviceIdentity {
+  const random = customRandom(ID_ALPHABET, 12, randomBytes);
+  const newReceiptPrefix = customRandom(PREFIX_ALPHABET, 4, randomBytes);
+  return { label, newId: () => minuteCode(clock.now()) + random(), newReceiptPrefix };
 }

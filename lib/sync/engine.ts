@@ -78,7 +78,10 @@ export class SyncEngine {
   /** Requests that were under way on the old network would only time out. */
   networkChanged(): void {
     this.caughtUp = false;
-    for (const lane of [this.lanes.push, this.lanes.pictures, this.lanes.pull]) lane.restart();
+    this.lanes.push.restart();
+    this.lanes.pictures.restart();
+    // A pull that follows the push brings its records back in the same trip.
+    this.lanes.pull.restart(this.parts.replica.outbox.queue.size > 0 ? BETWEEN_POLLS_MS : 0);
   }
 
   async syncNow(): Promise<void> {

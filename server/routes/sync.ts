@@ -12,6 +12,7 @@ import {
   BUSINESS_HEADER,
   CONFIG_HEADER,
   DEVICE_HEADER,
+  inBrief,
   MAX_PUSH_BYTES,
   pullQuerySchema,
   pushSchema,
@@ -35,9 +36,9 @@ export function syncRoutes(services: Services, chores: Chores): Router {
   return Router()
     .post("/sync/push", async (request, response) => {
       const access = await admitDevice(request, true);
-      const { changes } = await readJson(request, pushSchema, MAX_PUSH_BYTES);
+      const { changes, brief } = await readJson(request, pushSchema, MAX_PUSH_BYTES);
       const pushed = await push(services, access, changes);
-      response.json(pushed.reply);
+      response.json(brief ? inBrief(pushed.reply) : pushed.reply);
       pushed.chores.forEach(chores.soon);
     })
     .get("/sync/pull", async (request, response) => {

@@ -43,8 +43,10 @@ export const HEADINGS = {
   name: "headings",
   text: `
     select string_agg(concat(loan.id, ',', loan.client_id, ',', loan.area_id, ',', loan.revision, ',', loan.cancelled), ' ') as text
-    from records loan
-    where loan.business_id = $1 and loan.type = 'loan' and loan.id = any(${list("$2")}) and loan.revision is not null
+    from unnest(${list("$2")}) wanted, lateral (
+      select * from records where business_id = $1 and loan_id is null and type = 'loan' and id = wanted offset 0
+    ) loan
+    where loan.revision is not null
       and not exists (
         select from records client
         where client.id = loan.client_id and client.type = 'client' and client.business_id = $1

@@ -9,7 +9,7 @@ import { indexMembers } from "./members";
 import type { Slot } from "./recordCache";
 import { bodyOf, lookupColumnsOf, type RecordRow } from "./recordRows";
 
-const FIRST_BATCH_ROWS = 50;
+const BATCH_ROWS = 100;
 
 interface Logged {
   entry: AuditEntry;
@@ -99,12 +99,10 @@ async function writeChanged(book: LockedBook, counterBefore: number): Promise<nu
   }
 
   const count = Math.max(changed.length, logged.length);
-  // Each batch is sealed while PostgreSQL stores the ones before, so the first is small.
-  const ends = [0];
-  for (let size = FIRST_BATCH_ROWS; ends[ends.length - 1] < count; size *= 3) ends.push(ends[ends.length - 1] + size);
-  await Promise.all(
-    ends.slice(1).map(async (to, turn) => writeBatch(tx, businessId, counterBefore + count, batchOf(ends[turn], to))),
-  );
+  // Each batch is sealed while PostgreSQL stores the one before.
+  const write = async (from: number) =>
+    writeBatch(tx, businessId, counterBefore + count, batchOf(from, from + BATCH_ROWS));
+  await Promise.all(Array.from({ length: Math.ceil(count / BATCH_ROWS) }, (_, turn) => write(turn * BATCH_ROWS)));
   return counterBefore + count;
 }
 

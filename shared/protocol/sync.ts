@@ -28,6 +28,7 @@ export const pushSchema = z.object({
     .max(MAX_CHANGES_PER_PUSH)
     .transform((changes) => changes.map(unpackChange))
     .pipe(z.array(rawChangeSchema)),
+  brief: z.boolean().optional(),
 });
 
 export type PushResult =
@@ -47,6 +48,22 @@ interface ServerMark {
 
 export interface PushReply extends ServerMark {
   results: PushResult[];
+}
+
+/** What a push with `brief` gets: the accepted changes are counted, and not listed. */
+export interface BriefPushReply extends PushReply {
+  accepted: number;
+}
+
+export function inBrief(reply: PushReply): BriefPushReply {
+  const results = reply.results.filter(({ status }) => status !== "accepted");
+  return { ...reply, results, accepted: reply.results.length - results.length };
+}
+
+export function inFull({ accepted, results, ...mark }: BriefPushReply, sent: readonly { id: Id }[]): PushReply {
+  if (accepted + results.length !== sent.length) throw new Error("The reply does not answer every change");
+  const others = new Map(results.map((result) => [result.id, result]));
+  return { ...mark, results: sent.map(({ id }) => others.get(id) ?? { id, status: "accepted" }) };
 }
 
 /** GET /sync/pull?since=&wait=. With `wait`, a pull with nothing new stays open for up to that many seconds. */

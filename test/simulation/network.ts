@@ -53,11 +53,11 @@ export const PLANTED_FAULTS: Record<string, Interceptor> = {
     if (request.url !== "/sync/push") return deliver();
     const { changes } = pushSchema.parse(JSON.parse(request.data));
     const payments = changes.filter(({ name }) => name === "payment.take");
-    request.data = JSON.stringify({ changes: changes.filter((change) => !payments.includes(change)) });
+    request.data = JSON.stringify({ changes: changes.filter((change) => !payments.includes(change)), brief: true });
     const response = await deliver();
     if (response.status !== 200) return response;
     const reply = JSON.parse(response.data);
-    reply.results.push(...payments.map(({ id }) => ({ id, status: "accepted" })));
+    reply.accepted += payments.length;
     return { ...response, data: JSON.stringify(reply) };
   },
 

@@ -1,6 +1,7 @@
 import { ApiError } from "@/lib/api/errors";
 import { StorageError } from "@/lib/store/errors";
 import type { ChangeOf } from "@/shared/changes";
+import { inFull, pushSchema } from "@/shared/protocol";
 import { RefusalError } from "@/shared/rules";
 import { TestDevice, type Interceptor } from "@/test/support/device";
 import type { Actor, TestServer } from "@/test/support/server";
@@ -131,7 +132,7 @@ export class World {
     return [...audit, ...heldChanges, ...media].map(({ id, key }) => id ?? key);
   }
 
-  private async overhear(...[{ url, params }, deliver]: Parameters<Interceptor>) {
+  private async overhear(...[{ url, params, data }, deliver]: Parameters<Interceptor>) {
     const response = await deliver().catch((error) => {
       if (url === "/sync/push" && error.code === "ECONNRESET") this.counts.cutPushes += 1;
       throw error;
@@ -139,7 +140,8 @@ export class World {
     if (url === "/sync/push" && response.data.includes('"unavailable"')) this.counts.cutPushes += 1;
     if (params?.wait && response.status === 200) this.counts.wokenPulls += 1;
     if (url !== "/sync/push" || response.status !== 200) return response;
-    for (const { id, status } of JSON.parse(response.data).results) {
+    const { results } = inFull(JSON.parse(response.data), pushSchema.parse(JSON.parse(data)).changes);
+    for (const { id, status } of results) {
       this.lostInRestore.delete(id);
       if (status === "accepted") this.accepted.add(id);
     }

@@ -1,6 +1,13 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios";
 import type { Picture } from "@/lib/store/types";
-import { ERROR_STATUS, pushSchema, type ErrorCode, type RemoteConfig, type TeamDevice } from "@/shared/protocol";
+import {
+  ERROR_STATUS,
+  inBrief,
+  pushSchema,
+  type ErrorCode,
+  type RemoteConfig,
+  type TeamDevice,
+} from "@/shared/protocol";
 import { NEW_BUSINESS, type Business } from "@/shared/records";
 import { FIXED_CODE, FIXED_MEMBERS, meOf, signedInAs } from "./fixedSignIn";
 import { MemorySync } from "./memorySync";
@@ -59,7 +66,7 @@ export class MemoryServer {
     if (call === "POST /sync/push") {
       if (this.config.maintenance) return "maintenance";
       return pushSchema.safeParse(body).success
-        ? this.sync.push(member.id, pushSchema.parse(body).changes)
+        ? inBrief(await this.sync.push(member.id, pushSchema.parse(body).changes))
         : "malformed";
     }
 

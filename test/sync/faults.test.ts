@@ -68,7 +68,20 @@ test("Sync: when the server fails ten times and then recovers, the payment arriv
   expect([pauses[0] <= 1000, pauses[9] >= 15_000, pauses[9] <= 30_000]).toEqual([true, true, true]);
 
   await collector.tick();
-  expect([onServer(), collector.state.sync.state]).toEqual([[id], "synced"]);
+  expect(onServer()).toEqual([id]);
+  await collector.tick(250);
+  expect(collector.state.sync.state).toBe("synced");
+});
+
+test("a reply that does not count a payment as accepted leaves it pending", async () => {
+  const { collector, loan, on } = await team();
+  await collector.pay(loan);
+  collector.intercept = on("/sync/push", (request, deliver) => {
+    request.data = JSON.stringify({ changes: [], brief: true });
+    return deliver();
+  });
+  await collector.sync();
+  expect([collector.book.unsent.length, collector.state.sync.state]).toEqual([1, "failing"]);
 });
 
 test("Sync: offline after signing in, a client never opened on this phone is found and can pay", async () => {
