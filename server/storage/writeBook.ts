@@ -1,7 +1,8 @@
 import type { Id } from "@/shared/primitives";
-import type { AuditEntry, BookRecord, Payment } from "@/shared/records";
+import type { BookRecord } from "@/shared/records";
 import { followMovedClients } from "./areaMoves";
-import { writeBatch, type AuditRow, type Batch } from "./batchWrite";
+import { auditRowOf, paymentRowOf, type Logged } from "./auditRows";
+import { writeBatch, type Batch } from "./batchWrite";
 import type { Db } from "./database";
 import { loansInDoubt, updateLoanFlags } from "./loanFlags";
 import type { LockedBook } from "./lockedBook";
@@ -10,11 +11,6 @@ import type { Slot } from "./recordCache";
 import { bodyOf, lookupColumnsOf, type RecordRow } from "./recordRows";
 
 const BATCH_ROWS = 100;
-
-interface Logged {
-  entry: AuditEntry;
-  stamp: number;
-}
 
 async function areaOf(book: LockedBook, record: BookRecord | undefined): Promise<Id | undefined> {
   if (record?.type === "entry") record = await book.get("loan", record.loanId);
@@ -47,29 +43,6 @@ function recordRowOf(db: Db, { record, stored }: Slot, areaId: Id | undefined, s
     revision: record.type === "loan" && !record.deletedAt ? record.revision : null,
     body: bodyOf(db, record),
   };
-}
-
-function paymentRowOf(db: Db, payment: Payment, areaId: Id | undefined, stamp: number, taking: Logged): RecordRow {
-  return {
-    type: payment.type,
-    id: payment.id,
-    stamp,
-    areaId,
-    memberId: payment.collectorId,
-    loanId: payment.loanId,
-    mediaKey: payment.signatureKey,
-    body: bodyOf(db, payment),
-    takenAt: taking.entry.at,
-    takenBy: taking.entry.memberId,
-    takenStamp: taking.stamp,
-    takenByUser: taking.entry.userId,
-    receivedAt: taking.entry.receivedAt,
-  };
-}
-
-function auditRowOf({ sealer }: Db, { entry, stamp }: Logged): AuditRow {
-  const { id, at, memberId, clientId, loanId } = entry;
-  return { id, stamp, at, memberId, clientId, loanId, body: sealer.seal(JSON.stringify(entry)) };
 }
 
 const isTaking = ({ entry }: Logged): boolean => entry.action === "payment.take";

@@ -68,9 +68,7 @@ test("Sync: when the server fails ten times and then recovers, the payment arriv
   expect([pauses[0] <= 1000, pauses[9] >= 15_000, pauses[9] <= 30_000]).toEqual([true, true, true]);
 
   await collector.tick();
-  expect(onServer()).toEqual([id]);
-  await collector.tick(250);
-  expect(collector.state.sync.state).toBe("synced");
+  expect([onServer(), collector.state.sync.state]).toEqual([[id], "synced"]);
 });
 
 test("a reply that does not count a payment as accepted leaves it pending", async () => {
@@ -135,7 +133,9 @@ test("a payment goes the moment the signal is back, and a hotspot's login page i
   collector.intercept = undefined;
   collector.setOnline(true);
   await collector.tick(0);
-  expect([onServer(), collector.state.sync.state]).toEqual([[id], "synced"]);
+  expect(onServer()).toEqual([id]);
+  await collector.tick(250);
+  expect(collector.state.sync.state).toBe("synced");
 });
 
 test("a payment does not wait for its signature, and signatures and the logo are at hand for receipts printed offline", async () => {
