@@ -1,4 +1,5 @@
 import { sendInvitations } from "@/server/mail/invitations";
+import { endAbandonedTransactions } from "@/server/storage/database";
 import { deleteExpiredCounts } from "@/server/storage/rateLimits";
 import { deleteExpiredSessions } from "@/server/storage/sessions";
 import { deleteExpiredCodes } from "@/server/storage/signInCodes";
@@ -21,6 +22,8 @@ async function forgetExpired({ db, clock }: Services): Promise<void> {
   await deleteExpiredCounts(db);
 }
 
+const freeLocks: Chore = ({ db }) => endAbandonedTransactions(db);
+
 /** Background work. What is due is kept in PostgreSQL, so any copy of the server may do it and a failure only delays it. */
 export function startChores(services: Services): Chores {
   const waiting = new Set<Chore>();
@@ -33,7 +36,7 @@ export function startChores(services: Services): Chores {
       .then(() => (waiting.delete(chore) ? chore(services) : undefined))
       .catch((error: unknown) => services.log.warn({ error, chore: chore.name }, "chore failed"));
   }
-  const doAll = (): void => [sendLapseNotices, forgetExpired, sendInvitations].forEach(soon);
+  const doAll = (): void => [freeLocks, sendLapseNotices, forgetExpired, sendInvitations].forEach(soon);
   const timer = setInterval(doAll, EVERY_MS);
   doAll();
 

@@ -70,6 +70,12 @@ export class Overlay {
     this.shelves.remove(address);
   }
 
+  /** The server's version, without this device's changes. */
+  beneath(record: BookRecord): BookRecord | undefined {
+    const stack = this.stackOf(record);
+    return stack ? stack.server : record;
+  }
+
   isOnlyHere(name: RecordName): boolean {
     const stack = this.stackOf(name);
     return stack !== undefined && stack.server === undefined;

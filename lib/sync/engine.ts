@@ -176,6 +176,7 @@ export class SyncEngine {
     await receive(this.parts.replica, page);
     this.lanes.pull.error = undefined;
     this.copied = page.copy && !page.copy.last ? this.copied + page.records.length : 0;
+    if (page.copy?.last && this.parts.replica.outbox.queue.size > 0) this.lanes.push.soon();
     if (page.copy?.openLoansDone || page.records.some(({ type }) => type === "business")) this.lanes.pictures.soon();
   }
 

@@ -6,8 +6,9 @@ import type { Replica } from "@/lib/store/replica";
 import { storeTotalsOnceWhole } from "@/lib/store/upkeep";
 import type { Id } from "@/shared/primitives";
 import type { PullPage } from "@/shared/protocol";
-import type { BookRecord, HeldChange } from "@/shared/records";
+import type { BookRecord, HeldChange, LoanEntry } from "@/shared/records";
 import { settleAccepted } from "./acknowledge";
+import { handInLostPayments } from "./recover";
 
 /** Stores one page of a pull, with its cursor, in one transaction. */
 export function receive(replica: Replica, page: PullPage): Promise<void> {
@@ -47,7 +48,8 @@ async function beginCopy({ marks, brought }: Replica): Promise<void> {
 }
 
 /** A copy brings each loan with all its entries, so any other that came from the server is gone. */
-async function replaceWith({ brought, overlay, shelves }: Replica, records: BookRecord[]): Promise<void> {
+async function replaceWith(replica: Replica, records: BookRecord[]): Promise<void> {
+  const { brought, overlay, shelves } = replica;
   await brought.load();
   const entryIds = new Set<Id>();
   for (const record of records) {
@@ -55,9 +57,10 @@ async function replaceWith({ brought, overlay, shelves }: Replica, records: Book
     else brought.put(recordKey(record));
   }
   const folders = await shelves.loans.folders.read(records.filter(({ type }) => type === "loan").map(({ id }) => id));
-  for (const entry of folders.flatMap(({ entries }) => entries)) {
-    if (!entryIds.has(entry.id) && !overlay.isOnlyHere(entry)) overlay.drop(entry);
-  }
+  const isGone = (entry: LoanEntry) => !entryIds.has(entry.id) && !overlay.isOnlyHere(entry);
+  const gone = folders.map(({ loan, entries }) => ({ loan, entries: entries.filter(isGone) }));
+  handInLostPayments(replica, gone);
+  for (const entry of gone.flatMap(({ entries }) => entries)) overlay.drop(entry);
 }
 
 /** Drops what the old copy had and the new one did not bring. Until now, the old one stayed usable. */
@@ -68,8 +71,10 @@ async function sweep(replica: Replica): Promise<void> {
     rows.map(({ id }) => id).filter((id) => isGone({ type, id }));
 
   await shelves.loans.refresh();
+  const goneLoanIds = goneIds("loan", await shelves.loans.cards());
+  handInLostPayments(replica, await shelves.loans.folders.read(goneLoanIds), shelves.all("held").filter(isGone));
   await dropClients(replica, goneIds("client", shelves.clients.all()));
-  await dropLoans(replica, goneIds("loan", await shelves.loans.cards()));
+  await dropLoans(replica, goneLoanIds);
   await shelves.cash.table.load();
   for (const record of [...shelves.small.all(), ...shelves.cash.table.all()].filter(isGone)) overlay.drop(record);
   brought.clear();

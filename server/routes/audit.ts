@@ -24,7 +24,8 @@ export function auditRoutes(services: Services): Router {
   return Router().get("/audit", async (request, response) => {
     const { businessId, member } = await admitMember(services, request);
     const { loanId, memberId, from, to, ...query } = parse(auditQuerySchema, request.query);
-    const before = parse(placeSchema, query.before, "before");
+    const { data: before, success } = placeSchema.safeParse(query.before);
+    if (!success) throw new ApiError("malformed", "before: not a page's `next`.");
 
     const loan = loanId ? await findRecord(db, businessId, "loan", loanId) : undefined;
     const clientId = query.clientId ?? loan?.clientId;

@@ -8,6 +8,7 @@ import { noteSync } from "@/server/storage/devices";
 import { pageJson } from "@/server/sync/page";
 import { pull } from "@/server/sync/pull";
 import { push } from "@/server/sync/push";
+import { createTurns } from "@/server/sync/turns";
 import {
   BUSINESS_HEADER,
   CONFIG_HEADER,
@@ -20,6 +21,7 @@ import {
 
 export function syncRoutes(services: Services, chores: Chores): Router {
   const { db, feed, clock } = services;
+  const inTurn = createTurns();
 
   async function admitDevice(request: Request, writes: boolean): Promise<Access> {
     const access = await admitMember(services, request, { writes, evenIfInactive: writes });
@@ -37,7 +39,7 @@ export function syncRoutes(services: Services, chores: Chores): Router {
     .post("/sync/push", async (request, response) => {
       const access = await admitDevice(request, true);
       const { changes, brief } = await readJson(request, pushSchema, MAX_PUSH_BYTES);
-      const pushed = await push(services, access, changes);
+      const pushed = await inTurn(access.businessId, () => push(services, access, changes));
       response.json(brief ? inBrief(pushed.reply) : pushed.reply);
       pushed.chores.forEach(chores.soon);
     })

@@ -1,5 +1,6 @@
 import path from "node:path";
 import { DrizzleQueryError } from "drizzle-orm";
+import { readMigrationFiles } from "drizzle-orm/migrator";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
@@ -22,7 +23,11 @@ export async function prepareDatabase(databaseUrl: string, keyId: string, now: D
   try {
     const orm = drizzle({ client, casing: "snake_case" });
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    await migrate(orm, { migrationsFolder: path.join(__dirname, "migrations") });
+    const migrations = { migrationsFolder: path.join(__dirname, "migrations") };
+    await migrate(orm, migrations);
+    const { rows: applied } = await client.query("select from drizzle.__drizzle_migrations");
+    if (applied.length > readMigrationFiles(migrations).length)
+      throw new OperatorError("This database was upgraded by a newer version of Ronda. Run that version.");
     await orm.insert(serverState).values({ epoch: randomId(), keyId }).onConflictDoNothing();
     const [state] = await orm.select().from(serverState);
     if (state.keyId !== keyId) throw new OperatorError("DATA_KEY is not the key that this database is sealed with.");

@@ -1,6 +1,6 @@
 import { cashLineOf } from "@/shared/cashLines";
 import type { Id } from "@/shared/primitives";
-import type { BookRecord, Loan, Payment, RecordOf, RecordType, Refund, Settlement, Visit } from "@/shared/records";
+import type { BookRecord, Loan, RecordOf, RecordType, Refund, Settlement, Visit } from "@/shared/records";
 import { packRecord, unpackRecord } from "@/shared/records/packing";
 import type { Db } from "./database";
 import type { records } from "./schema";
@@ -8,15 +8,14 @@ import type { records } from "./schema";
 export type RecordRow = Omit<typeof records.$inferInsert, "businessId">;
 
 /**
- * Loans and entries are most of a book, and opening each would double the time of a full copy. One with only these
- * fields says nothing about a person and is stored as it is. Any other field, new ones included, seals the whole record.
+ * A loan or an entry with only these fields says nothing about a person, and is stored as it is, which speeds a full
+ * copy. Any other field, new ones included, seals the whole record. So does a payment's receipt: it is audit detail.
  */
 const IMPERSONAL_FIELDS = new Set<string>([
   ...(["type", "id", "clientId", "terms", "dueDates", "revision", "createdBy", "createdAt"] satisfies (keyof Loan)[]),
   ...(["handedOver", "renews", "importId", "deletedAt"] satisfies (keyof Loan)[]),
-  ...(["kind", "loanId", "amount", "allocation", "covers", "paidOn", "paidAt", "tender"] satisfies (keyof Payment)[]),
-  ...(["collectorId", "receiptPrefix", "receiptNo", "receipt", "signatureKey", "flags"] satisfies (keyof Payment)[]),
-  ...(["memberId", "renewedAs"] satisfies (keyof Refund | keyof Settlement)[]),
+  ...(["kind", "loanId", "amount", "paidOn", "paidAt", "tender", "memberId"] satisfies (keyof Refund)[]),
+  ...(["renewedAs"] satisfies (keyof Settlement)[]),
   ...(["day", "at", "outcome", "promise"] satisfies (keyof Visit)[]),
 ]);
 

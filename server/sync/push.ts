@@ -67,10 +67,13 @@ async function judge({ id, change }: Sent, hearing: Hearing, log: Logger): Promi
   if (book.hasAccepted(id)) return { id, status: "accepted" };
   const held = book.cache.slot("held", id)?.record;
   if (held?.status === "dismissed") return { id, status: "rejected", reason: "dismissed", held: false };
-  if (held && held.memberId !== author.id) return { id, status: "rejected", reason: "alreadyExists", held: false };
+  // A restore can lose a recovered payment's author, who is another member once invited anew.
+  const firstSent = held && book.cache.slot("member", held.memberId) && held;
+  if (firstSent && firstSent.memberId !== author.id)
+    return { id, status: "rejected", reason: "alreadyExists", held: false };
 
   // A held change is judged as it was first sent, so that nothing smaller can be passed under its id.
-  const outcome = await outcomeOf(held?.change ?? change, hearing, log);
+  const outcome = await outcomeOf(firstSent?.change ?? change, hearing, log);
   if (outcome.accepted) {
     book.put(held ? [...outcome.records, { ...held, status: "accepted" }] : outcome.records, outcome.audit);
     return { id, status: "accepted" };

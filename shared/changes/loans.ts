@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { ALLOCATIONS } from "@/shared/lending/events";
 import { loanTermsSchema, MAX_INSTALMENTS } from "@/shared/lending/terms";
-import { amountSchema, daySchema, idSchema, reasonSchema } from "@/shared/primitives";
+import { amountSchema, daySchema, idSchema, instantSchema, positionSchema, reasonSchema } from "@/shared/primitives";
 import { receiptFiguresSchema, TENDERS, VISIT_OUTCOMES } from "@/shared/records/loan";
 
+export const MAX_PAYMENTS_RECOVERED = 200;
 export const receiptPrefixSchema = z.string().regex(/^[A-Z0-9]{3,8}$/);
 
 const tender = z.enum(TENDERS);
@@ -17,6 +18,25 @@ const handedOver = z.object({ memberId: idSchema, day: daySchema, tender });
 const alreadyPaid = z.object({ amount: amountSchema, day: daySchema }).optional();
 const onLoan = z.object({ loanId: idSchema, paidOn: daySchema });
 const onEntry = z.object({ loanId: idSchema, entryId: idSchema });
+const payment = onLoan.extend({
+  amount: amountSchema,
+  allocation: z.enum(ALLOCATIONS),
+  covers: z.int().min(0).max(100_000),
+  collectorId: idSchema,
+  tender,
+  loanRevision: z.int().min(0),
+  receiptPrefix: receiptPrefixSchema,
+  receiptNo: z.int().min(1),
+  receipt: receiptFiguresSchema,
+  signatureKey: idSchema.optional(),
+});
+const lostPayment = z.object({
+  id: idSchema,
+  memberId: idSchema,
+  at: instantSchema,
+  position: positionSchema.optional(),
+  body: payment,
+});
 
 // An entry takes the id and the time of the change that makes it.
 export const loanBodies = {
@@ -47,18 +67,9 @@ export const loanBodies = {
     loanRevision: z.int().min(0).optional(),
     reason: reasonSchema.optional(),
   }),
-  "payment.take": onLoan.extend({
-    amount: amountSchema,
-    allocation: z.enum(ALLOCATIONS),
-    covers: z.int().min(0).max(100_000),
-    collectorId: idSchema,
-    tender,
-    loanRevision: z.int().min(0),
-    receiptPrefix: receiptPrefixSchema,
-    receiptNo: z.int().min(1),
-    receipt: receiptFiguresSchema,
-    signatureKey: idSchema.optional(),
-  }),
+  "payment.take": payment,
+  /** An Owner's phone hands in the payments that a restored server lacks, each as `memberId` took it. */
+  "payments.recover": z.object({ payments: z.array(lostPayment).min(1).max(MAX_PAYMENTS_RECOVERED) }),
   "payment.requestVoid": onEntry.extend({ reason: reasonSchema }),
   /** The Owner's answer that a flagged, doubled or disputed payment stands. */
   "payment.keep": onEntry,

@@ -42,7 +42,7 @@ function changeOf(sent: unknown[]): object {
     v: CHANGE_VERSION,
     name: "payment.take",
     at: row[1],
-    position: row[19] === undefined ? undefined : { lat: row[19], lng: row[20] },
+    position: (row[19] ?? row[20]) === undefined ? undefined : { lat: row[19], lng: row[20] },
     body: {
       loanId: row[2],
       loanRevision: row[3],
@@ -61,7 +61,7 @@ function changeOf(sent: unknown[]): object {
         balance: row[14],
         stillDue: row[15],
         covered: row[16],
-        nextDue: row[17] === undefined ? undefined : { day: row[17], amount: row[18] },
+        nextDue: (row[17] ?? row[18]) === undefined ? undefined : { day: row[17], amount: row[18] },
         partFrom: row[21],
         toCharges: row[23],
         extra: row[24],

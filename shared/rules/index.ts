@@ -9,6 +9,7 @@ import { correctionRules } from "./corrections";
 import { heldDecisionRule } from "./held";
 import { importRules } from "./imports";
 import { loanRules } from "./loans";
+import { recoveryRules } from "./recovery";
 import { RefusalError } from "./refusal";
 import { settingsRules } from "./settings";
 import { teamRules } from "./team";
@@ -30,6 +31,7 @@ const rules: Rules<ChangeName> = {
   ...collectionRules,
   ...correctionRules,
   ...cashRules,
+  ...recoveryRules,
   "held.decide": heldDecisionRule(runRule),
 };
 

@@ -33,6 +33,8 @@ export const REFUSALS = [
   "alreadyDecided",
   "neededByHeld",
   "dismissed",
+  /** It was accepted once, and came back from an Owner's copy rather than from its author. */
+  "lostInRestore",
   "maintenance",
   "updateRequired",
 ] as const;

@@ -57,23 +57,6 @@ export async function checkPhones(world: World) {
   }
 }
 
-/**
- * The payments whose last copy was on a wiped phone: the last restore left the server without them, the phone has lost
- * its receipt prefix, as only a wipe makes it do, and no phone still has them to send.
- */
-export async function excusedPayments({ shown, lostInRestore, phones }: World) {
-  const stored = (await Promise.all(phones.map(({ disk }) => disk.decrypted()))).flatMap((texts) => [...texts]);
-  const under = (name: RegExp) => stored.flatMap(([key, text]) => (name.test(key) ? text : []));
-  const prefixes = under(/ marks$/).map((text) => JSON.parse(text).device?.receiptPrefix);
-  const keptIds = new Set<string>();
-  for (const text of under(/ (queue|sent|rejected)\//)) {
-    JSON.parse(text, (_, value) => (value?.name === "payment.take" ? keptIds.add(value.id) : value));
-  }
-  const isExcused = ({ id, body }) =>
-    lostInRestore.has(id) && !prefixes.includes(body.receiptPrefix) && !keptIds.has(id);
-  return new Set(shown.flatMap(({ change }) => (isExcused(change) ? change.id : [])));
-}
-
 export async function checkServer(world: World, excused: Set<string>) {
   const book = await world.exported();
   const payments = paymentsIn(book);

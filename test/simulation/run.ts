@@ -7,15 +7,27 @@ import { COHORT_SIZE, simulate, type SeedResult } from "./simulate";
 
 const USAGE = `npm run simulate -- [--seeds N] [--from S] [--jobs N] [--story] [--plant ${Object.keys(PLANTED_FAULTS).join("|")}]`;
 
-const { values } = parseArgs({
-  options: {
-    seeds: { type: "string", default: "20" },
-    from: { type: "string", default: "0" },
-    jobs: { type: "string", default: String(Math.max(1, availableParallelism() - 1)) },
-    story: { type: "boolean" },
-    plant: { type: "string" },
-  },
-});
+function showUsage(): never {
+  console.error(USAGE);
+  process.exit(2);
+}
+
+function readOptions() {
+  try {
+    return parseArgs({
+      options: {
+        seeds: { type: "string", default: "20" },
+        from: { type: "string", default: "0" },
+        jobs: { type: "string", default: String(Math.max(1, availableParallelism() - 1)) },
+        story: { type: "boolean" },
+        plant: { type: "string" },
+      },
+    }).values;
+  } catch {
+    showUsage();
+  }
+}
+const values = readOptions();
 
 function serveCohorts() {
   process.on("message", async (seeds: number[]) => {
@@ -43,10 +55,7 @@ async function runCohorts(cohorts: number[][], results: SeedResult[]) {
 async function main() {
   const [count, from, jobs] = [values.seeds, values.from, values.jobs].map(Number);
   const areCounts = [count - 1, from, jobs - 1].every((value) => Number.isInteger(value) && value >= 0);
-  if (!areCounts || (values.plant && !PLANTED_FAULTS[values.plant])) {
-    console.error(USAGE);
-    process.exit(2);
-  }
+  if (!areCounts || (values.plant && !Object.hasOwn(PLANTED_FAULTS, values.plant))) showUsage();
   const cohorts: number[][] = [];
   for (let seed = from; seed < from + count; seed++) {
     if (seed === from || seed % COHORT_SIZE === 0) cohorts.push([]);
@@ -58,7 +67,8 @@ async function main() {
   const failed = results.filter(({ failure }) => failure).map(({ seed }) => seed);
   if (failed.length > 0) {
     console.log(`Failed seeds: ${failed.sort((a, b) => a - b).join(", ")}`);
-    console.log(`Replay one with: npm run simulate -- --seeds 1 --from ${failed[0]} --story`);
+    const plant = values.plant ? ` --plant ${values.plant}` : "";
+    console.log(`Replay one with: npm run simulate -- --seeds 1 --from ${failed[0]} --story${plant}`);
     process.exitCode = 1;
     return;
   }

@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Interceptor } from "@/test/support/device";
 import { startTestServer } from "@/test/support/server";
-import { checkPhones, checkServer, excusedPayments } from "./checks";
+import { checkPhones, checkServer } from "./checks";
 import { Dice } from "./dice";
+import { excusedPayments, noteOwnersCopies } from "./excuses";
 import { catchUp, inviteWhoeverWasLost, letTimersRun, payEverywhere, returnToOldPhones, takeAStep } from "./steps";
 import { World } from "./world";
 
@@ -51,6 +52,7 @@ export async function simulate(seeds: number[], planted: Record<number, Intercep
       } else if (restoreRounds.includes(round)) {
         announce("restore");
         await inEach((world) => world.beforeRestore());
+        await inEach(noteOwnersCopies);
         await server.restore(backup);
         await inEach((world) => world.afterRestore());
       } else if (dice.chance(15)) {

@@ -33,6 +33,8 @@ export class World {
   readonly accepted = new Set<string>();
   /** Changes and pictures that a restore took from the server, and that it has not been given again. */
   readonly lostInRestore = new Set<string>();
+  /** By receipt prefix, the payments that an Owner's phone had at the last restore. */
+  readonly ownersCopies = new Map<string, Set<string>>();
   /** Pushes that the server died under, and waiting pulls that it woke with news. */
   readonly counts = { cutPushes: 0, wokenPulls: 0 };
   /** The founder, outside any phone and its faults. */

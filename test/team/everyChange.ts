@@ -88,6 +88,9 @@ export async function soundChanges(owner: Actor, areaId: string) {
       receiptNo: ++serial,
       receipt: { toPrincipal: 50_00, toInterest: 1_00, balance: 51_00, stillDue: 0 },
     }),
+    "payments.recover": async (by) => ({
+      payments: [{ id: newId(), memberId: by, at, body: await bodies["payment.take"](by) }],
+    }),
     "payment.requestVoid": async (by) => ({ ...(await onPayment(by)), reason }),
     "payment.keep": onPayment,
     "entry.void": async (by) => ({ ...(await onPayment(by)), reason }),

@@ -63,7 +63,9 @@ describe("every kind of change", () => {
     const pulled = await team.owner.pull(cursor);
     cursor = pulled.cursor;
     return pulled.records.filter(
-      (record) => record.type !== "notice" && !(record.type === "held" && record.status === "waiting"),
+      (record) =>
+        record.type !== "notice" &&
+        !(record.type === "held" && record.status === "waiting" && record.reason !== "lostInRestore"),
     );
   }
 

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { prepareDatabase } from "@/server/storage/prepare";
 import { assertAgreesWith, assertCachesAreTrue, filesIn } from "@/test/support/agreement";
+import { createTestDatabase } from "@/test/support/database";
 import { openDevice, TestDevice } from "@/test/support/device";
 import { startTestServer } from "@/test/support/server";
 
@@ -64,4 +66,13 @@ describe.each(RELEASES)("what %s stored", (release) => {
       records.filter(({ type, id }) => type && id),
     );
   });
+});
+
+test("a server does not start on a database that a newer version has upgraded", async () => {
+  const database = await createTestDatabase();
+  onTestFinished(() => database.drop());
+  const prepare = () => prepareDatabase(database.url, "key", new Date());
+  await prepare();
+  await database.sql("insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9e12)");
+  await expect(prepare()).rejects.toThrow("newer version");
 });

@@ -81,6 +81,13 @@ export const activity = {
       handOver: { en: "Route handed over", es: "Ruta traspasada", pt: "Rota repassada" },
       reorder: { en: "Route reordered", es: "Ruta reordenada", pt: "Rota reordenada" },
     },
+    payments: {
+      recover: {
+        en: "Payments recovered after a restore",
+        es: "Pagos recuperados tras una restauración",
+        pt: "Pagamentos recuperados após uma restauração",
+      },
+    },
     held: {
       decide: {
         en: "Decision on a held change",

@@ -138,6 +138,11 @@ export const refusal = {
     es: "Un préstamo o pago retenido depende de esto. Acéptalo o descártalo primero.",
     pt: "Um empréstimo ou pagamento retido depende disto. Aceite-o ou descarte-o primeiro.",
   },
+  lostInRestore: {
+    en: "The server was restored from a backup that lacks this payment. It comes back by itself when the phone that took it syncs. If that phone has signed out since, the Owner must accept it.",
+    es: "El servidor se restauró con una copia de seguridad que no tiene este pago. Vuelve solo cuando se sincronice el teléfono que lo cobró. Si ese teléfono ya cerró sesión, el propietario debe aceptarlo.",
+    pt: "O servidor foi restaurado com um backup que não tem este pagamento. Ele volta sozinho quando o celular que o recebeu sincronizar. Se esse celular já saiu da conta, o proprietário precisa aceitá-lo.",
+  },
   dismissed: {
     en: "The Owner dismissed this change.",
     es: "El propietario descartó este cambio.",
