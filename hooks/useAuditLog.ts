@@ -10,6 +10,8 @@ export interface AuditLog {
   /** Newest first. Undefined until the server has answered once. */
   entries?: AuditEntry[];
   error: unknown;
+  /** The error came from `loadMore`. */
+  moreFailed: boolean;
   hasMore: boolean;
   isFetching: boolean;
   loadMore(): Promise<unknown>;
@@ -19,7 +21,7 @@ export interface AuditLog {
 /** The server's audit entries, read again when `version` changes, the queue empties or the screen is returned to. */
 export function useAuditLog(query: AuditQuery, version?: unknown): AuditLog {
   const api = useApi();
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ["audit", query],
     queryFn: ({ pageParam }) => api.audit({ ...query, before: pageParam }),
     initialPageParam: undefined as string | undefined,
@@ -37,6 +39,7 @@ export function useAuditLog(query: AuditQuery, version?: unknown): AuditLog {
   return {
     entries: useMemo(() => data?.pages.flatMap((page) => page.entries), [data]),
     error,
+    moreFailed: isFetchNextPageError,
     hasMore: hasNextPage,
     isFetching,
     loadMore: () => fetchNextPage({ cancelRefetch: false }),

@@ -65,7 +65,7 @@ export function ActivityScreen(): ReactElement {
                 onChange={setMemberId}
               />
             </FilterBar>
-            {log.entries && <ErrorNotice message={error} />}
+            {log.entries && !log.moreFailed && <ErrorNotice message={error} />}
           </>
         }
         empty={
@@ -77,7 +77,10 @@ export function ActivityScreen(): ReactElement {
         }
         footer={
           log.hasMore ? (
-            <Button label={t("common.showMore")} variant="ghost" busy={log.isFetching} onPress={log.loadMore} />
+            <>
+              {log.moreFailed && <ErrorNotice message={error} />}
+              <Button label={t("common.showMore")} variant="ghost" busy={log.isFetching} onPress={log.loadMore} />
+            </>
           ) : undefined
         }
       />

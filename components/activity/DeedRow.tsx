@@ -39,7 +39,7 @@ export function DeedRow({ deed, pending, hideSubject, children }: Props): ReactE
     client: book.clients.get(deed.clientId ?? ""),
   }));
   const { title, amount, lines } = wordDeed(deed, wording, timeZone);
-  const subject = hideSubject ? undefined : (deed.details.subject ?? client?.name);
+  const subject = hideSubject ? undefined : (client?.name ?? deed.details.subject);
   const place = wordPlace(deed, client, wording);
   const [, icon = "settings-outline", tone = "muted"] = LOOKS.find(([action]) => action.test(deed.action)) ?? [];
 

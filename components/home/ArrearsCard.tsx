@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Section, Text } from "@/components/ui";
+import { useFormat } from "@/hooks/useFormat";
 import { AGES, type Age } from "@/lib/dashboard/figures";
 import type { TodayFigures } from "@/lib/dashboard/today";
 import { Bars } from "./Bars";
@@ -10,10 +11,11 @@ const TICKS = Object.values(AGES).map(([least, most]) => (most === Infinity ? `$
 
 export function ArrearsCard({ figures, scope }: { figures: TodayFigures; scope: FigureScope }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const bars = (Object.keys(AGES) as Age[]).map((age) => ({
     amount: figures[age].amount,
     title: t(`home.figure.${age}`),
-    detail: t("home.loans", { count: figures[age].loans }),
+    detail: t("home.loans", { count: figures[age].loans, number: format.number(figures[age].loans) }),
     onOpen: () => openFigure(age, scope),
   }));
   const amounts = bars.map((bar) => bar.amount);

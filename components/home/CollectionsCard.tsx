@@ -15,7 +15,7 @@ export function CollectionsCard({ period, scope }: { period: PeriodFigures; scop
   const bars = spans.map(({ range, collected, payments }) => ({
     amount: collected,
     title: format.range(range),
-    detail: t("home.payments", { count: payments }),
+    detail: t("home.payments", { count: payments, number: format.number(payments) }),
     onOpen: () => openFigure("collected", { ...scope, ...range }),
   }));
   const ticks =

@@ -51,7 +51,11 @@ function FigureList({ query }: { query: FigureQuery }): ReactElement {
             <Card edge="ink">
               <Text variant="figure">{format.money(data.total)}</Text>
               <Text tone="muted">
-                {[t("home.list.rows", { count: data.rows.length }), when, ...filters].join(" · ")}
+                {[
+                  t("home.list.rows", { count: data.rows.length, number: format.number(data.rows.length) }),
+                  when,
+                  ...filters,
+                ].join(" · ")}
               </Text>
             </Card>
           }

@@ -26,14 +26,22 @@ export function Stats({ figures, period: { totals, balance }, scope, withBalance
     onPress: () => openFigure(figure, scope),
   });
   const ofLoans = (figure: TodayFigure) =>
-    stat(figure, figures[figure].amount, t("home.loans", { count: figures[figure].loans }));
+    stat(
+      figure,
+      figures[figure].amount,
+      t("home.loans", { count: figures[figure].loans, number: format.number(figures[figure].loans) }),
+    );
   const atRisk = figures.atRisk.amount;
 
   return (
     <StatGrid>
       <StatCard {...ofLoans("overdue")} icon="alert-circle" tone="danger" />
       <StatCard
-        {...stat("collected", totals.collected, t("home.payments", { count: totals.paymentCount }))}
+        {...stat(
+          "collected",
+          totals.collected,
+          t("home.payments", { count: totals.paymentCount, number: format.number(totals.paymentCount) }),
+        )}
         icon="checkmark-circle"
         tone="success"
       />

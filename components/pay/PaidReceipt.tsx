@@ -19,7 +19,7 @@ interface PaidReceiptProps {
   onDone(): void;
 }
 
-const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 500;
 
 /** It appears where Confirm was, so a double tap must not put the receipt away unseen. */
 function DoneButton({ onDone }: Pick<PaidReceiptProps, "onDone">): ReactElement {

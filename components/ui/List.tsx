@@ -1,14 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from "react-native";
 import { space, widths } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
+import { releaseFocus } from "./releaseFocus";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 // A filtered or reordered list must stay where it is scrolled to, and not follow the row that was first.
 const KEEP_OFFSET = { disabled: true };
-/** Twice this is drawn out of sight. A browser's default of 500 would double the work of each key typed in a search. */
-const DRAW_DISTANCE = 150;
+/** Until the list is scrolled. A browser's default of 500 would double the work of opening it and of each search key. */
+const FIRST_DRAW_DISTANCE = 150;
 const FOR_PAGE_STYLES = { dataSet: { list: "" } };
 
 interface ListProps<Item> {
@@ -45,6 +46,7 @@ export function List<Item>({
   const drawerWidth = useWide() ? widths.drawer : 0;
   const room = Math.min(useWindowDimensions().width - drawerWidth, widths.page) - 2 * space.lg;
   const numColumns = columns ? Math.max(1, Math.floor(room / widths.listColumn)) : 1;
+  const [scrolled, setScrolled] = useState(false);
   const refreshControl = usePullToRefresh(onRefresh);
 
   return (
@@ -56,10 +58,13 @@ export function List<Item>({
       keyExtractor={keyOf}
       getItemType={kindOf}
       numColumns={numColumns}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={scrolled ? undefined : FIRST_DRAW_DISTANCE}
+      onScroll={() => setScrolled(true)}
       CellRendererComponent={Cell}
       renderItem={({ item, index }) => (
-        <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
+        <ReusedRow id={keyOf(item, index)} style={[styles.cell, { paddingBottom: gap }]}>
+          {renderItem(item, index)}
+        </ReusedRow>
       )}
       ListHeaderComponent={header ? <View style={[styles.cell, styles.block]}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={[styles.cell, styles.block]}>{footer}</View> : null}
@@ -73,6 +78,12 @@ export function List<Item>({
       {...FOR_PAGE_STYLES}
     />
   );
+}
+
+function ReusedRow({ id, ...props }: ViewProps): ReactElement {
+  const row = useRef<View>(null);
+  useLayoutEffect(() => releaseFocus(row.current), [id]);
+  return <View ref={row} {...props} />;
 }
 
 /** A browser reports a row's size a moment late, and FlashList throws if that row has moved or gone since. */

@@ -26,8 +26,9 @@ function followingList<Item>(source: Source, derive: () => Item[]): () => Item[]
 }
 
 const standing = ({ deletedAt }: { deletedAt?: string }) => deletedAt === undefined;
-/** As clients are sorted. Loading the collator would slow start-up. */
-const byName = (a: { name: string }, b: { name: string }) => compareFolded(fold(a.name), fold(b.name));
+/** Puts "Zone 2" before "Zone 10". Loading the collator would slow start-up. */
+const sortKey = (name: string) => fold(name).replace(/\d+/g, (digits) => digits.padStart(9, "0"));
+const byName = (a: { name: string }, b: { name: string }) => compareFolded(sortKey(a.name), sortKey(b.name));
 
 /** Returns a function that makes the immutable Book which screens read. */
 export function snapshotsOf(replica: Replica): () => Book {

@@ -87,6 +87,9 @@ test("Tab goes through a long list in order, though its rows are reused", async 
       await page.keyboard.press("Tab");
       await expect(button(page, name)).toBeFocused();
     }
+    await page.locator("[data-list]").evaluate((list) => (list.scrollTop = 0));
+    await expect(button(page, names[0])).toBeInViewport();
+    await expect(page.locator("[data-list] button:focus")).toHaveCount(0);
   } finally {
     await server.stop();
   }
