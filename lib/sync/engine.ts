@@ -117,7 +117,8 @@ export class SyncEngine {
   private async exchangePictures(signal: AbortSignal): Promise<number | undefined> {
     const { replica, api } = this.parts;
     const { pictures } = replica.outbox;
-    await pushPictures(replica, api, signal);
+    // A restored server may refuse a signature until it has been sent the payment again.
+    if (this.epochChecked) await pushPictures(replica, api, signal);
     const logoKey = replica.book?.business.logoKey;
     if (!logoKey || (await replica.view(() => pictures.find(logoKey)))) return undefined;
     try {

@@ -32,7 +32,11 @@ export async function excusedPayments({ shown, lostInRestore, phones, ownersCopi
   const prefixes = under(/ marks$/).map(prefixIn);
   const keptIds = new Set<string>();
   for (const text of under(/ (queue|answers|sent|rejected)\//)) {
-    JSON.parse(text, (_, value) => (value?.body?.receiptNo ? keptIds.add(value.id) : value));
+    JSON.parse(text, (_, value) => (value?.name === "payment.take" ? keptIds.add(value.id) : value));
+  }
+  // Not those that were refused, because their sender was no longer an Owner.
+  for (const text of under(/ (queue|sent)\//)) {
+    JSON.parse(text, (key, value) => (key === "payments" ? value.map(({ id }) => keptIds.add(id)) : value));
   }
   const isExcused = ({ id, body }) =>
     lostInRestore.has(id) &&
