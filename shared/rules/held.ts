@@ -51,7 +51,9 @@ export async function recordsOfRefusal({ change, reason }: Refused, submission: 
   if (!isHeldWhenRefused(change) || SETTLED.includes(reason)) return [toAuthor];
 
   const before = await book.get("held", change.id);
-  if (before) return before.status === "waiting" && before.memberId === author.id ? [{ ...before, reason }] : [];
+  // One that was recovered for a member whom a restore lost gives way to its author's own.
+  if (before && (await book.members()).some(({ id }) => id === before.memberId))
+    return before.status === "waiting" && before.memberId === author.id ? [{ ...before, reason }] : [];
   const toOwners = await noticesToOwners(change.id, { topic: "changeHeld", ...facts }, submission);
   return [
     { type: "held", id: change.id, memberId: author.id, change, reason, status: "waiting", heldAt: now },

@@ -67,6 +67,19 @@ test("the Owner's decision stands when the change is sent again", async () => {
   expect(ofType((await ana.pull()).records, "entry").map(({ id }) => id)).toContain(kept.id);
 });
 
+test("a payment recovered for a member whom the book has lost gives way to the one that its author sends", async () => {
+  const [inSight, outOfSight] = await Promise.all([lendTo(owner, { areaId }), lendTo(owner)]);
+  const sent = [inSight, outOfSight].map(({ loanId }) => newPayment(ana, loanId));
+  const memberId = newId();
+  const payments = sent.map(({ id, at, body }) => ({ id, at, memberId, body: { ...body, collectorId: memberId } }));
+  await owner.save([change("payments.recover", { payments })]);
+
+  expect(await ana.push(sent)).toMatchObject([{ status: "accepted" }, { reason: "outsideYourAreas", held: true }]);
+  expect(await recordOf("entry", sent[0].id)).toMatchObject({ collectorId: ana.memberId });
+  expect(await recordOf("held", sent[0].id)).toMatchObject({ status: "accepted" });
+  expect(await recordOf("held", sent[1].id)).toMatchObject({ memberId: ana.memberId, change: sent[1] });
+});
+
 test("a payment is flagged while a cancellation stands, in the same push or a later one", async () => {
   const { loanId } = await lendTo(owner);
   const [first, second, third, fourth] = [1, 2, 3, 4].map(() => newPayment(owner, loanId));

@@ -70,7 +70,7 @@ export async function checkServer(world: World, excused: Set<string>) {
     const { signatureKey } = change.body;
     const arrived = book.media.some(({ key }) => key === signatureKey);
     ok(
-      !signatureKey || arrived || world.lostInRestore.has(signatureKey),
+      !signatureKey || arrived || [signatureKey, change.id].some((id) => world.lostInRestore.has(id)),
       `The signature of payment ${change.id} never arrived`,
     );
   }
