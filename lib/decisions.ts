@@ -29,6 +29,11 @@ export function heldDecision(id: Id, accept: boolean): Draft {
   return { name: "held.decide", body: { id, accept } };
 }
 
+/** It cannot be accepted unless the phone that made its loan brings that back. */
+export function lostItsLoan({ reason, change: { body } }: HeldChange, { loans }: Pick<Book, "loans">): boolean {
+  return reason === "lostInRestore" && "loanId" in body && !loans.has(body.loanId);
+}
+
 /** One member's held payments, without those that they marked as mistakes. */
 export interface HeldRound {
   memberId: Id;

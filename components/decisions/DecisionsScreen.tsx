@@ -4,7 +4,7 @@ import { useBook } from "@/hooks/useBook";
 import { useDecisions } from "@/hooks/useDecisions";
 import { useWording } from "@/hooks/useWording";
 import { memberName } from "@/lib/activity/wordEdits";
-import { heldRounds, type Decision } from "@/lib/decisions";
+import { heldRounds, lostItsLoan, type Decision } from "@/lib/decisions";
 import { CloseCard } from "./CloseCard";
 import { ConcernCard } from "./ConcernCard";
 import { DecisionSheet, type Deciding } from "./DecisionSheet";
@@ -17,7 +17,8 @@ export function DecisionsScreen(): ReactElement {
   // Kept here, since a card is reused for another decision when the list changes under it.
   const [deciding, setDeciding] = useState<Deciding>();
 
-  const rounds = heldRounds(useBook((book) => book.held)).map((round) => (
+  const acceptable = useBook((book) => book.held.filter((held) => !lostItsLoan(held, book)));
+  const rounds = heldRounds(acceptable).map((round) => (
     <Notice
       key={round.memberId}
       tone="warning"

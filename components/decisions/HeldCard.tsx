@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { DeedRow } from "@/components/activity/DeedRow";
 import { Button, Text } from "@/components/ui";
+import { useBook } from "@/hooks/useBook";
 import { useChangeTeller } from "@/hooks/useChangeTeller";
 import { useWording } from "@/hooks/useWording";
 import { memberName } from "@/lib/activity/wordEdits";
-import { heldDecision } from "@/lib/decisions";
+import { heldDecision, lostItsLoan } from "@/lib/decisions";
 import type { HeldChange } from "@/shared/records";
 import { DecideButton } from "./DecideButton";
 import { DecisionCard } from "./DecisionCard";
@@ -17,6 +18,7 @@ export function HeldCard({ held, onDecide }: { held: HeldChange; onDecide(decidi
   const wording = useWording();
   const { t } = wording;
   const deed = useChangeTeller()(held.change, held.memberId);
+  const hasNoLoan = useBook((book) => lostItsLoan(held, book));
   const retold = RETOLD.find((reason) => reason === held.reason);
 
   const actions = (
@@ -39,6 +41,7 @@ export function HeldCard({ held, onDecide }: { held: HeldChange; onDecide(decidi
           ? t(`decisions.held.because.${retold}`, { name: memberName(held.memberId, wording) })
           : t(`refusal.${held.reason}`)}
       </Text>
+      {hasNoLoan && <Text variant="strong">{t("decisions.held.loanLost")}</Text>}
     </DecisionCard>
   );
 }

@@ -6,10 +6,10 @@ import { parse } from "@/server/http/input";
 import type { Services } from "@/server/services";
 import { readAudit } from "@/server/storage/auditLog";
 import { findRecord } from "@/server/storage/records";
-import { endOfDay, startOfDay } from "@/shared/zonedDays";
 import { seesArea } from "@/shared/permissions";
 import { instantSchema } from "@/shared/primitives";
 import { auditQuerySchema, type AuditPage } from "@/shared/protocol";
+import { endOfDay, startOfDay } from "@/shared/zonedDays";
 
 const PAGE_ENTRIES = 50;
 

@@ -81,6 +81,11 @@ export const decisions = {
   held: {
     accept: { en: "Accept", es: "Aceptar", pt: "Aceitar" },
     dismiss: { en: "Dismiss", es: "Descartar", pt: "Descartar" },
+    loanLost: {
+      en: "Its loan is missing too. If that does not come back, enter the loan and the payment again, and dismiss this.",
+      es: "También falta su préstamo. Si no vuelve, registra de nuevo el préstamo y el pago, y descarta este.",
+      pt: "O empréstimo também está faltando. Se não voltar, cadastre de novo o empréstimo e o pagamento, e descarte este.",
+    },
     dismissTitle: { en: "Dismiss this change?", es: "¿Descartar este cambio?", pt: "Descartar esta alteração?" },
     dismissMessage: {
       en: "It stays out of the book and out of the day's cash for good, and {{name}} is told.",
