@@ -184,6 +184,8 @@ export async function returnToOldPhones(world: World) {
       phone.email = email;
       await world.attend(phone);
       await phone.sync();
+      // The pull can queue payments that a restore lost, which a live phone would send by itself.
+      if (phone.store?.book().unsent.length) await phone.sync();
     }
   }
 }
