@@ -79,6 +79,8 @@ export class SyncEngine {
   networkChanged(): void {
     this.caughtUp = false;
     this.lanes.push.restart();
+    // A timer would wait for the next frame.
+    void this.lanes.push.run();
     this.lanes.pictures.restart();
     // A pull that follows the push brings its records back in the same trip.
     this.lanes.pull.restart(this.parts.replica.outbox.queue.size > 0 ? BETWEEN_POLLS_MS : 0);

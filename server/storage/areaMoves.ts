@@ -53,7 +53,7 @@ export async function followMovedClients(
     .filter((move) => move.fromAreaId)
     .map((move, index) => departureOf(move, counterBefore + index + 1));
   const counter = counterBefore + departures.length;
-  await writeBatch(tx, businessId, counter, { records: departures });
+  await writeBatch(tx, businessId, { records: departures });
 
   const values = [businessId, moved.map((move) => move.id), moved.map((move) => move.toAreaId), counter];
   const [business] = await tx.rows<{ counter: number }>(RESTAMP, values);

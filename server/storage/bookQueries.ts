@@ -44,7 +44,8 @@ export const HEADINGS = {
   text: `
     select string_agg(concat(loan.id, ',', loan.client_id, ',', loan.area_id, ',', loan.revision, ',', loan.cancelled), ' ') as text
     from unnest(${list("$2")}) wanted, lateral (
-      select * from records where business_id = $1 and loan_id is null and type = 'loan' and id = wanted offset 0
+      select id, client_id, area_id, revision, cancelled from records
+      where business_id = $1 and loan_id is null and type = 'loan' and id = wanted offset 0
     ) loan
     where loan.revision is not null
       and not exists (

@@ -2,7 +2,7 @@ import type { Id } from "@/shared/primitives";
 import type { BookRecord } from "@/shared/records";
 import { followMovedClients } from "./areaMoves";
 import { auditRowOf, paymentRowOf, type Logged } from "./auditRows";
-import { writeBatch, type Batch } from "./batchWrite";
+import { setCounter, writeBatch, type Batch } from "./batchWrite";
 import type { Db } from "./database";
 import { loansInDoubt, updateLoanFlags } from "./loanFlags";
 import type { LockedBook } from "./lockedBook";
@@ -10,7 +10,7 @@ import { indexMembers } from "./members";
 import type { Slot } from "./recordCache";
 import { bodyOf, lookupColumnsOf, type RecordRow } from "./recordRows";
 
-const BATCH_ROWS = 100;
+const BATCH_ROWS = 64;
 
 async function areaOf(book: LockedBook, record: BookRecord | undefined): Promise<Id | undefined> {
   if (record?.type === "entry") record = await book.get("loan", record.loanId);
@@ -72,10 +72,13 @@ async function writeChanged(book: LockedBook, counterBefore: number): Promise<nu
   }
 
   const count = Math.max(changed.length, logged.length);
-  // Each batch is sealed while PostgreSQL stores the one before.
-  const write = async (from: number) =>
-    writeBatch(tx, businessId, counterBefore + count, batchOf(from, from + BATCH_ROWS));
-  await Promise.all(Array.from({ length: Math.ceil(count / BATCH_ROWS) }, (_, turn) => write(turn * BATCH_ROWS)));
+  if (count === 0) return counterBefore;
+  // Each batch is sealed while PostgreSQL runs the statement before.
+  const write = async (from: number) => writeBatch(tx, businessId, batchOf(from, from + BATCH_ROWS));
+  await Promise.all([
+    setCounter(tx, businessId, counterBefore + count),
+    ...Array.from({ length: Math.ceil(count / BATCH_ROWS) }, (_, turn) => write(turn * BATCH_ROWS)),
+  ]);
   return counterBefore + count;
 }
 
