@@ -16,12 +16,12 @@ import { startServer } from "@/server/start";
 import { BUSINESS_HEADER, DEVICE_HEADER, unpackPage } from "@/shared/protocol";
 import { createTestDatabase } from "@/test/support/database";
 import { change, newEmail, newId, startTestServer } from "@/test/support/server";
-import { expectError, lendTo, movableClock, newPayment, PATIENTLY } from "./drafts";
+import { expectError, lendTo, movableClock, newPayment, PATIENTLY, timeZone } from "./drafts";
 
 const clock = movableClock();
 const server = await startTestServer({ clock });
 afterAll(() => server.stop());
-const owner = await server.newBusiness();
+const owner = await server.newBusiness({ timeZone });
 const asOwner = { Authorization: `Bearer ${owner.tokens.sessionToken}`, [BUSINESS_HEADER]: owner.businessId };
 let devices = 0;
 
