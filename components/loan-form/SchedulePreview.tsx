@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ShareSimulationButton } from "@/components/reports/ShareSimulationButton";
 import { ScheduleTable } from "@/components/loans/ScheduleTable";
@@ -53,8 +53,7 @@ const Figures = memo(function Figures({ proposed: { terms, schedule }, clientId 
   );
 });
 
-export function SchedulePreview({ proposed: latest, clientId = "" }: Partial<PreviewProps>): ReactElement {
-  const proposed = useDeferredValue(latest);
+export function SchedulePreview({ proposed, clientId = "" }: Partial<PreviewProps>): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t("loanForm.preview.title")} icon="calculator-outline">
