@@ -14,11 +14,7 @@ export async function findRecord<Type extends RecordType>(
   type: Type,
   id: Id,
 ): Promise<RecordOf<Type> | undefined> {
-  const [row] = await db.orm
-    .select({ body: records.body })
-    .from(records)
-    .where(and(eq(records.businessId, businessId), eq(records.type, type), eq(records.id, id)));
-  return row && recordFrom<Type>(db, row.body);
+  return (await findRecords(db, businessId, type, [id])).get(id);
 }
 
 export async function findRecords<Type extends RecordType>(

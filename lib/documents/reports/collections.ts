@@ -4,6 +4,7 @@ import { isWithin } from "@/shared/days";
 import {
   addLine,
   balanceMovement,
+  mergeDays,
   scopeOf,
   sumTotals,
   totalsByDay,
@@ -51,9 +52,10 @@ function summarise(
   const { range } = selection;
   const scope = scopeOf(selection, members);
   const hasPayments = (totals: Totals): boolean => totals.paymentCount > 0;
-  const takenBy = (member: Member): DayTotal[] => during.filter((total) => total.takenBy === member.id);
+  const merged = mergeDays(during, range);
+  const takenBy = (member: Member): DayTotal[] => merged.filter((total) => total.takenBy === member.id);
   return {
-    totals: sumTotals(during, range, scope),
+    totals: sumTotals(merged, range, scope),
     balance: balanceMovement([...before, ...during], range, scope),
     byDay: Array.from(totalsByDay(during, range, scope), ([day, totals]) => ({ ...totals, day }))
       .filter(hasPayments)
